@@ -1,0 +1,42 @@
+// Rules for single values, shared by every schema.
+import * as v from 'valibot';
+import { datePart, isClockTime, timePart } from '../time/clock.js';
+import { isCalendarDate } from '../time/dates.js';
+import { say } from './validate.js';
+
+// PostgreSQL cannot store NUL, and nobody types it.
+const printable = v.check((text) => !text.includes('\0'));
+
+export const text = (max) => v.pipe(v.string(), v.trim(), v.maxLength(max), printable);
+
+export const requiredText = (max) => v.pipe(text(max), v.nonEmpty());
+
+export const optionalText = (max) => v.nullish(text(max), '');
+
+export const wholeNumber = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+
+export const calendarDate = v.pipe(v.string(), v.check(isCalendarDate, say('Choose a date')));
+
+export const clockTime = v.pipe(v.string(), v.check(isClockTime, say('Choose a time')));
+
+export const moment = v.pipe(
+  v.string(),
+  v.check(
+    (value) =>
+      value.length === 16 && value[10] === 'T' && isCalendarDate(datePart(value)) && isClockTime(timePart(value)),
+    say('Choose a date and a time'),
+  ),
+);
+
+export const termKey = v.pipe(v.string(), v.regex(/^\d{4}-\d{4}-[1-3]$/, say('Choose a term')));
+
+/** A rule over several fields that reports at the last one named, even while other fields are still wrong. */
+export const across = (fields, holds, sentence) =>
+  v.forward(
+    v.partialCheck(
+      fields.map((field) => [field]),
+      holds,
+      sentence,
+    ),
+    [fields.at(-1)],
+  );
