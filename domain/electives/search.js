@@ -1,0 +1,68 @@
+// The one search, filter and ranking function. The backend answers `GET /electives` with it; the app runs it offline.
+import { textIndexOf } from './electiveIndex.js';
+import { activeFilters, offeringTest, rowTests } from './filters.js';
+import { firstInOrder } from './order.js';
+import { campusMeanOf } from './ranking.js';
+import { BEST_GUESS, scoreText } from './text/textIndex.js';
+
+const KNOWN_TIME_GROUP = 64;
+
+const scoresFor = (index, query) => (query.q?.trim() ? scoreText(textIndexOf(index), query.q) : null);
+
+function select(index, query, scores, checker) {
+  const isWanted = offeringTest(query, index.bells, checker?.termKey);
+  const fitOf = (row) => checker?.fitOf(row.elective, isWanted);
+  let rows = scores ? index.listed.filter((row) => scores[row.position] > 0) : index.listed;
+  for (const test of rowTests(query, isWanted)) rows = rows.filter(test);
+  if (!query.fits || !checker) return { rows, fitOf, timeUnknown: new Set() };
+
+  const timeUnknown = new Set();
+  rows = rows.filter((row) => {
+    const fit = fitOf(row);
+    if (fit !== 'unknown') return fit !== 'clashes';
+    timeUnknown.add(row);
+    return query.includeTimeUnknown;
+  });
+  return { rows, fitOf, timeUnknown };
+}
+
+/**
+ * Gives `{ items: [{ elective, summary, fit }], total, timeUnknownCount }` for one page.
+ *
+ * `query` holds any of `q`, `sort` (one of SORTS), the thresholds `minGrading`, `minOverall` and `maxWorkload`, the
+ * switch `enoughReviews`, and `assessment`, `credit`, `department`, `category`, `weekday` and `timeOfDay`, each one
+ * value or a list of alternatives. With a `checker` from createFitChecker, `fits` leaves out clashes and counts
+ * courses of unknown time apart; `includeTimeUnknown` lists those after the rest.
+ */
+export function searchElectives(index, query, { offset = 0, limit = 20, checker } = {}) {
+  const scores = scoresFor(index, query);
+  const { rows, fitOf, timeUnknown } = select(index, query, scores, checker);
+  const sort = query.sort ?? 'recommended';
+  // A chosen sort outranks how well the text matches, except that guesses still come last.
+  const bestMatch = sort === 'recommended' ? Infinity : BEST_GUESS + 1;
+  const listsUnknown = query.includeTimeUnknown && timeUnknown.size > 0;
+  const groupOf = (row) =>
+    (scores ? Math.min(scores[row.position], bestMatch) : 0) +
+    (listsUnknown && !timeUnknown.has(row) ? KNOWN_TIME_GROUP : 0);
+
+  const positions = firstInOrder(rows, offset + limit, { sort, campusMean: campusMeanOf(index.totals), groupOf });
+  const items = positions.slice(offset).map((position) => {
+    const row = index.listed[position];
+    return { elective: row.elective, summary: row.summary, fit: fitOf(row) };
+  });
+  return { items, total: rows.length, timeUnknownCount: timeUnknown.size };
+}
+
+/**
+ * For a query with no results: `filters` lists `{ name, total }` for each filter whose removal alone brings some
+ * back, most first, and `unfiltered` counts what the text matches with no filter at all.
+ */
+export function waysToLoosen(index, query, { checker } = {}) {
+  const scores = scoresFor(index, query);
+  const totalOf = (loosened) => select(index, loosened, scores, checker).rows.length;
+  const filters = activeFilters(query)
+    .map((name) => ({ name, total: totalOf({ ...query, [name]: undefined }) }))
+    .filter(({ total }) => total > 0)
+    .sort((a, b) => b.total - a.total);
+  return { filters, unfiltered: totalOf({}) };
+}

@@ -1,0 +1,30 @@
+// The distinct words of one field, each with the catalogue rows that hold it. The words are joined into one
+// string so that the engine's native `indexOf` does the scanning, which matters on a phone with no JIT.
+
+const SEPARATOR = '\n';
+
+/** `wordsOfRow(row)` lists the words of each row from 0 to `rowCount - 1`. */
+export function createLexicon(rowCount, wordsOfRow) {
+  const rowsByWord = new Map();
+  for (let row = 0; row < rowCount; row++) {
+    for (const word of wordsOfRow(row)) {
+      const rows = rowsByWord.get(word);
+      if (rows) rows.push(row);
+      else rowsByWord.set(word, [row]);
+    }
+  }
+  const words = [...rowsByWord.keys()];
+  const ends = new Int32Array(words.length);
+  let end = -1;
+  words.forEach((word, position) => (ends[position] = end += word.length + SEPARATOR.length));
+  return { words, rows: [...rowsByWord.values()], ends, text: words.join(SEPARATOR) };
+}
+
+/** Calls `visit(word, rows)` once for each word that contains `fragment`. */
+export function eachWordWith({ words, rows, ends, text }, fragment, visit) {
+  let position = 0;
+  for (let at = text.indexOf(fragment); at >= 0; at = text.indexOf(fragment, ends[position])) {
+    while (ends[position] < at) position++;
+    visit(words[position], rows[position]);
+  }
+}

@@ -1,0 +1,117 @@
+// Scores every catalogue row against a search text. Nothing here depends on ratings, so it outlives their changes.
+import {
+  abbreviates,
+  abbreviatesPinyin,
+  GUESS,
+  literalCloseness,
+  NONE,
+  pinyinCloseness,
+  startsWithinOneTypo,
+} from './closeness.js';
+import { createLexicon, eachWordWith } from './lexicon.js';
+import { isHan, isLatin, wordsOf } from './words.js';
+
+export const MAX_QUERY_LENGTH = 100;
+/** Scores up to this one are guesses; 0 is no match. */
+export const BEST_GUESS = 2;
+
+const MAX_QUERY_WORDS = 12;
+const MIN_TYPO_LENGTH = 5;
+/** A word found in this many courses is taken as meant, and no typo or abbreviation is tried. */
+const COMMON_WORD_ROWS = 10;
+const EXACT_TITLE = 12;
+const TITLE_START = 11;
+
+// Each list gives the score for NONE, GUESS, INSIDE, START and WHOLE.
+const SCORES = {
+  name: [0, 2, 7, 9, 10],
+  namePinyin: [0, 2, 6, 8, 10],
+  code: [0, 0, 5, 7, 9],
+  teacher: [0, 1, 5, 6, 9],
+  teacherPinyin: [0, 0, 0, 5, 7],
+  department: [0, 1, 4, 4, 4],
+  departmentPinyin: [0, 0, 0, 4, 4],
+};
+
+export function createTextIndex(electives) {
+  // Teachers and departments repeat, and folding text is the slow part of building.
+  const folded = new Map();
+  const wordsOnce = (text) => folded.get(text) ?? folded.set(text, wordsOf(text ?? '')).get(text);
+  const field = (name, wordsOfElective) => ({
+    scores: SCORES[name],
+    lexicon: createLexicon(electives.length, (row) => wordsOfElective(electives[row])),
+  });
+  const pinyinField = (name) => field(`${name}Pinyin`, ({ searchKeys }) => searchKeys?.[name]?.split(' ') ?? []);
+  const [name, teacher, department] = [
+    field('name', (elective) => wordsOnce(elective.name).concat(wordsOnce(elective.altName))),
+    field('teacher', (elective) => elective.offerings.flatMap((offering) => wordsOnce(offering.teacher))),
+    field('department', (elective) => wordsOnce(elective.department)),
+  ];
+  const code = field('code', (elective) => wordsOnce(elective.code));
+  const titlesOf = (key) => electives.map((elective) => wordsOnce(elective[key]).join(''));
+  return {
+    rowCount: electives.length,
+    literal: [name, code, teacher, department],
+    prose: [name, teacher, department],
+    pinyin: ['name', 'teacher', 'department'].map(pinyinField),
+    titles: ['name', 'altName', 'code'].map(titlesOf),
+  };
+}
+
+function scoreWord(index, typed, { mayGuess }) {
+  const scores = new Uint8Array(index.rowCount);
+  let matched = 0;
+  const scan = (field, fragment, closenessOf) =>
+    eachWordWith(field.lexicon, fragment, (word, rows) => {
+      const score = field.scores[closenessOf(word)];
+      for (let i = 0; score > 0 && i < rows.length; i++) {
+        if (scores[rows[i]] === 0) matched++;
+        if (scores[rows[i]] < score) scores[rows[i]] = score;
+      }
+    });
+
+  const minInside = isHan(typed) ? 1 : 3;
+  const initial = typed[0].toUpperCase();
+  for (const field of index.literal) scan(field, typed, (word) => literalCloseness(typed, word, minInside));
+  if (isLatin(typed)) {
+    for (const field of index.pinyin) scan(field, initial, (key) => pinyinCloseness(typed, initial, key));
+  }
+  if (!mayGuess || matched >= COMMON_WORD_ROWS) return scores;
+
+  const guessIf = (holds) => (word) => (holds(typed, word) ? GUESS : NONE);
+  if (isHan(typed)) {
+    for (const field of index.prose) scan(field, typed[0], guessIf(abbreviates));
+  } else if (isLatin(typed) && typed.length >= MIN_TYPO_LENGTH) {
+    scan(index.pinyin[0], initial + typed[1], guessIf(abbreviatesPinyin));
+    // One typo spoils the first two letters or the last two, never both.
+    for (const intact of [typed.slice(0, 2), typed.slice(-2)]) {
+      for (const field of index.prose) scan(field, intact, guessIf(startsWithinOneTypo));
+    }
+  }
+  return scores;
+}
+
+/**
+ * Gives each row's score. Every word must match, and a row is as good as its
+ * weakest word, unless the words run together spell its name, its pinyin or its code.
+ */
+export function scoreText(index, text) {
+  const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
+  if (words.length === 0) return new Uint8Array(index.rowCount);
+  const joined = words.join('');
+  const [scores, ...others] = [...new Set(words)].map((word) => scoreWord(index, word, { mayGuess: true }));
+  const isPhrase = words.length > 1 && (isLatin(joined) || words.every(isHan));
+  const asPhrase = isPhrase ? scoreWord(index, joined, { mayGuess: false }) : null;
+
+  for (let row = 0; row < scores.length; row++) {
+    let score = scores[row];
+    for (let i = 0; score > 0 && i < others.length; i++) score = Math.min(score, others[i][row]);
+    if (asPhrase && asPhrase[row] > score) score = asPhrase[row];
+    for (let i = 0; score > 0 && i < index.titles.length; i++) {
+      const title = index.titles[i][row];
+      if (title.startsWith(joined)) score = Math.max(score, title === joined ? EXACT_TITLE : TITLE_START);
+    }
+    scores[row] = score;
+  }
+  return scores;
+}
