@@ -1,0 +1,84 @@
+// Text that gives weekday, periods and weeks together, in any order, for one meeting or several.
+import { parsePeriods, periodRuns } from './periods.js';
+import { halfWidth } from './spelling.js';
+import { NAMED_WEEKDAY, parseWeekday } from './weekday.js';
+import { parseWeeks } from './weeks.js';
+
+// Every repetition is bounded, so that matching stays linear in the length of the text.
+const NUMBER = '(?:\\d{1,2}(?![\\d:])|[一二三四五六七八九十]{1,6})';
+const LIST = `(?<![\\w#:.-])${NUMBER}(?: ?(?:[,~至到]|--?) ?${NUMBER}){0,30}`;
+const DIGITS = '\\d{1,2}(?![\\d:])(?:[,~-]\\d{1,2}(?![\\d:])){0,30}';
+const PARITY = '(?:单双|[单双全]|odd|even)周?';
+const PARITY_AFTER = `(?:[ |]?(?:\\(${PARITY}\\)|${PARITY}(?![\\u4e00-\\u9fa5]))|[单双](?=星期|周))`;
+const WEEK_UNIT = `(?: ?周(?![一二三四五六日天])(?:\\)(?=[单双]))?上?${PARITY_AFTER}?|\\([单双全]?周\\)| ?[单双]周| ?周(?=周))`;
+const WEEK_RANGE = `(?:[单双]周?)?(?:第 ?)?(?:${NUMBER}周[-~至]第?)?${LIST}(?:\\([单双]\\)(?:,?${LIST}|,${LIST}\\([单双]\\))?){0,12}`;
+const WEEKS = `${WEEK_RANGE}${WEEK_UNIT}(?:,(?=[^;]{1,60}?周)${WEEK_RANGE}${WEEK_UNIT}){0,30}`;
+const ENGLISH_WEEKS = `\\b(?:weeks?|wks?)[ :.]{0,2}${DIGITS}${PARITY_AFTER}?`;
+const PERIODS = `(?:第 ?)?(?:${NUMBER}节[-~至]第?)?(?:${LIST}|(?:[01]\\d){2,6}) ?[大小]?节(?!/周)(?:连续\\d节)?`;
+const ENGLISH_PERIODS = `\\b(?:periods?|p)[ :.]{0,2}${DIGITS}`;
+// Straight after a weekday, bare numbers are periods and a second bracket holds weeks: `星期一 3-4 [1-16]`.
+const BARE_WEEKDAY = '(?<![\\u4e00-\\u9fa5])[一二三四五六日](?=[[(]\\d)';
+const BARE_PERIODS = `[ [(]{0,2}(${DIGITS})(?![\\d,~-]{0,60}[ (]?[周节小大单双])[\\])]?`;
+const BARE_WEEKS = ` ?[[{]([单双]?${DIGITS}${PARITY_AFTER}?)[\\]}]`;
+
+const TOKEN = new RegExp(
+  `(${NAMED_WEEKDAY}|${BARE_WEEKDAY})(?:${BARE_PERIODS}(?:${BARE_WEEKS})?)?` +
+    `|(${PERIODS}|${ENGLISH_PERIODS})(?:${BARE_WEEKS})?|(${WEEKS}|${ENGLISH_WEEKS})`,
+  'gi',
+);
+
+const withoutPunctuation = (text) =>
+  text.replace(/^(?:\d{1,2}节\/周|[\s,，;；/|:)）\]】}])+/, '').replace(/[\s,，;；/|(（[【{]{1,8}$/, '');
+
+function partsOf([, weekday, barePeriods, bareWeeks, periods, bracketedWeeks, weeks]) {
+  const parts = {};
+  if (weekday) parts.weekday = parseWeekday(weekday);
+  if (barePeriods ?? periods) parts.periods = parsePeriods(barePeriods ?? periods);
+  if (bareWeeks ?? bracketedWeeks ?? weeks) parts.weeks = parseWeeks(bareWeeks ?? bracketedWeeks ?? weeks);
+  return parts;
+}
+
+/** What is said once, before or after several meetings, holds for them all: `1-16周 周一1-2节,周三3-4节`. */
+function shareParts(times, weeksLead) {
+  const backwards = [...times].reverse();
+  const carry = (ordered, part, needed) =>
+    ordered.forEach((time, index) => {
+      if (time[needed]) time[part] ??= ordered[index - 1]?.[part];
+    });
+  carry(times, 'weekday', 'periods');
+  carry(backwards, 'periods', 'weekday');
+  carry(weeksLead ? times : backwards, 'weeks', 'weekday');
+}
+
+/**
+ * Splits text into `{ weekday, periods, weeks, before, after }`, one for each meeting. A part that is not stated is
+ * undefined. `after` is the other text up to the next meeting, most often a room; the first has `before` too.
+ */
+export function scanTimes(text) {
+  const times = [];
+  let weeksLead;
+  let position = 0;
+  const keepTextUpTo = (end) => {
+    const words = withoutPunctuation(text.slice(position, end));
+    if (words) times.at(-1).after = `${times.at(-1).after} ${words}`.trim();
+  };
+  for (const match of halfWidth(text).matchAll(TOKEN)) {
+    const parts = partsOf(match);
+    const current = times.at(-1);
+    if (current) keepTextUpTo(match.index);
+    else weeksLead = Boolean(match[6]);
+    if (!current) times.push({ ...parts, before: withoutPunctuation(text.slice(0, match.index)), after: '' });
+    else if (Object.keys(parts).some((part) => part in current)) times.push({ ...parts, after: '' });
+    else Object.assign(current, parts);
+    position = match.index + match[0].length;
+  }
+  if (times.length > 0) keepTextUpTo(text.length);
+  if (times.length > 1) shareParts(times, weeksLead);
+  return times;
+}
+
+/** `星期三第10-12节{3-17周(单)};…` as `[{ weekday, startPeriod, endPeriod, weeks }]`. Weeks are empty if not stated. */
+export const parseMeetings = (text) =>
+  scanTimes(String(text ?? '')).flatMap(({ weekday, periods = [], weeks = [] }) =>
+    weekday ? periodRuns(periods).map((run) => ({ weekday, ...run, weeks })) : [],
+  );
