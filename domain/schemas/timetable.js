@@ -73,3 +73,14 @@ export function sessionSchema({ weekCount = MAX_WEEKS, periodCount = MAX_PERIODS
     ),
   );
 }
+
+/** A semester as the device keeps it: only what the screens would fail without is demanded. */
+export const storedSemester = v.pipe(
+  v.object({
+    ...semesterFields,
+    id: v.string(),
+    sessions: v.array(sessionSchema()),
+    unscheduled: v.array(v.object({ name: v.string(), type: v.picklist(COURSE_TYPES), weeks: v.array(v.number()) })),
+  }),
+  v.check(({ sessions, bells }) => sessions.every((session) => session.endPeriod <= bells.length)),
+);

@@ -1,0 +1,25 @@
+// Packages that ship untranspiled code or only ES modules.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@bacons',
+  '@shopify/flash-list',
+  'sonner-native',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  // domain/, portal/, api/ and sample/ are tested under plain Node, as the server runs them.
+  testMatch: ['<rootDir>/{components,widgets,context,services,helpers,constants,locales}/**/*.test.{js,jsx}'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,3 @@
+import campus from '@/campus.json';
+
+export const backendUrl = campus.backendUrl;
