@@ -1,0 +1,7 @@
+/** Removes all that an account made, or nothing. Tokens, feedback and subscriptions go with its row. */
+export const deleteAccount = (db, userId) =>
+  db.transaction(async (trx) => {
+    // Holding the row makes the account's other writes finish first, or fail afterwards.
+    await trx('users').where({ id: userId }).forUpdate().first('id');
+    await trx('users').where({ id: userId }).delete();
+  });

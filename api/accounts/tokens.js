@@ -1,0 +1,24 @@
+import { daysFromNow, nowIso } from '../db/instants.js';
+import { fingerprint, randomSecret } from './secrets.js';
+
+const LIFETIME_DAYS = 180;
+
+export async function issueToken(db, userId) {
+  const token = randomSecret();
+  await db('tokens').where({ userId }).where('expiresAt', '<=', nowIso()).delete();
+  await db('tokens').insert({ hash: fingerprint(token), userId, expiresAt: daysFromNow(LIFETIME_DAYS) });
+  return token;
+}
+
+/** Asks the database every time, so that a revoked token stops working in every process at once. */
+export const holderOf = (db, token) =>
+  db('tokens')
+    .join('users', 'users.id', 'tokens.userId')
+    .where('hash', fingerprint(token))
+    .where('expiresAt', '>', nowIso())
+    .first('id', 'username', 'role', 'lectureAlerts');
+
+export const revokeToken = (db, token) => db('tokens').where('hash', fingerprint(token)).delete();
+
+export const revokeOtherTokens = (db, userId, kept) =>
+  db('tokens').where({ userId }).whereNot('hash', fingerprint(kept)).delete();
