@@ -2,7 +2,7 @@
 import { periodTimes } from '../timetable/bells.js';
 import { sharePeriods } from '../timetable/conflicts.js';
 import { hasPeriods, isInTerm, overlapInTime } from './meetings.js';
-import { compact } from './text/words.js';
+import { compactNameOf } from './text/words.js';
 
 // From best to worst. An elective takes the best fit among its offerings.
 const FITS = ['taking', 'fits', 'unknown', 'clashes'];
@@ -22,7 +22,7 @@ export function createFitChecker(semester) {
     const times = periodTimes(semester.bells, session);
     byWeekday[session.weekday].push({ session, times, weeks: weekBits(session.weeks) });
   }
-  const taken = new Set([...semester.sessions, ...semester.unscheduled].map((course) => compact(course.name)));
+  const taken = new Set([...semester.sessions, ...semester.unscheduled].map(compactNameOf));
 
   const meetsDuring = (meeting, busy) =>
     (hasPeriods(meeting) ? sharePeriods(meeting, busy.session) : overlapInTime(meeting, busy.times)) &&
@@ -37,7 +37,7 @@ export function createFitChecker(semester) {
 
   /** Also gives 'taking' for a course already in the timetable, which would otherwise clash with itself. */
   function fitOf(elective, offerings = elective.offerings) {
-    if (taken.has(compact(elective.name))) return 'taking';
+    if (taken.has(compactNameOf(elective))) return 'taking';
     const fits = offerings.filter((offering) => isInTerm(offering, semester.termKey)).map(fitOfOffering);
     return FITS.find((fit) => fits.includes(fit)) ?? 'unknown';
   }

@@ -1,6 +1,5 @@
 // A rating summary is `{ reviewCount, sumOverall, sumGrading, sumWorkload, reportedAssessment }` over visible reviews.
 
-export const ASSESSMENTS = ['exam', 'paper', 'project', 'attendance', 'mixed'];
 export const ENOUGH_REVIEWS = 3;
 export const NO_REVIEWS = { reviewCount: 0, sumOverall: 0, sumGrading: 0, sumWorkload: 0, reportedAssessment: null };
 

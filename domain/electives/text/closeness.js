@@ -1,11 +1,12 @@
 // How closely one typed word matches one catalogue word.
 
-export const NONE = 0;
+const NONE = 0;
 /** A typo or an abbreviation: what the student probably meant. */
-export const GUESS = 1;
-export const INSIDE = 2;
-export const START = 3;
-export const WHOLE = 4;
+const GUESS = 1;
+const GOOD_GUESS = 2;
+const INSIDE = 3;
+const START = 4;
+const WHOLE = 5;
 
 const CAPITAL_OFFSET = 32;
 const LOWER_A = 97;
@@ -17,23 +18,31 @@ export function literalCloseness(typed, word, minInside) {
   return typed.length >= minInside ? INSIDE : NONE;
 }
 
-/** Whether `word` starts with `typed`, given one wrong, missing, extra or swapped letter. */
-export function startsWithinOneTypo(typed, word) {
+/** A guess if `word` starts with `typed`, given one wrong, missing, extra or swapped letter. */
+export function typoCloseness(typed, word) {
   let at = 0;
   while (at < typed.length && typed[at] === word[at]) at++;
   const resumes = (typedSkip, wordSkip) => word.startsWith(typed.slice(at + typedSkip), at + wordSkip);
   const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
-  return resumes(1, 1) || resumes(0, 1) || resumes(1, 0) || (swapped && resumes(2, 2));
+  return resumes(1, 1) || resumes(0, 1) || resumes(1, 0) || (swapped && resumes(2, 2)) ? GUESS : NONE;
 }
 
-/** Whether the characters of `typed` appear in `word` in order, as 高数 does in 高等数学. */
-export function abbreviates(typed, word) {
-  let at = -1;
-  for (const character of typed) {
-    at = word.indexOf(character, at + 1);
-    if (at < 0) return false;
+/**
+ * `typed` abbreviates `units` (characters or syllables) if it is some of them in order. The usual short form takes
+ * the head of each two-character word, as 高数 does from 高等数学, and is the better guess.
+ */
+export function abbreviationCloseness(typed, units) {
+  let from = 0;
+  let taken = 0;
+  let takesHeads = true;
+  for (let at = 0; at < units.length && from < typed.length; at++) {
+    if (!typed.startsWith(units[at], from)) continue;
+    from += units[at].length;
+    takesHeads &&= at === 2 * taken;
+    taken++;
   }
-  return true;
+  if (from < typed.length) return NONE;
+  return takesHeads && units.length <= 2 * taken + 1 ? GOOD_GUESS : GUESS;
 }
 
 // A pinyin key starts each syllable with a capital: `YinYueJianShang`.
@@ -66,15 +75,9 @@ export function pinyinCloseness(typed, initial, key) {
   return NONE;
 }
 
-/** Whether `typed` is whole syllables of `key` in order, from its first: `gaoshu` for `GaoDengShuXue`. */
-export function abbreviatesPinyin(typed, key) {
-  let from = 0;
-  for (let at = 0; at < key.length && from < typed.length;) {
-    const end = nextSyllable(key, at + 1);
-    const syllable = key.slice(at, end).toLowerCase();
-    if (typed.startsWith(syllable, from)) from += syllable.length;
-    else if (at === 0) return false;
-    at = end;
-  }
-  return from === typed.length;
+/** `gaoshu` for `GaoDengShuXue`. It must start with the name's first syllable, or too much would match. */
+export function pinyinAbbreviationCloseness(typed, key) {
+  if (!typed.startsWith(key.slice(0, nextSyllable(key, 1)).toLowerCase())) return NONE;
+  const syllables = key.match(/[A-Z][a-z]*/g).map((syllable) => syllable.toLowerCase());
+  return abbreviationCloseness(typed, syllables);
 }

@@ -1,19 +1,17 @@
 // Scores every catalogue row against a search text. Nothing here depends on ratings, so it outlives their changes.
 import {
-  abbreviates,
-  abbreviatesPinyin,
-  GUESS,
+  abbreviationCloseness,
   literalCloseness,
-  NONE,
+  pinyinAbbreviationCloseness,
   pinyinCloseness,
-  startsWithinOneTypo,
+  typoCloseness,
 } from './closeness.js';
 import { createLexicon, eachWordWith } from './lexicon.js';
 import { isHan, isLatin, wordsOf } from './words.js';
 
 export const MAX_QUERY_LENGTH = 100;
 /** Scores up to this one are guesses; 0 is no match. */
-export const BEST_GUESS = 2;
+export const BEST_GUESS = 3;
 
 const MAX_QUERY_WORDS = 12;
 const MIN_TYPO_LENGTH = 5;
@@ -22,15 +20,15 @@ const COMMON_WORD_ROWS = 10;
 const EXACT_TITLE = 12;
 const TITLE_START = 11;
 
-// Each list gives the score for NONE, GUESS, INSIDE, START and WHOLE.
+// Each list gives the score for no match, a guess, a good guess, and a match inside a word, at its start and of all of it.
 const SCORES = {
-  name: [0, 2, 7, 9, 10],
-  namePinyin: [0, 2, 6, 8, 10],
-  code: [0, 0, 5, 7, 9],
-  teacher: [0, 1, 5, 6, 9],
-  teacherPinyin: [0, 0, 0, 5, 7],
-  department: [0, 1, 4, 4, 4],
-  departmentPinyin: [0, 0, 0, 4, 4],
+  name: [0, 2, 3, 7, 9, 10],
+  namePinyin: [0, 2, 3, 6, 8, 10],
+  code: [0, 0, 0, 5, 7, 9],
+  teacher: [0, 1, 1, 5, 6, 9],
+  teacherPinyin: [0, 0, 0, 0, 5, 7],
+  department: [0, 1, 1, 4, 4, 4],
+  departmentPinyin: [0, 0, 0, 0, 4, 4],
 };
 
 export function createTextIndex(electives) {
@@ -78,14 +76,13 @@ function scoreWord(index, typed, { mayGuess }) {
   }
   if (!mayGuess || matched >= COMMON_WORD_ROWS) return scores;
 
-  const guessIf = (holds) => (word) => (holds(typed, word) ? GUESS : NONE);
   if (isHan(typed)) {
-    for (const field of index.prose) scan(field, typed[0], guessIf(abbreviates));
+    for (const field of index.prose) scan(field, typed[0], (word) => abbreviationCloseness(typed, word));
   } else if (isLatin(typed) && typed.length >= MIN_TYPO_LENGTH) {
-    scan(index.pinyin[0], initial + typed[1], guessIf(abbreviatesPinyin));
-    // One typo spoils the first two letters or the last two, never both.
+    scan(index.pinyin[0], initial + typed[1], (key) => pinyinAbbreviationCloseness(typed, key));
+    // In five letters or more, one typo leaves the first two or the last two intact.
     for (const intact of [typed.slice(0, 2), typed.slice(-2)]) {
-      for (const field of index.prose) scan(field, intact, guessIf(startsWithinOneTypo));
+      for (const field of index.prose) scan(field, intact, (word) => typoCloseness(typed, word));
     }
   }
   return scores;

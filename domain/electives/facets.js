@@ -1,0 +1,14 @@
+import { ascending } from '../timetable/numbers.js';
+
+function mostCommonFirst(values) {
+  const counts = new Map();
+  for (const value of values.filter(Boolean)) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts].map(([value, count]) => ({ value, count })).sort((a, b) => b.count - a.count);
+}
+
+/** The choices that this catalogue gives the filters: its credits, and `{ value, count }` for the others. */
+export const facetsOf = ({ listed }) => ({
+  credit: ascending(listed.flatMap((row) => [row.leastCredit, row.mostCredit]).filter(Number.isFinite)),
+  department: mostCommonFirst(listed.map((row) => row.department)),
+  category: mostCommonFirst(listed.map((row) => row.category)),
+});
