@@ -1,12 +1,22 @@
 import { accountRoutes } from './accounts/routes.js';
 import { campusRoutes } from './campus/routes.js';
+import { feedbackRoutes } from './feedback/routes.js';
 import { openApiDocument } from './http/openApi.js';
 import { inviteRoutes } from './invites/routes.js';
+import { mediaRoutes } from './media/routes.js';
+import { newsRoutes } from './news/routes.js';
+import { shareRoutes } from './shares/routes.js';
+import { shiftRoutes } from './shifts/routes.js';
 
 // Express tries routes in order, so the busiest come first.
 const RESOURCES = [
   // electives, reviews
   campusRoutes,
+  shiftRoutes,
+  newsRoutes,
+  mediaRoutes,
+  shareRoutes,
+  feedbackRoutes,
   accountRoutes,
   inviteRoutes,
   // catalogue

@@ -66,7 +66,7 @@ program
   .command('restore <file>')
   .description('unpack a backup into a folder that holds no data')
   .addOption(dataOption())
-  .action(run('./restore.js', 'restore'));
+  .action(run('./backup.js', 'restore'));
 
 try {
   await program.parseAsync();

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { typedCode } from './codes.js';
-import { requiredText, wholeNumber } from './fields.js';
+import { instant, requiredText, wholeNumber } from './fields.js';
 import { say } from './validate.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -33,12 +33,5 @@ export const recoverySchema = v.object({ username, recoveryCode: typedCode, newP
 export const passwordChangeSchema = v.object({ currentPassword: password, newPassword });
 
 export const preferencesSchema = v.object({ lectureAlerts: v.boolean() });
-
-/** Any ISO 8601 date or instant, as the UTC instant that the server stores. */
-export const instant = v.pipe(
-  v.string(),
-  v.check((value) => /^[12]\d{3}-\d\d-\d\d(T|$)/.test(value) && !isNaN(Date.parse(value)), say('Choose a date')),
-  v.transform((value) => new Date(value).toISOString()),
-);
 
 export const inviteSchema = v.object({ maxUses: wholeNumber(1, MAX_INVITE_USES), expiresAt: v.nullish(instant) });

@@ -28,6 +28,16 @@ export const moment = v.pipe(
   ),
 );
 
+/** Any ISO 8601 date or instant, as the UTC instant that the server stores. */
+export const instant = v.pipe(
+  v.string(),
+  v.check(
+    (value) => isCalendarDate(datePart(value)) && /^[12].{9}(T|$)/.test(value) && !isNaN(Date.parse(value)),
+    say('Choose a date'),
+  ),
+  v.transform((value) => new Date(value).toISOString()),
+);
+
 export const termKey = v.pipe(v.string(), v.regex(/^\d{4}-\d{4}-[1-3]$/, say('Choose a term')));
 
 /** A rule over several fields that reports at the last one named, even while other fields are still wrong. */

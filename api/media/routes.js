@@ -1,0 +1,27 @@
+import { MAX_IMAGE_BYTES } from '../../domain/schemas/news.js';
+import { notFound } from '../http/errors.js';
+import { storeImage } from './images.js';
+
+export const mediaRoutes = ({ db }) => [
+  {
+    method: 'get',
+    path: '/media/:imageKey',
+    summary: 'An image, as WebP',
+    access: 'public',
+    async handle({ params }, req, res) {
+      const image = await db('media').where('imageKey', params.imageKey).first('bytes');
+      if (!image) throw notFound('image');
+      res.type('webp').set('Cache-Control', 'public, max-age=31536000, immutable').send(image.bytes);
+    },
+  },
+  {
+    method: 'post',
+    path: '/media',
+    summary: 'Upload an image, sent as the body',
+    access: 'admin',
+    body: 'bytes',
+    maxBytes: MAX_IMAGE_BYTES,
+    status: 201,
+    handle: async ({ body }) => ({ imageKey: await storeImage(db, body) }),
+  },
+];

@@ -1,0 +1,62 @@
+// Made-up news, newest first. Paragraphs are parted by an empty line.
+export const ARTICLES = [
+  {
+    category: 'notice',
+    title: 'Elective selection opens on Monday at 09:00',
+    source: 'Academic Affairs Office',
+    hoursAgo: 2,
+    body: 'The first round runs until Wednesday at 17:00. Places in oversubscribed courses are drawn by lot, so there is no advantage in being first.\n\nA second round for the remaining places opens on Friday. You may hold up to three electives at a time.',
+  },
+  {
+    category: 'lecture',
+    title: 'What the oldest light tells us',
+    source: 'School of Physics',
+    hoursAgo: 6,
+    picture: 'nightSky',
+    body: 'An evening talk on the cosmic microwave background, for students of every subject. No mathematics is assumed.\n\nThursday, 19:00, Science Hall 101. If the sky is clear, the roof observatory opens afterwards.',
+  },
+  {
+    category: 'story',
+    title: '银杏大道的第三十个秋天',
+    source: '校报学生记者团',
+    hoursAgo: 21,
+    picture: 'ginkgo',
+    body: '三十年前，第一届毕业生在主楼前种下了四十八棵银杏。如今树冠已经连成一片。\n\n每年落叶的那两周，后勤处都会暂停清扫，把这条金色的路留给赶早课的同学。',
+  },
+  {
+    category: 'hot',
+    title: 'The library now stays open until midnight',
+    source: 'Student Union',
+    hoursAgo: 30,
+    picture: 'library',
+    body: 'After a petition with 3,200 signatures, the second and third floors stay open until midnight from Sunday to Thursday.\n\nThe last shuttle to the north dormitories now leaves at 00:10.',
+  },
+  {
+    category: 'notice',
+    title: '关于大学英语四、六级考试报名的通知',
+    source: '教务处',
+    hoursAgo: 52,
+    body: '报名时间为本周三 10:00 至下周一 17:00，逾期不再补报。\n\n请先核对学籍信息和照片；信息有误的同学请携带学生证到行政楼 108 办理。',
+  },
+  {
+    category: 'lecture',
+    title: '从敦煌壁画看唐代的日常生活',
+    source: '人文学院',
+    hoursAgo: 75,
+    body: '壁画里不只有飞天，还有集市、婚礼和耕作。讲座将用四十幅高清图像还原一千多年前的普通一天。\n\n周五 15:30，图书馆报告厅，无需报名。',
+  },
+  {
+    category: 'hot',
+    title: '二食堂新窗口投票结果：螺蛳粉以 41 票险胜',
+    source: '学生会',
+    hoursAgo: 99,
+    body: '共有 5,876 名同学参加投票。新窗口下月开业，位置在二楼靠窗一侧，排风设备将同步升级。',
+  },
+  {
+    category: 'story',
+    title: 'The repair club that has saved 900 bicycles',
+    source: 'Campus Weekly',
+    hoursAgo: 140,
+    body: 'It began with one borrowed spanner behind Dormitory 7. Four years on, twenty volunteers meet there every Saturday morning.\n\nRepairs are free. The only rule is that you hold the tools yourself.',
+  },
+];
