@@ -1,0 +1,32 @@
+import { parseHtml } from './parseHtml.js';
+
+const BLOCKS = new Set('div p li ul ol dl dt dd table tr td th hr h1 h2 h3 h4 h5 h6 section'.split(' '));
+const NOT_TEXT = new Set(['script', 'style', 'select', 'button']);
+
+export const squeeze = (text) => text.replace(/[\s\u200b]+/g, ' ').trim();
+
+function collectLines(node, lines) {
+  const endBlock = () => {
+    if (lines[lines.length - 1].trim()) lines.push('');
+  };
+  for (const child of node.children) {
+    if (typeof child === 'string') lines[lines.length - 1] += child;
+    else if (child.tag === 'br') lines.push('');
+    else if (BLOCKS.has(child.tag)) {
+      endBlock();
+      collectLines(child, lines);
+      endBlock();
+    } else if (!NOT_TEXT.has(child.tag)) collectLines(child, lines);
+  }
+  return lines;
+}
+
+/** An element's lines as a browser breaks them, with the blank ones that `<br><br>` leaves. Hidden text counts. */
+export const spacedLinesOf = (node) => (node ? collectLines(node, ['']).map(squeeze) : []);
+
+export const linesOf = (node) => spacedLinesOf(node).filter(Boolean);
+
+export const textOf = (node) => linesOf(node).join(' ');
+
+/** The text of a response field that may hold markup. */
+export const withoutMarkup = (text) => (/[<&]/.test(text) ? textOf(parseHtml(text).root) : text);

@@ -1,0 +1,45 @@
+import { findOne } from './html/query.js';
+import { READERS } from './readers/index.js';
+import { openSource } from './source/openSource.js';
+import { assemble } from './timetable/assemble.js';
+import { termOfPage } from './timetable/calendar.js';
+
+const asksForPassword = ({ root }) => findOne(root, ({ attributes }) => attributes.type?.toLowerCase() === 'password');
+
+function readSource({ json, page }) {
+  for (const { family, readJson, readHtml } of READERS) {
+    const found = json ? readJson?.(json) : readHtml?.(page);
+    if (found) return { ...found, family, term: found.term ?? (page && found.entries ? termOfPage(page) : null) };
+  }
+  return { signIn: Boolean(page && asksForPassword(page)) };
+}
+
+function kindOf({ sessions, unscheduled, unread }, isRecognised) {
+  if (sessions.length + unscheduled.length > 0) return 'timetable';
+  return isRecognised && unread.length === 0 ? 'empty' : 'not-a-timetable';
+}
+
+/**
+ * Reads the pages and responses of one import into one timetable:
+ * `{ kind, family, sessions, unscheduled, unread, term, startMonday, bells, bellsInferred, signIn }`.
+ * Throws `PageRefused` for a text past one of the limits.
+ */
+export function readPages(texts) {
+  const findings = texts.map((text) => readSource(openSource(text)));
+  const timetables = findings.filter((found) => found.entries).sort((a, b) => b.entries.length - a.entries.length);
+  // The page with the courses knows best which term they belong to.
+  const first = (name) => [...timetables, ...findings].find((found) => found[name])?.[name] ?? null;
+  const timetable = assemble(
+    findings.flatMap((found) => found.entries ?? []),
+    findings.flatMap((found) => found.bells ?? []),
+  );
+  const kind = kindOf(timetable, timetables.length > 0);
+  return {
+    kind,
+    family: first('family'),
+    ...timetable,
+    term: first('term'),
+    startMonday: first('startMonday'),
+    signIn: kind === 'not-a-timetable' && Boolean(first('signIn')),
+  };
+}

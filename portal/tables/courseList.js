@@ -1,0 +1,83 @@
+// A table with a row for each course or meeting.
+import { parsePeriods } from '../../domain/notation/periods.js';
+import { parseWeekday } from '../../domain/notation/weekday.js';
+import { parseWeeks } from '../../domain/notation/weeks.js';
+import { squeeze } from '../html/text.js';
+import { budget, MAX_ENTRIES } from '../limits.js';
+import { entriesAt, periodsFrom, statesNothing } from '../timetable/entries.js';
+import { typeOfHeading, typeOfWord } from '../timetable/types.js';
+import { readColumns } from './columns.js';
+import { cellText, headedTables } from './layOut.js';
+
+function periodsOfRow(row) {
+  const periods = parsePeriods(row.periods || row.startPeriod);
+  if (periods.length !== 1) return periods;
+  const [first] = periods;
+  const last = row.endPeriod ? parsePeriods(row.endPeriod).at(-1) : first + (parseInt(row.periodCount, 10) || 1) - 1;
+  return periodsFrom(first, last);
+}
+
+function entriesOfRow(row, text, tableType) {
+  const weeksText = row.weeks || (row.startWeek ? `${row.startWeek}-${row.endWeek || row.startWeek}` : '');
+  const entry = {
+    name: row.name,
+    type: typeOfWord(row.type) ?? tableType,
+    weekday: parseWeekday(row.weekday),
+    periods: periodsOfRow(row),
+    weeks: parseWeeks(`${weeksText.replaceAll('\n', ',')} ${row.parity ?? ''}`),
+    location: row.location?.includes(row.building) ? row.location : `${row.building ?? ''} ${row.location ?? ''}`,
+    teacher: row.teacher?.replaceAll('\n', ','),
+    text,
+  };
+  const isMisread =
+    (!entry.weekday && !statesNothing(row.weekday)) ||
+    (entry.weeks.length === 0 && !statesNothing(weeksText)) ||
+    (entry.periods.length === 0 && !statesNothing(row.periods));
+  if (isMisread) return [{ text }];
+  const isComplete = entry.weekday && entry.periods.length > 0 && entry.weeks.length > 0;
+  return isComplete || statesNothing(row.time) ? [entry] : withOwnRooms(entriesAt(row.time, entry), row);
+}
+
+/** A row that lists as many rooms as meetings gives each meeting its own. */
+function withOwnRooms(entries, { location = '' }) {
+  const rooms = location.split(/[;；\n]/).filter((room, index, all) => room || index < all.length - 1);
+  if (rooms.length !== entries.length || rooms.length < 2) return entries;
+  return entries.map((entry, index) => ({ ...entry, location: rooms[index] }));
+}
+
+function readList({ header: { columns, headings }, slots, firstRow, heading }, countEntries) {
+  const type =
+    typeOfHeading(heading) ?? (headings.some((text) => /^实验(项目|名称|地点|房间)/.test(text)) ? 'lab' : null);
+  const nameHeading = cellText(slots[firstRow - 1]?.[columns.name]);
+  const fields = Object.entries(columns);
+  const entries = [];
+  let course = {};
+  for (const cells of slots.slice(firstRow)) {
+    const nameCell = cells[columns.name];
+    if (nameCell?.columnSpan > 2 || (nameHeading && cellText(nameCell) === nameHeading)) continue;
+    const row = Object.fromEntries(fields.map(([field, column]) => [field, cellText(cells[column])]));
+    const text = squeeze(Object.values(row).join(' '));
+    if (!text || /^(合计|总计|小计|total)/i.test(text)) continue;
+    // A row with no name goes on with the course above it.
+    if (row.name) course = row;
+    else
+      Object.assign(row, { name: course.name, type: row.type || course.type, teacher: row.teacher || course.teacher });
+    const found = entriesOfRow(row, text, type);
+    countEntries(found.length);
+    entries.push(...found);
+  }
+  const isTimed = ['weekday', 'time', 'weeks', 'startWeek'].some((field) => field in columns);
+  return { entries, headings, heading, isTimed };
+}
+
+/**
+ * The page's course lists, as `{ entries, headings, heading, isTimed }`. A list that is not timed has no column for when
+ * a course meets: it may be a list of grades.
+ */
+export function courseLists(page) {
+  const countEntries = budget(MAX_ENTRIES, 'tooMany');
+  page.lists ??= headedTables(page.tables, readColumns).map((table) => readList(table, countEntries));
+  return page.lists;
+}
+
+export const timedEntries = (page) => courseLists(page).flatMap((list) => (list.isTimed ? list.entries : []));

@@ -1,0 +1,77 @@
+// A table with a column for each weekday and a row for each period or group of periods.
+import { parsePeriods } from '../../domain/notation/periods.js';
+import { parseWeekday } from '../../domain/notation/weekday.js';
+import { ascending } from '../../domain/timetable/numbers.js';
+import { bellsOfLabel } from '../timetable/bells.js';
+import { cellText, headedTables, ownCells } from './layOut.js';
+
+const LONGEST_DAY_HEADER = 24;
+const FEWEST_DAYS = 5;
+
+function weekdayColumns(cells) {
+  if (cells.length < FEWEST_DAYS) return null;
+  const weekdays = Array.from(cells, (cell) => {
+    const text = cellText(cell);
+    return text.length > LONGEST_DAY_HEADER || /^\d+$/.test(text) ? null : parseWeekday(text.split('\n')[0]);
+  });
+  return new Set(weekdays.filter(Boolean)).size >= FEWEST_DAYS ? weekdays : null;
+}
+
+/** The label nearest to the days says the most: 上午 is followed by 第1节. A time may have a column of its own. */
+function labelOfRow(cells, firstDayColumn) {
+  const texts = cells.slice(0, firstDayColumn).map(cellText);
+  const periods = texts.map(parsePeriods).findLast((found) => found.length > 0) ?? [];
+  return { periods, text: texts.join(' ') };
+}
+
+function readGrid({ header: weekdays, slots, firstRow, element }) {
+  const firstDayColumn = weekdays.findIndex(Boolean);
+  const labels = slots.map((cells, row) => labelOfRow(row < firstRow ? [] : cells, firstDayColumn));
+  const cells = [];
+  const notes = [];
+  for (let row = firstRow; row < slots.length; row++) {
+    for (const { element, column, rowSpan, columnSpan } of ownCells(slots, row)) {
+      const weekday = weekdays[column];
+      if (columnSpan > 2 && weekday !== weekdays[column + columnSpan - 1]) notes.push(element);
+      else if (weekday) {
+        const periods = ascending(labels.slice(row, row + rowSpan).flatMap((label) => label.periods));
+        cells.push({ element, weekday, periods });
+      }
+    }
+  }
+  return { element, cells, notes, bells: labels.flatMap(({ periods, text }) => bellsOfLabel(periods, text)) };
+}
+
+/**
+ * Every week grid of a page, as `{ element, cells, notes, bells }`. A cell is `{ element, weekday, periods }`, with the
+ * periods of the rows that it spans. Notes are the elements that stretch across several days.
+ */
+export function weekGrids(page) {
+  page.grids ??= headedTables(page.tables, weekdayColumns).map(readGrid);
+  return page.grids;
+}
+
+/** The grids whose cells hold a product's markup. If only the rows were saved, the days count from Monday. */
+export function gridsHolding(page, holdsMarkup) {
+  const headed = weekGrids(page).filter((grid) => grid.cells.some((cell) => holdsMarkup(cell.element)));
+  if (headed.length > 0) return headed;
+  return page.tables.flatMap((table) => {
+    const marked = table.slots.flat().filter(({ element }) => !element.holdsTable && holdsMarkup(element));
+    if (marked.length === 0) return [];
+    const width = table.slots.reduce((widest, cells) => Math.max(widest, cells.length), 0);
+    const firstMarked = marked.reduce((first, cell) => Math.min(first, cell.column), width);
+    const monday = Math.min(firstMarked, Math.max(width - 7, labelColumns(table.slots)));
+    const header = Array.from({ length: Math.min(width, monday + 7) }, (_, i) => (i < monday ? null : i - monday + 1));
+    return [readGrid({ ...table, header, firstRow: 0 })];
+  });
+}
+
+const LABEL = /^(?:[上中下]\s?午|晚\s?上|早\s?晨|第?[\d一二三四五六七八九十,、-]{1,8}[大小]?节?(?:[\s(（]|$))/;
+
+function labelColumns(slots) {
+  const firstRow = slots.find((cells) => cells.length >= FEWEST_DAYS) ?? [];
+  return Math.max(
+    firstRow.findIndex((cell) => !LABEL.test(cellText(cell))),
+    0,
+  );
+}

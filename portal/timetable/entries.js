@@ -1,0 +1,39 @@
+// An entry is one item as a page states it: `{ name, type, weekday, periods, weeks, location, teacher, text }`.
+// Any field may be missing. `text` is what the student sees if the entry cannot be read. Two more fields are optional:
+// `clock` (`{ start, end, count }`) stands in for `periods`, and `mayRepeat` marks a mention of a course with no time
+// that is left out when the rest of the page already says the same.
+import { scanTimes } from '../../domain/notation/meetings.js';
+import { range } from '../../domain/timetable/numbers.js';
+import { MAX_FIELD_LENGTH } from '../limits.js';
+import { clockSpanIn } from './bells.js';
+
+const NOTHING =
+  /^(?:[\s\-—/\\.]*|无|暂无|待定|未[排定](?:地点|教室|时间)?|(?:时间)?未安排|不排课|null|none|n\/a|tb[ad])$/i;
+const HIGHEST_PERIOD = 99;
+
+export const statesNothing = (text) => NOTHING.test(text ?? '');
+
+/** The periods from one number to another, which responses give as numbers or strings. */
+export const periodsFrom = (first, last) =>
+  Number(first) >= 1 && Number(last) <= HIGHEST_PERIOD ? range(Number(first), Number(last)) : [];
+
+/** An entry for each meeting in `timeText`, which takes from `entry` whatever the text leaves out. */
+export function entriesAt(timeText, entry) {
+  const text = timeText.slice(0, MAX_FIELD_LENGTH);
+  const times = scanTimes(text);
+  if (times.length === 0) {
+    const clock = entry.weekday && clockSpanIn(text);
+    return [clock ? { ...entry, clock } : { text: entry.text }];
+  }
+  return times.map(({ weekday, periods, weeks, after }) => {
+    const clock = clockSpanIn(after);
+    return {
+      ...entry,
+      weekday: weekday ?? entry.weekday,
+      periods: periods ?? entry.periods,
+      weeks: weeks ?? entry.weeks,
+      location: entry.location?.trim() || (clock ? clock.rest : after),
+      clock,
+    };
+  });
+}
