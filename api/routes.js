@@ -1,16 +1,19 @@
 import { accountRoutes } from './accounts/routes.js';
 import { campusRoutes } from './campus/routes.js';
+import { electiveRoutes } from './electives/routes.js';
 import { feedbackRoutes } from './feedback/routes.js';
 import { openApiDocument } from './http/openApi.js';
 import { inviteRoutes } from './invites/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { newsRoutes } from './news/routes.js';
+import { reviewRoutes } from './reviews/routes.js';
 import { shareRoutes } from './shares/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 
 // Express tries routes in order, so the busiest come first.
 const RESOURCES = [
-  // electives, reviews
+  electiveRoutes,
+  reviewRoutes,
   campusRoutes,
   shiftRoutes,
   newsRoutes,

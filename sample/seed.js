@@ -1,3 +1,4 @@
+import { seedElectives } from './electives/index.js';
 import { seedNews } from './news.js';
 
 /** Fills an empty database with the made-up campus, all or nothing. */
@@ -5,5 +6,5 @@ export const seedSample = (db, { today }) =>
   db.transaction(async (trx) => {
     if (await trx('users').first('id')) return;
     await seedNews(trx);
-    void today;
+    await seedElectives(trx, { today });
   });

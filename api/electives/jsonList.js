@@ -1,0 +1,21 @@
+// Lists put together from items that are already JSON, since writing them out is most of an answer's cost.
+
+const COMMA = Buffer.from(',');
+const OPEN = Buffer.from('{"items":[');
+
+export const jsonBytes = (value) => Buffer.from(JSON.stringify(value));
+
+/** The bytes of `{ items, ...rest }`, where each item is a Buffer of JSON. */
+export function jsonList(items, rest) {
+  const parts = [OPEN];
+  for (const item of items) parts.push(item, COMMA);
+  if (items.length > 0) parts.pop();
+  parts.push(Buffer.from(rest ? `],${JSON.stringify(rest).slice(1)}` : ']}'));
+  return Buffer.concat(parts);
+}
+
+/** Remembers `make(source)` for as long as the source object lives. The mirror replaces whatever changes. */
+export function oncePer(make) {
+  const made = new WeakMap();
+  return (source, ...rest) => made.get(source) ?? made.set(source, make(source, ...rest)).get(source);
+}

@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { TIMES_OF_DAY } from '../../domain/electives/meetings.js';
+import { SORTS } from '../../domain/electives/order.js';
+import { averagesOf } from '../../domain/electives/ratings.js';
+import { searchElectives } from '../../domain/electives/search.js';
+import { MAX_QUERY_LENGTH } from '../../domain/electives/text/textIndex.js';
+import { ASSESSMENTS, MAX_CREDIT, MAX_LENGTHS } from '../../domain/schemas/elective.js';
+import { text, wholeNumber } from '../../domain/schemas/fields.js';
+import { MAX_SCORE } from '../../domain/schemas/review.js';
+import { encodeCursor, pageFields, queryNumber } from '../http/paging.js';
+import { jsonBytes, jsonList, oncePer } from './jsonList.js';
+
+const upTo = (most) => queryNumber(v.pipe(v.number(), v.minValue(0), v.maxValue(most)));
+
+const alternatives = (choice, split) =>
+  v.optional(v.pipe(v.union([v.string(), v.array(v.string())]), v.transform(split), v.array(choice)));
+const repeated = (choice) => alternatives(choice, (given) => [given].flat());
+const repeatedOrJoined = (choice) => alternatives(choice, (given) => String(given).split(','));
+
+export const querySwitch = v.optional(
+  v.pipe(
+    v.picklist(['true', 'false']),
+    v.transform((word) => word === 'true'),
+  ),
+);
+
+/** The fields of a searched list. Its order shifts with every review, so a cursor is an offset. */
+export const searchFields = { q: v.optional(text(MAX_QUERY_LENGTH)), ...pageFields(wholeNumber(0, 2 ** 31)) };
+
+export const cursorAfter = ({ cursor = 0, limit }, total) =>
+  cursor + limit < total ? encodeCursor(cursor + limit) : null;
+
+export const listQuery = v.object({
+  ...searchFields,
+  sort: v.optional(v.picklist(SORTS)),
+  minGrading: v.optional(upTo(MAX_SCORE)),
+  minOverall: v.optional(upTo(MAX_SCORE)),
+  maxWorkload: v.optional(upTo(MAX_SCORE)),
+  enoughReviews: querySwitch,
+  assessment: repeatedOrJoined(v.picklist(ASSESSMENTS)),
+  credit: repeatedOrJoined(upTo(MAX_CREDIT)),
+  department: repeated(text(MAX_LENGTHS.department)),
+  category: repeated(text(MAX_LENGTHS.category)),
+  weekday: repeatedOrJoined(queryNumber(wholeNumber(1, 7))),
+  timeOfDay: repeatedOrJoined(v.picklist(TIMES_OF_DAY)),
+});
+
+export const presentElective = ({ entered: _entered, searchKeys: _searchKeys, ...elective }, summary) => ({
+  ...elective,
+  ...summary,
+  ...averagesOf(summary),
+});
+
+const itemsOf = oncePer((elective) => oncePer((summary) => jsonBytes(presentElective(elective, summary))));
+
+export function listElectives(mirror, query) {
+  const { items, total } = searchElectives(mirror.index, query, { offset: query.cursor, limit: query.limit });
+  const page = items.map(({ elective, summary }) => itemsOf(elective)(summary));
+  return jsonList(page, { nextCursor: cursorAfter(query, total), total });
+}

@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import { adminElectiveRoutes } from './adminRoutes.js';
+import { CatalogueMirror } from './CatalogueMirror.js';
+import { detailReader } from './detail.js';
+import { sendCatalogue, sendRatings } from './feeds.js';
+import { listElectives, listQuery } from './listing.js';
+
+export function electiveRoutes({ db, campus }) {
+  const mirror = new CatalogueMirror(db, campus.bells);
+  const detailOf = detailReader(db, mirror);
+
+  const reading = ({ handle, ...route }) => ({
+    ...route,
+    method: 'get',
+    access: 'public',
+    handle: (...input) => mirror.catchUp().then(() => handle(...input)),
+  });
+
+  return [
+    reading({
+      path: '/electives',
+      summary: 'Search, filter and order the electives',
+      query: listQuery,
+      handle: ({ query }) => listElectives(mirror, query),
+    }),
+    reading({
+      path: '/electives/:id',
+      summary: 'An elective, with its offerings and what its reviews add up to',
+      handle: ({ params }) => detailOf(params.id),
+    }),
+    reading({
+      path: '/catalogue',
+      summary: 'Every elective with its search keys, for searching on the device',
+      handle: (_input, req, res) => sendCatalogue(mirror, req, res),
+    }),
+    reading({
+      path: '/ratings',
+      summary: 'The rating summaries that changed since a version',
+      query: v.object({ since: v.optional(v.string()) }),
+      handle: ({ query }, req, res) => sendRatings(mirror, query.since, req, res),
+    }),
+    ...adminElectiveRoutes(db, mirror),
+  ];
+}

@@ -1,0 +1,36 @@
+// What readers do with other people's reviews: find them helpful, or report them.
+import { say } from '../../domain/schemas/validate.js';
+import { ApiError, notFound } from '../http/errors.js';
+import { changeReviews } from './changes.js';
+import { requeueByReports } from './moderation.js';
+
+const reactTo = (db, reader, reviewId, react) =>
+  changeReviews(db, reader, async (trx) => {
+    const review = await trx('reviews').where({ id: reviewId, hiddenReason: null }).first('authorId');
+    if (!review) throw notFound('review');
+    if (review.authorId === reader.id) throw new ApiError(409, 'ownReview', say('This is your own review'));
+    return react(trx);
+  });
+
+export async function recountVotes(trx, reviewId) {
+  const { helpfulCount } = await trx('votes').where({ reviewId }).count({ helpfulCount: '*' }).first();
+  await trx('reviews').where({ id: reviewId }).update({ helpfulCount });
+  return helpfulCount;
+}
+
+export const setVote = (db, reader, reviewId, voted) =>
+  reactTo(db, reader, reviewId, async (trx) => {
+    const vote = { reviewId, voterId: reader.id };
+    await (voted ? trx('votes').insert(vote).onConflict().ignore() : trx('votes').where(vote).delete());
+    return { helpfulCount: await recountVotes(trx, reviewId), voted };
+  });
+
+/** A reader has one report on a review. Sending it again changes its reason, but does not reopen a closed one. */
+export const reportReview = (db, reader, reviewId, { reason, note }) =>
+  reactTo(db, reader, reviewId, async (trx) => {
+    await trx('reports')
+      .insert({ reviewId, reporterId: reader.id, reason, note, open: true })
+      .onConflict(['reviewId', 'reporterId'])
+      .merge(['reason', 'note']);
+    await requeueByReports(trx, reviewId);
+  });

@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { termKey, text, wholeNumber } from '../../domain/schemas/fields.js';
+import { MAX_TEACHER_LENGTH, REVIEW_ORDERS } from '../../domain/schemas/review.js';
+import { notFound, refuseField } from '../http/errors.js';
+import { pageFields, pageOf } from '../http/paging.js';
+import { electiveOf, presentOwnReview, presentReview, reviewsWithElective } from './present.js';
+
+const ORDER_COLUMNS = { helpful: ['helpfulCount', 'position'], newest: ['position'] };
+
+const cursorNumber = wholeNumber(0, 2 ** 31 - 1);
+
+/** Page fields for a list that is ordered by `count` whole numbers. */
+export const numberedPage = (count) => pageFields(v.strictTuple(Array(count).fill(cursorNumber)));
+
+export const reviewsQuery = v.object({
+  ...pageFields(v.array(cursorNumber)),
+  sort: v.optional(v.picklist(REVIEW_ORDERS), 'helpful'),
+  teacher: v.optional(text(MAX_TEACHER_LENGTH)),
+  term: v.optional(termKey),
+});
+
+export async function requireElective(db, id) {
+  if (!(await db('electives').where({ id }).first('id'))) throw notFound('elective');
+}
+
+/** The visible reviews, and for a signed-in viewer their own hidden one, their votes and their reports. */
+function reviewsSeenBy(db, viewer) {
+  if (!viewer) return db('reviews').whereNull('hiddenReason');
+  const ofViewer = (table, column) => (join) => join.on(`${table}.reviewId`, 'id').andOnVal(column, viewer.id);
+  return db('reviews')
+    .where((either) => either.whereNull('hiddenReason').orWhere('authorId', viewer.id))
+    .leftJoin('votes', ofViewer('votes', 'voterId'))
+    .leftJoin('reports', ofViewer('reports', 'reporterId'))
+    .select('reviews.*', 'voterId', 'reporterId');
+}
+
+export async function listReviews(db, electiveId, viewer, { sort, teacher, term, ...page }) {
+  const columns = ORDER_COLUMNS[sort];
+  if (page.cursor && page.cursor.length !== columns.length) {
+    throw refuseField(400, 'invalid', 'cursor', 'This cursor belongs to another order');
+  }
+  const reviews = reviewsSeenBy(db, viewer).where({ electiveId, ...(teacher && { teacher }), ...(term && { term }) });
+  function present(row) {
+    const mine = row.authorId === viewer?.id;
+    const marks = { mine, voted: Boolean(row.voterId), reported: Boolean(row.reporterId) };
+    return Object.assign(presentReview(row, { toAuthor: mine }), marks);
+  }
+  const list = await pageOf(reviews, page, { columns, present });
+  if (list.items.length === 0) await requireElective(db, electiveId);
+  return list;
+}
+
+export async function ownReview(db, author, electiveId) {
+  const row = await db('reviews').where({ authorId: author.id, electiveId }).first();
+  if (!row) await requireElective(db, electiveId);
+  return row ? presentOwnReview(row) : null;
+}
+
+export const ownReviews = (db, author, page) =>
+  pageOf(reviewsWithElective(db).where('authorId', author.id), page, {
+    columns: ORDER_COLUMNS.newest,
+    present: (row) => ({ ...presentOwnReview(row), elective: electiveOf(row) }),
+  });

@@ -1,0 +1,107 @@
+import * as v from 'valibot';
+import { hidingSchema, MODERATION_VIEWS, reportSchema, reviewSchema } from '../../domain/schemas/review.js';
+import { moderationQueue, settleReview } from './moderation.js';
+import { reportReview, setVote } from './reactions.js';
+import { listReviews, numberedPage, ownReview, ownReviews, reviewsQuery } from './reading.js';
+import { deleteReview, saveReview } from './writing.js';
+
+const authorRoutes = (db) => [
+  {
+    method: 'get',
+    path: '/electives/:id/review',
+    summary: 'Your review of an elective, or null',
+    access: 'user',
+    handle: async ({ params, user }) => ({ review: await ownReview(db, user, params.id) }),
+  },
+  {
+    method: 'put',
+    path: '/electives/:id/review',
+    summary: 'Write your review of an elective, or edit it',
+    access: 'user',
+    body: reviewSchema,
+    handle: ({ params, body, user }) => saveReview(db, user, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/electives/:id/review',
+    summary: 'Delete your review of an elective',
+    access: 'user',
+    handle: ({ params, user }) => deleteReview(db, user, params.id),
+  },
+  {
+    method: 'get',
+    path: '/account/reviews',
+    summary: 'Your reviews, newest first',
+    access: 'user',
+    query: v.object(numberedPage(1)),
+    handle: ({ query, user }) => ownReviews(db, user, query),
+  },
+];
+
+const readerRoutes = (db) => [
+  {
+    method: 'get',
+    path: '/electives/:id/reviews',
+    summary: "An elective's reviews",
+    access: 'optional',
+    query: reviewsQuery,
+    handle: ({ params, query, user }) => listReviews(db, params.id, user, query),
+  },
+  {
+    method: 'put',
+    path: '/reviews/:id/vote',
+    summary: 'Mark a review as helpful',
+    access: 'user',
+    handle: ({ params, user }) => setVote(db, user, params.id, true),
+  },
+  {
+    method: 'delete',
+    path: '/reviews/:id/vote',
+    summary: 'Take back a helpful mark',
+    access: 'user',
+    handle: ({ params, user }) => setVote(db, user, params.id, false),
+  },
+  {
+    method: 'put',
+    path: '/reviews/:id/report',
+    summary: 'Report a review to the moderators',
+    access: 'user',
+    body: reportSchema,
+    handle: ({ params, body, user }) => reportReview(db, user, params.id, body),
+  },
+];
+
+const moderatorRoutes = (db) => [
+  {
+    method: 'get',
+    path: '/admin/reviews',
+    summary: 'The moderation queue, reported reviews first',
+    access: 'admin',
+    query: v.object({ ...numberedPage(2), view: v.optional(v.picklist(MODERATION_VIEWS), 'all') }),
+    handle: ({ query }) => moderationQueue(db, query),
+  },
+  {
+    method: 'post',
+    path: '/admin/reviews/:id/hide',
+    summary: 'Hide a review, with a reason that its author sees',
+    access: 'admin',
+    body: hidingSchema,
+    handle: ({ params, body, user }) => settleReview(db, user, params.id, { hiddenReason: body.reason }),
+  },
+  {
+    method: 'post',
+    path: '/admin/reviews/:id/restore',
+    summary: 'Show a hidden review again',
+    access: 'admin',
+    handle: ({ params, user }) => settleReview(db, user, params.id, { hiddenReason: null }),
+  },
+  {
+    method: 'post',
+    path: '/admin/reviews/:id/dismiss',
+    summary: 'Leave a review as it is, and close its reports',
+    access: 'admin',
+    handle: ({ params, user }) => settleReview(db, user, params.id),
+  },
+];
+
+export const reviewRoutes = ({ db }) => [...readerRoutes(db), ...authorRoutes(db), ...moderatorRoutes(db)];

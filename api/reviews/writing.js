@@ -1,0 +1,48 @@
+// An author's own review: one for each course, and hidden until a moderator says otherwise, whatever the author does.
+import { randomUUID } from 'node:crypto';
+import { REVIEW_FIELDS } from '../../domain/schemas/review.js';
+import { nowIso } from '../db/instants.js';
+import { changeReviews, updateRating } from './changes.js';
+import { REVISED } from './moderation.js';
+import { presentOwnReview } from './present.js';
+import { requireElective } from './reading.js';
+
+async function insertReview(trx, key, content) {
+  await requireElective(trx, key.electiveId);
+  const mark = await trx('hiddenMarks').where(key).first('hiddenReason');
+  if (mark) await trx('hiddenMarks').where(key).delete();
+  const hiding = mark && { ...mark, attention: REVISED };
+  return trx('reviews').insert({ id: randomUUID(), ...key, ...content, ...hiding }, '*');
+}
+
+async function updateReview(trx, { id, hiddenReason }, content) {
+  // A moderator's verdict was on the old text, so those who reported it may report again.
+  await trx('reports').where({ reviewId: id, open: false }).delete();
+  const requeued = hiddenReason !== null && { attention: REVISED };
+  return trx('reviews')
+    .where({ id })
+    .update({ ...content, ...requeued }, '*');
+}
+
+export const saveReview = (db, author, electiveId, fields) =>
+  changeReviews(db, author, async (trx, revision) => {
+    const key = { authorId: author.id, electiveId };
+    const before = await trx('reviews').where(key).first();
+    // A retry of a send whose answer was lost changes nothing, not even the date.
+    if (before && REVIEW_FIELDS.every((field) => before[field] === fields[field])) return presentOwnReview(before);
+
+    const content = { ...fields, updatedAt: nowIso(), position: revision };
+    const [saved] = await (before ? updateReview(trx, before, content) : insertReview(trx, key, content));
+    if (saved.hiddenReason === null) await updateRating(trx, electiveId, revision);
+    return presentOwnReview(saved);
+  });
+
+export const deleteReview = (db, author, electiveId) =>
+  changeReviews(db, author, async (trx, revision) => {
+    const key = { authorId: author.id, electiveId };
+    const review = await trx('reviews').where(key).first('hiddenReason');
+    if (!review) return requireElective(trx, electiveId);
+    await trx('reviews').where(key).delete();
+    if (review.hiddenReason === null) await updateRating(trx, electiveId, revision);
+    else await trx('hiddenMarks').insert({ ...key, ...review });
+  });
