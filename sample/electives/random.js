@@ -1,8 +1,7 @@
-import { randomLcg } from 'd3-random';
-
-/** Seeded choices, so that made-up data is the same on every run. */
+/** Seeded choices (the Park-Miller generator), so that made-up data is the same on every run. */
 export function seededRandom(seed) {
-  const next = randomLcg(seed);
+  let state = seed;
+  const next = () => (state = (state * 48271) % 2147483647) / 2147483647;
   const below = (count) => Math.floor(next() * count);
   return { next, below, chance: (share) => next() < share, pick: (choices) => choices[below(choices.length)] };
 }
