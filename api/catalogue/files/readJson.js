@@ -1,0 +1,86 @@
+import { checkTableSize, ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
+import { MAX_JSON_DEPTH } from '../../../domain/catalogue/limits.js';
+import { say } from '../../../domain/schemas/validate.js';
+
+// A list under one of these keys gives a row for each of its items. Any other list is joined into one cell.
+const ROW_LIST = /^(offerings|sections|classes|schedules?|meetings|arrangements|courses|教学班|上课安排)$/i;
+
+const isNested = (value) => typeof value === 'object' && value !== null;
+
+function checkDepth(depth) {
+  if (depth > MAX_JSON_DEPTH) throw new ImportRefused(say('The JSON is nested deeper than the limit'), MAX_JSON_DEPTH);
+}
+
+/** One document, or one on each line. */
+function parseDocument(text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    try {
+      return text.match(/^.*\S.*$/gm).map((line) => JSON.parse(line));
+    } catch {
+      throw new ImportRefused(say('The JSON is not valid'), error.message);
+    }
+  }
+}
+
+/** The longest list of records, in whatever wrapper: `{ data: { rows: [...] } }`, or an object keyed by code. */
+function findRecords(value, depth = 1) {
+  checkDepth(depth);
+  const children = Object.values(value).filter(isNested);
+  if (Array.isArray(value)) return children;
+  const isRecord = (child) => !Array.isArray(child) && Object.values(child).some((field) => !isNested(field));
+  const isKeyedByCode = Object.keys(value).every((key) => /\d/.test(key)) && children.every(isRecord);
+  if (isKeyedByCode) return Object.entries(value).map(([id, record]) => ({ id, ...record }));
+  return children.map((child) => findRecords(child, depth + 1)).reduce((a, b) => (b.length > a.length ? b : a), []);
+}
+
+/** Fills `cells` by dotted path and collects the lists that give rows of their own. */
+function flatten(value, path, depth, row) {
+  if (!isNested(value)) {
+    const earlier = row.cells.get(path);
+    if (value !== null) row.cells.set(path, earlier ? `${earlier},${value}` : String(value));
+    return;
+  }
+  checkDepth(depth);
+  if (!Array.isArray(value)) {
+    for (const [key, child] of Object.entries(value)) flatten(child, path ? `${path}.${key}` : key, depth + 1, row);
+  } else if (!row.list && ROW_LIST.test(path.split('.').at(-1)) && value.some(isNested)) {
+    row.list = { path, items: value, depth: depth + 1 };
+  } else {
+    for (const item of value) flatten(item, path, depth + 1, row);
+  }
+}
+
+function* rowsOf(record, path = '', depth = 1, inherited = []) {
+  const row = { cells: new Map(inherited) };
+  flatten(record, path, depth, row);
+  checkTableSize(1, row.cells.size);
+  if (!row.list) yield row.cells;
+  for (const item of row.list?.items ?? []) yield* rowsOf(item, row.list.path, row.list.depth, row.cells);
+}
+
+function tabulate(records) {
+  const columns = new Set();
+  const rows = [];
+  for (const record of records) {
+    for (const cells of rowsOf(record)) {
+      for (const path of cells.keys()) columns.add(path);
+      checkTableSize(rows.push(cells), columns.size);
+    }
+  }
+  const header = [...columns];
+  return [header, ...rows.map((cells) => header.map((path) => cells.get(path) ?? ''))];
+}
+
+/** A JSON export as rows under a header of its keys. */
+export function readJson(text) {
+  const document = parseDocument(text);
+  const records = findRecords(document);
+  if (records.length === 0) return tabulate([document]);
+  if (!records.every(Array.isArray)) return tabulate(records);
+  return records.map((cells) => {
+    checkTableSize(records.length, cells.length);
+    return cells.map((cell) => (isNested(cell) ? '' : String(cell ?? '')));
+  });
+}

@@ -1,0 +1,41 @@
+import { ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
+import { bytesIn, MAX_FILE_MEGABYTES } from '../../../domain/catalogue/limits.js';
+import { say } from '../../../domain/schemas/validate.js';
+import { decodeText } from '../../../domain/text/decodeText.js';
+import { readDelimited } from './readDelimited.js';
+import { readJson } from './readJson.js';
+import { readWorkbook } from './readWorkbook.js';
+
+const NOT_A_TABLE = say('This is not a CSV, TSV, .xlsx or JSON file');
+
+export function checkFileSize(size) {
+  if (size > bytesIn(MAX_FILE_MEGABYTES)) {
+    throw new ImportRefused(say('The file is larger than the limit'), `${MAX_FILE_MEGABYTES} MB`);
+  }
+}
+
+function textOf(bytes) {
+  try {
+    return decodeText(bytes);
+  } catch {
+    throw new ImportRefused(NOT_A_TABLE);
+  }
+}
+
+/** A file's sheets of text cells. Its content tells its format, since exports are often misnamed. */
+export async function readSheets(bytes) {
+  checkFileSize(bytes.length);
+  if (bytes.length === 0) throw new ImportRefused(say('The file is empty'));
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === '504b0304') return readWorkbook(bytes);
+  if (signature === 'd0cf11e0') {
+    throw new ImportRefused(say('This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV'));
+  }
+  const text = textOf(bytes);
+  if (text.startsWith('%PDF') || text.slice(0, 1000).includes('\0')) throw new ImportRefused(NOT_A_TABLE);
+  if (/^\s*<[a-z!?]/i.test(text)) {
+    throw new ImportRefused(say('This is a web page. Open it in a spreadsheet and save it as .xlsx or CSV'));
+  }
+  const isJson = /^\s*(\{|\[\s*[[\]{"])/.test(text);
+  return [{ name: '', rows: isJson ? readJson(text) : readDelimited(text) }];
+}

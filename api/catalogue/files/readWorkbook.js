@@ -1,0 +1,78 @@
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import { checkTableSize, ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
+import { bytesIn, MAX_UNPACKED_MEGABYTES } from '../../../domain/catalogue/limits.js';
+import { say } from '../../../domain/schemas/validate.js';
+
+// Deflate expands by about 1,000 at most, so one step cannot pass the limit by much.
+const STEP_BYTES = 8 * 1024;
+const EXCEL_LAST_ROW = 1_048_576;
+const ROW_NUMBER = /<(?:\w+:)?row\s[^<>]*?\br=["']([^"']*)/g;
+const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>(?!<\/)/g;
+const DAMAGED = say('This is not a readable .xlsx workbook. Open it in a spreadsheet and save it as .xlsx or CSV');
+
+/** The workbook's XML parts, counted as they inflate, because an archive can lie about their sizes. */
+function unpack(bytes) {
+  const parts = new Map();
+  let size = 0;
+  const archive = new Unzip((entry) => {
+    if (!/\.(xml|rels)$/.test(entry.name)) return;
+    const chunks = [];
+    parts.set(entry.name, chunks);
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      size += chunk.length;
+      if (size > bytesIn(MAX_UNPACKED_MEGABYTES)) {
+        throw new ImportRefused(say('The workbook unpacks to more than the limit'), `${MAX_UNPACKED_MEGABYTES} MB`);
+      }
+      chunks.push(chunk);
+    };
+    entry.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+    archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
+  }
+  return Object.fromEntries([...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]));
+}
+
+const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** The reader pads each sheet out to its furthest cell, so a few bytes could ask for billions of cells. */
+function checkExtent(parts) {
+  let [rowCount, columnCount] = [0, 0];
+  for (const part of Object.values(parts)) {
+    const xml = part.toString('latin1');
+    let lastRow = 0;
+    for (const [, number] of xml.matchAll(ROW_NUMBER)) {
+      if (!(number <= EXCEL_LAST_ROW)) throw new ImportRefused(DAMAGED);
+    }
+    for (const [, letters, row] of xml.matchAll(FILLED_CELL)) {
+      lastRow = Math.max(lastRow, row);
+      columnCount = Math.max(columnCount, columnNumber(letters));
+    }
+    rowCount += lastRow;
+    checkTableSize(rowCount, columnCount);
+  }
+}
+
+function cellText(value) {
+  // Binary fractions leave tails such as 2.2999999999999998.
+  if (typeof value === 'number') return String(Number(value.toPrecision(15)));
+  if (!(value instanceof Date)) return String(value ?? '');
+  // A time of day is stored as a moment on the calendar's first day.
+  const moment = new Date(Math.round(value / 1000) * 1000).toJSON() ?? '';
+  return value.getUTCFullYear() <= 1904 ? moment.slice(11, 16) : moment.slice(0, 10);
+}
+
+export async function readWorkbook(bytes) {
+  try {
+    const parts = unpack(bytes);
+    checkExtent(parts);
+    // Packed again, so that the reader sees only what was checked.
+    const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(cellText)) }));
+  } catch (error) {
+    throw error instanceof ImportRefused ? error : new ImportRefused(DAMAGED);
+  }
+}

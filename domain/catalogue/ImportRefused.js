@@ -1,0 +1,19 @@
+import { say } from '../schemas/validate.js';
+import { MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from './limits.js';
+
+/** The whole file cannot be imported. `detail` is the limit, line or name that the sentence speaks of. */
+export class ImportRefused extends Error {
+  constructor(sentence, detail = '') {
+    super(detail === '' ? sentence : `${sentence}: ${detail}`);
+    this.sentence = sentence;
+    this.detail = String(detail);
+  }
+}
+
+export function checkTableSize(rowCount, columnCount) {
+  if (rowCount > MAX_ROWS) throw new ImportRefused(say('The file has more rows than the limit'), MAX_ROWS);
+  if (columnCount > MAX_COLUMNS) throw new ImportRefused(say('The file has more columns than the limit'), MAX_COLUMNS);
+  if (rowCount * columnCount > MAX_CELLS) {
+    throw new ImportRefused(say('The file has more cells than the limit'), MAX_CELLS);
+  }
+}

@@ -1,0 +1,62 @@
+import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
+import { codeKey } from './values.js';
+
+const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'description', 'assessment'];
+
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const offeringKey = ({ term, teacher, location, timeText, meetings }) =>
+  JSON.stringify([term, teacher, location, timeText, meetings.map(meetingKey)]);
+
+const meetingKey = ({ weekday, startPeriod, endPeriod, start, end, weeks }) =>
+  [weekday, startPeriod ?? start, endPeriod ?? end, weeks].join(' ');
+
+const distinct = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first);
+
+/** What most sections say. A tie goes by the text, so that the order of the rows does not matter. */
+function commonest(values) {
+  const groups = [...groupBy(values.filter(Boolean), (value) => value).values()];
+  return groups.sort((a, b) => b.length - a.length || (a[0] < b[0] ? -1 : 1))[0]?.[0];
+}
+
+/** The rows of one section, each with one of its meetings, make one offering as long as that fits. */
+function joinMeetings(offerings) {
+  if (offerings.length === 1) return offerings;
+  const listOf = (field, separator) => [...new Set(offerings.map((one) => one[field]))].filter(Boolean).join(separator);
+  const texts = { teacher: listOf('teacher', ', '), location: listOf('location', ', '), timeText: listOf('timeText', '; ') };
+  const meetings = distinct(
+    offerings.flatMap((offering) => offering.meetings),
+    meetingKey,
+  );
+  const fits = Object.entries(texts).every(([field, text]) => text.length <= MAX_LENGTHS[field]);
+  return fits && meetings.length <= MAX_MEETINGS ? [{ term: offerings[0].term, ...texts, meetings }] : offerings;
+}
+
+function offeringsOf(rows) {
+  const sections = groupBy(rows, (row) => (row.section ? `${row.offering.term} ${row.section}` : row.firstRow));
+  const offerings = [...sections.values()].flatMap((section) => joinMeetings(section.map((row) => row.offering)));
+  const saysSomething = ({ term, teacher, location, timeText }) => term || teacher || location || timeText;
+  return distinct(offerings.filter(saysSomething), offeringKey);
+}
+
+function foldCourse(rows) {
+  const stated = COURSE_FIELDS.map((field) => [field, commonest(rows.map(({ course }) => course[field]))]);
+  const course = Object.fromEntries(stated.filter(([, value]) => value));
+  const credits = rows.map((row) => row.course.credit).filter(Boolean);
+  if (credits.length > 0) {
+    course.credit = Math.min(...credits.map(({ lowest }) => lowest));
+    const highest = Math.max(...credits.map((credit) => credit.highest));
+    course.creditMax = highest > course.credit ? highest : null;
+  }
+  return { ...course, offerings: offeringsOf(rows), place: rows[0].place };
+}
+
+/** One course for each code, with only the fields that the file fills. `place` is its first row. */
+export const foldSections = (rows) => [...groupBy(rows, ({ course }) => codeKey(course.code)).values()].map(foldCourse);

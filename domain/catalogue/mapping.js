@@ -1,0 +1,65 @@
+// A mapping gives each field the indexes of the columns that hold it.
+import { say } from '../schemas/validate.js';
+import { headingFinder, IMPORT_FIELDS } from './headings.js';
+import { ImportRefused } from './ImportRefused.js';
+import { columnIndex } from './table.js';
+import { readWeekdays } from './weekdays.js';
+import { CODE_BEFORE_NAME } from './values.js';
+
+const SAMPLE_ROWS = 200;
+const WORKING_DAYS = 5;
+
+function mostly(rows, index, pattern) {
+  const cells = rows.map((row) => row.cells[index]).filter(Boolean);
+  return cells.filter((cell) => pattern.test(cell)).length > cells.length * 0.8;
+}
+
+/** A course number such as 101 names a course only together with its subject. */
+function findCode(find, rows) {
+  const isCourseNumber = (index) => mostly(rows, index, /^[a-z]?\d{1,4}(\.\d+)?[a-z]{0,3}$/i);
+  const [code, subject] = [find('code'), find('subject')];
+  if (code !== undefined && !isCourseNumber(code)) return [code];
+  const number = [find('number'), code].find((index) => index !== undefined && isCourseNumber(index));
+  if (number !== undefined && subject !== undefined && mostly(rows, subject, /^[A-Z][A-Z\d&/_ -]{0,9}$/)) {
+    return [subject, number];
+  }
+  if (code !== undefined) return [code];
+  if (mostly(rows, find('name'), CODE_BEFORE_NAME)) return [find('name')];
+  return [[find('looseCode'), find('number')].find((index) => mostly(rows, index, /^(?=.*\d)[\w .-]{5,20}$/))];
+}
+
+function recognise({ columns, rows }) {
+  const find = headingFinder(columns);
+  const sample = rows.filter((_, index) => index % Math.ceil(rows.length / SAMPLE_ROWS) === 0);
+  const single = Object.fromEntries(IMPORT_FIELDS.filter((field) => field !== 'days').map((f) => [f, find(f)]));
+  const wholeOrParts = (field, ...parts) => (single[field] === undefined ? parts.map(find) : [single[field]]);
+  const days = [...columns.keys()].filter((index) => readWeekdays(columns[index]).length === 1);
+  return {
+    ...Object.fromEntries(Object.entries(single).map(([field, index]) => [field, [index]])),
+    code: findCode(find, sample),
+    term: single.term === undefined ? [] : [find('year'), single.term],
+    location: [find('building'), single.location],
+    periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
+    weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],
+    days: days.length >= WORKING_DAYS ? days : [],
+  };
+}
+
+/** `Subject+Number` names two columns, unless one column has that very name. Nothing names none. */
+function namedColumns(columns, text) {
+  if (text === '') return [];
+  return (columns.includes(text) ? [text] : text.split('+')).map((name) => columnIndex(columns, name.trim()));
+}
+
+/** The recognised columns, overridden by `chosen`, which gives a field's columns by name. */
+export function mapColumns(table, chosen) {
+  const mapping = recognise(table);
+  for (const [field, text] of Object.entries(chosen)) {
+    if (!IMPORT_FIELDS.includes(field)) {
+      throw new ImportRefused(say('There is no such field'), `${field} (${IMPORT_FIELDS.join(', ')})`);
+    }
+    mapping[field] = namedColumns(table.columns, text);
+  }
+  const found = IMPORT_FIELDS.map((field) => [field, mapping[field].filter((index) => index !== undefined)]);
+  return Object.fromEntries(found.filter(([, indexes]) => indexes.length > 0));
+}

@@ -1,0 +1,23 @@
+import { halfWidth } from '../notation/spelling.js';
+import { NAMED_WEEKDAY, parseWeekday } from '../notation/weekday.js';
+import { ascending, range } from '../timetable/numbers.js';
+
+const LETTERS = { m: 1, t: 2, w: 3, r: 4, h: 4, f: 5, s: 6, u: 7 };
+const DAY = new RegExp(`${NAMED_WEEKDAY}|[一二三四五六日]|mo|tu|we|th|fr|sa|su|[mtwrhfsu]`, 'g');
+const BETWEEN_DAYS = /^(?:[\s,/&.+_-]|and|和)*$/;
+const FIRST_TO_LAST = /^(.{1,9}?) ?(?:[-~至到]| to ) ?(.{1,9})$/;
+
+function listedDays(text) {
+  if (!BETWEEN_DAYS.test(text.replace(DAY, ''))) return [];
+  // Where R is Thursday each day has one letter, so SU is the whole weekend.
+  const names = /^[mtw]*r[fsu]*$/.test(text) ? [...text] : (text.match(DAY) ?? []);
+  return ascending(names.map((name) => LETTERS[name] ?? parseWeekday(name)));
+}
+
+/** The days of `MWF`, `TuTh`, `Mon/Wed`, `Mon-Fri` or `周一、三`. Empty if the text holds anything else. */
+export function readWeekdays(text) {
+  const plain = halfWidth(text).trim().toLowerCase();
+  const [first, last] = (FIRST_TO_LAST.exec(plain) ?? []).slice(1).map(listedDays);
+  const isRange = first?.length === 1 && last.length === 1 && (plain.length > 3 || plain === 'm-f');
+  return isRange ? range(first[0], last[0]) : listedDays(plain);
+}
