@@ -48,6 +48,9 @@ program
   .addOption(dataOption())
   .option('--dry-run', 'show what would change, and change nothing')
   .option('--map <field=column>', 'say which column holds a field; can be repeated', collect)
+  .option('--only <column=value>', 'take only the rows with this value, or starting with it; can be repeated', collect)
+  .option('--term <term>', 'the term of rows that name none, such as 2025-2026-1')
+  .option('--archive-missing', 'archive the courses that the file lacks')
   .action(run('./catalogueImport.js', 'catalogueImport'));
 
 program

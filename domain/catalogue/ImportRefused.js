@@ -1,5 +1,5 @@
 import { say } from '../schemas/validate.js';
-import { MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from './limits.js';
+import { bytesIn, MAX_CELLS, MAX_COLUMNS, MAX_FILE_MEGABYTES, MAX_ROWS } from './limits.js';
 
 /** The whole file cannot be imported. `detail` is the limit, line or name that the sentence speaks of. */
 export class ImportRefused extends Error {
@@ -7,6 +7,12 @@ export class ImportRefused extends Error {
     super(detail === '' ? sentence : `${sentence}: ${detail}`);
     this.sentence = sentence;
     this.detail = String(detail);
+  }
+}
+
+export function checkFileSize(size) {
+  if (size > bytesIn(MAX_FILE_MEGABYTES)) {
+    throw new ImportRefused(say('The file is larger than the limit'), `${MAX_FILE_MEGABYTES} MB`);
   }
 }
 

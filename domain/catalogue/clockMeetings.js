@@ -4,7 +4,7 @@ import { halfWidth } from '../notation/spelling.js';
 import { clockTimeOf } from '../time/clock.js';
 import { readWeekdays } from './weekdays.js';
 
-const CLOCK = '(\\d{1,2})(?:[:.]?([0-5]\\d)(?::00)?)? ?(?:([ap])(?:\\.?m\\.?)?(?![a-z]))?';
+const CLOCK = '(\\d{1,2})(?:[:.]?([0-5]\\d)(?::\\d\\d)?)? ?(?:([ap])(?:\\.?m\\.?)?(?![a-z]))?';
 const CLOCK_RANGE = new RegExp(`(?<![\\d:-])${CLOCK} ?(?:[-~至]|to) ?${CLOCK}(?![\\d-])`, 'gi');
 const NOON = 12 * 60;
 // Without AM or PM, an hour before this one is in the afternoon.

@@ -30,7 +30,11 @@ function commonest(values) {
 function joinMeetings(offerings) {
   if (offerings.length === 1) return offerings;
   const listOf = (field, separator) => [...new Set(offerings.map((one) => one[field]))].filter(Boolean).join(separator);
-  const texts = { teacher: listOf('teacher', ', '), location: listOf('location', ', '), timeText: listOf('timeText', '; ') };
+  const texts = {
+    teacher: listOf('teacher', ', '),
+    location: listOf('location', ', '),
+    timeText: listOf('timeText', '; '),
+  };
   const meetings = distinct(
     offerings.flatMap((offering) => offering.meetings),
     meetingKey,
@@ -55,8 +59,9 @@ function foldCourse(rows) {
     const highest = Math.max(...credits.map((credit) => credit.highest));
     course.creditMax = highest > course.credit ? highest : null;
   }
-  return { ...course, offerings: offeringsOf(rows), place: rows[0].place };
+  const otherName = rows.find((row) => row.course.name !== course.name);
+  return { course: { ...course, offerings: offeringsOf(rows) }, place: rows[0].place, otherName };
 }
 
-/** One course for each code, with only the fields that the file fills. `place` is its first row. */
+/** One course for each code, with only the fields that the file fills. `otherName` is a row that names it otherwise. */
 export const foldSections = (rows) => [...groupBy(rows, ({ course }) => codeKey(course.code)).values()].map(foldCourse);

@@ -9,8 +9,8 @@ const HEADINGS = {
   altName: `课程英文名称 课程英文名 英文名称 英文课程名称 英文名 英文课名 課程英文名稱 英文課名 englishname englishtitle coursenameen
     nameen enname titleen kcywmc ywkcm altname`,
   credit: `学分 课程学分 学分数 总学分 學分 學分數 credit credits credithours credithrs coursecredits coursecredit creditpoints units
-    unit ects xf mincredits minimumcredits creditmin minunits minimumunits unitsminimum modulecredit cr cred points 课时学分 学时学分`,
-  creditMax: '最高学分 学分上限 creditmax maxcredits maximumcredits maxunits maximumunits unitsmaximum',
+    unit ects xf mincredit mincredits minimumcredits creditmin minunits minimumunits unitsminimum modulecredit cr cred points 课时学分 学时学分`,
+  creditMax: '最高学分 学分上限 creditmax maxcredit maxcredits maximumcredits maxunits maximumunits unitsmaximum',
   department: `开课学院 开课院系 开课单位 开课部门 开课系所 开课院部 开课系 开设单位 承担单位 開課單位 開課系所 kkxymc kkdwmc kkbmmc kkyxmc
     kkxy kkdw kkyx kkxsmc 院系 学院 院系名称 学院名称 所属院系 所属学院 系所 departmentname department dept deptname offeringdepartment
     academicunit school faculty college offeredby subjectdescription subjectarea subject subj`,
@@ -22,17 +22,18 @@ const HEADINGS = {
     assessmenttype`,
   term: `学年学期 开课学年学期 学年度学期 學年學期 xnxq xnxqmc xnxqdm 学期 开课学期 學期 term semester termname termdescription yearterm`,
   section: `选课课号 教学班号 教学班编号 教学班代码 课序号 课程序号 班号 教学班 教学班名称 课堂号 jxbid jxbmc kxh crn classnbr classnumber
-    section sectionnumber sec classsection`,
+    section sectionnumber sectionnum sectionno classno sec classsection`,
   teacher: `任课教师 任课老师 授课教师 上课教师 主讲教师 授课老师 教师姓名 教师名称 开课教师 教师 老师 授課教師 任課教師 教師 skjs jsxm rkjs
     teaxms instructors instructor instructorname primaryinstructor teacher teachers teachername lecturer lecturers professor`,
   location: `上课地点 教学地点 授课地点 上课教室 教室名称 教室 地点 场地名称 上課地點 上課教室 skdd jxdd cdmc jsmc location venue classroom
     room roomnumber place facility`,
   time: `上课时间 上课时间地点 上课时间及地点 上课时间与地点 时间地点 授课时间 教学时间 课程安排 教学安排 排课信息 上课信息 上课安排 星期节次
     上課時間 教室與上課時間 sksj sksjdd pksjdd timetext meetingtimes meetingtime meetingpattern meetingpatterns daystimes
-    daysandtimes daytime classtime schedule 时间 time times`,
-  weekday: '星期 上课星期 星期几 周几 xqj skxq daysofweek dayofweek meetingdays days day weekday weekdays',
+    daysandtimes daytime classtime scheduletime schedule 时间 time times`,
+  weekday: '星期 上课星期 星期几 周几 上课工作日 xqj skxq daysofweek dayofweek meetingdays days day weekday weekdays',
   periods: '节次 上课节次 节数 節次 jc skjc periods period',
-  weeks: '起止周 上课周次 周次 起止周次 起始结束周 开课周 开课周次 教学周 上课周 週次 qsjsz skzc zcd weeks teachingweeks week',
+  weeks:
+    '起止周 上课周次 周次 起止周次 起始结束周 开课周 开课周次 教学周 上课周 上课周期 週次 qsjsz skzc zcd weeks teachingweeks scheduleweek week',
   start: '开始时间 上课开始时间 starttime begintime meetingtimestart mtgstart timestart start begin from',
   end: '结束时间 下课时间 上课结束时间 endtime meetingtimeend mtgend timeend end to',
 };

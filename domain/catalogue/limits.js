@@ -4,5 +4,6 @@ export const MAX_ROWS = 50_000;
 export const MAX_COLUMNS = 200;
 export const MAX_CELLS = 3_000_000;
 export const MAX_JSON_DEPTH = 8;
+export const MAX_JSON_CONTAINERS = 500_000;
 
 export const bytesIn = (megabytes) => megabytes * 1024 * 1024;

@@ -3,41 +3,58 @@ import { say } from '../schemas/validate.js';
 import { headingFinder, IMPORT_FIELDS } from './headings.js';
 import { ImportRefused } from './ImportRefused.js';
 import { columnIndex } from './table.js';
-import { readWeekdays } from './weekdays.js';
+import { readTimeText } from './times.js';
 import { CODE_BEFORE_NAME } from './values.js';
+import { readWeekdays } from './weekdays.js';
 
 const SAMPLE_ROWS = 200;
 const WORKING_DAYS = 5;
 
-function mostly(rows, index, pattern) {
+function mostly(rows, index, holds) {
   const cells = rows.map((row) => row.cells[index]).filter(Boolean);
-  return cells.filter((cell) => pattern.test(cell)).length > cells.length * 0.8;
+  return cells.filter(holds).length > cells.length * 0.8;
 }
+
+const like = (pattern) => (cell) => pattern.test(cell);
+
+// Where no heading names these, their cells still give them away.
+const TELLTALES = {
+  time: (cell) => readTimeText(cell).length > 0,
+  weekday: (cell) => /^(星期|周).$|^[a-z]{3,6}day$/i.test(cell) && readWeekdays(cell).length === 1,
+  weeks: like(/^第?\d{1,2}-[\d,-]{1,40}周/),
+};
+const NOT_A_CLASS = /考|exam|final|office/i;
 
 /** A course number such as 101 names a course only together with its subject. */
 function findCode(find, rows) {
-  const isCourseNumber = (index) => mostly(rows, index, /^[a-z]?\d{1,4}(\.\d+)?[a-z]{0,3}$/i);
+  const isCourseNumber = (index) => mostly(rows, index, like(/^[a-z]?\d{1,4}(\.\d+)?[a-z]{0,3}$/i));
   const [code, subject] = [find('code'), find('subject')];
   if (code !== undefined && !isCourseNumber(code)) return [code];
   const number = [find('number'), code].find((index) => index !== undefined && isCourseNumber(index));
-  if (number !== undefined && subject !== undefined && mostly(rows, subject, /^[A-Z][A-Z\d&/_ -]{0,9}$/)) {
+  if (number !== undefined && subject !== undefined && mostly(rows, subject, like(/^[A-Z][A-Z\d&/_ -]{0,9}$/))) {
     return [subject, number];
   }
   if (code !== undefined) return [code];
-  if (mostly(rows, find('name'), CODE_BEFORE_NAME)) return [find('name')];
-  return [[find('looseCode'), find('number')].find((index) => mostly(rows, index, /^(?=.*\d)[\w .-]{5,20}$/))];
+  if (mostly(rows, find('name'), like(CODE_BEFORE_NAME))) return [find('name')];
+  return [[find('looseCode'), find('number')].find((index) => mostly(rows, index, like(/^(?=.*\d)[\w .-]{5,20}$/)))];
 }
 
 function recognise({ columns, rows }) {
   const find = headingFinder(columns);
   const sample = rows.filter((_, index) => index % Math.ceil(rows.length / SAMPLE_ROWS) === 0);
   const single = Object.fromEntries(IMPORT_FIELDS.filter((field) => field !== 'days').map((f) => [f, find(f)]));
+  for (const [field, isTelltale] of Object.entries(TELLTALES)) {
+    const isFree = (index) => !Object.values(single).includes(index) && !NOT_A_CLASS.test(columns[index]);
+    single[field] ??= [...columns.keys()].find((index) => isFree(index) && mostly(sample, index, isTelltale));
+  }
   const wholeOrParts = (field, ...parts) => (single[field] === undefined ? parts.map(find) : [single[field]]);
   const days = [...columns.keys()].filter((index) => readWeekdays(columns[index]).length === 1);
   return {
     ...Object.fromEntries(Object.entries(single).map(([field, index]) => [field, [index]])),
     code: findCode(find, sample),
     term: single.term === undefined ? [] : [find('year'), single.term],
+    // An export from a web page can hold the caption of a link in place of the section's number.
+    section: mostly(sample, single.section, like(/\w/)) ? [single.section] : [],
     location: [find('building'), single.location],
     periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
     weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],

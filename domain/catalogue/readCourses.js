@@ -1,5 +1,4 @@
 import { parseTermKey } from '../notation/term.js';
-import { MAX_OFFERINGS } from '../schemas/elective.js';
 import { say } from '../schemas/validate.js';
 import { foldSections } from './foldSections.js';
 import { mapColumns } from './mapping.js';
@@ -7,7 +6,13 @@ import { rowReader } from './rowReader.js';
 import { describeColumns, rowFilter, tableOf } from './table.js';
 
 const REQUIRED_FIELDS = ['code', 'name'];
-const SECTION_FIELDS = ['section', 'teacher', 'location', 'time', 'weekday', 'periods', 'start', 'days'];
+// The columns that each of an offering's texts comes from.
+const SOURCES = {
+  teacher: ['teacher'],
+  location: ['location'],
+  timeText: ['time', 'weekday', 'periods', 'start', 'days'],
+};
+const SECTION_FIELDS = ['section', ...Object.values(SOURCES).flat()];
 const OFFERING_FIELDS = [...SECTION_FIELDS, 'end', 'weeks'];
 const LONGEST_QUOTE = 120;
 
@@ -44,24 +49,24 @@ function readRows(table, mapping, { only, term, fileName }) {
   const readRow = rowReader(table.columns, mapping, statedTerm);
   const isWanted = rowFilter(table, only);
   const wanted = fillMergedCells(table.rows, mapping).filter(({ cells }) => isWanted(cells));
-  const [sections, refused, warnings, refusedCodes] = [[], [], [], []];
+  const [sections, refused, warnings] = [[], [], []];
   for (const { place, cells, firstRow } of wanted) {
     const read = readRow(cells);
     if (read?.refusal) {
-      refused.push(noteAt(place, read.refusal));
-      refusedCodes.push(read.code);
+      refused.push({ ...noteAt(place, read.refusal), code: read.code });
     } else if (read) {
       sections.push({ ...read, place, firstRow });
       warnings.push(...read.warnings.map((warning) => noteAt(place, warning)));
     }
   }
-  const courses = foldSections(sections).filter(({ offerings, place, code }) => {
-    if (offerings.length <= MAX_OFFERINGS) return true;
-    refused.push(noteAt(place, { sentence: say('There are too many offerings'), value: code }));
-    refusedCodes.push(code);
-    return false;
+  const courses = foldSections(sections).map(({ course, place, otherName }) => {
+    if (otherName) {
+      const value = `${course.code} ${otherName.course.name}`;
+      warnings.push(noteAt(otherName.place, { sentence: say('Other rows give this code another name'), value }));
+    }
+    return { ...course, place };
   });
-  return { wantedRowCount: wanted.length, courses, refused, warnings, refusedCodes };
+  return { wantedRowCount: wanted.length, courses, refused, warnings };
 }
 
 /**
@@ -77,10 +82,11 @@ export function readCourses(sheets, { map = {}, only = [], term = null, fileName
     columns: describeColumns(table),
     mapping: Object.fromEntries(named),
     unmapped,
+    offeringFields: Object.keys(SOURCES).filter((field) => SOURCES[field].some((source) => mapping[source])),
     skippedSheets: table.skippedSheets,
     rowCount: table.rows.length,
     ...(unmapped.length > 0
-      ? { wantedRowCount: 0, courses: [], refused: [], warnings: [], refusedCodes: [] }
+      ? { wantedRowCount: 0, courses: [], refused: [], warnings: [] }
       : readRows(table, mapping, { only, term, fileName })),
   };
 }

@@ -20,8 +20,15 @@ function remembering(read) {
   };
 }
 
-/** An academic year is often written by its first year alone, beside the term's number. */
-const readTerm = (text) => parseTermKey(text.replace(/^(20\d\d) (?=[1-3]$)/, (_, year) => `${year}-${+year + 1}-`));
+/** Beside a term's number, an academic year is often cut short: `2025` or `25-26` for 2025-2026. */
+const readTerm = (text) =>
+  parseTermKey(text) ??
+  parseTermKey(
+    text
+      .replace(/^(20\d\d) (?=[1-3]$)/, (_, year) => `${year}-${+year + 1}-`)
+      .replace(/\b(?=\d\d-\d\d\b)/g, '20')
+      .replace('/', ' '),
+  );
 
 /** A column of "time and place" has each room after its time. */
 const roomsIn = (timeText) => [...new Set(scanTimes(timeText).map(({ after }) => after))].filter(Boolean).join(', ');
@@ -84,7 +91,10 @@ export function rowReader(columns, mapping, defaultTerm) {
       category: fitted('category'),
       description: fitted('description', textOf('description')),
       assessment: readAssessment(lineOf('assessment')),
-      credit: credit && { lowest: credit.lowest, highest: Math.max(credit.highest, creditIn('creditMax')?.highest ?? 0) },
+      credit: credit && {
+        lowest: credit.lowest,
+        highest: Math.max(credit.highest, creditIn('creditMax')?.highest ?? 0),
+      },
     };
 
     const termText = lineOf('term');
@@ -94,7 +104,8 @@ export function rowReader(columns, mapping, defaultTerm) {
       ...Object.fromEntries(TIME_FIELDS.map((field) => [field, textOf(field).slice(0, 2 * MAX_LENGTHS.timeText)])),
       days: dayColumns.flatMap(({ index, weekday }) => (weekday ? { weekday, cell: cells[index] ?? '' } : [])),
     });
-    if (timeText && meetings.length === 0) warn(say('The time could not be read and is kept as text'), timeText);
+    if (/\d|节/.test(timeText) && meetings.length === 0)
+      warn(say('The time could not be read and is kept as text'), timeText);
     const hasRoomsInTime = !mapping.location && meetings[0]?.startPeriod;
     const offering = {
       term,

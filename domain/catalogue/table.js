@@ -5,7 +5,7 @@ import { ImportRefused } from './ImportRefused.js';
 
 export const HEADER_SEARCH_ROWS = 30;
 
-const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|[\u200b\ufeff]/gu;
+const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|[\p{Cs}\u200b\ufeff]/gu;
 const KEPT_AS_TEXT = /^="(.*)"$|^'(?=[\d=+\-@])(.*)$/s;
 
 /** A cell without padding, invisible characters or the wrappers that make a spreadsheet keep it as text. */

@@ -35,7 +35,9 @@ export function readTimeText(text) {
 }
 
 function dayText(cell, wording) {
-  const days = /^[1-7]([ ,，、]+[1-7])*$|^0[1-7]$/.test(cell) ? cell.match(/[1-7]/g).map(parseWeekday) : readWeekdays(cell);
+  const days = /^[1-7]([ ,，、]+[1-7])*$|^0[1-7]$/.test(cell)
+    ? cell.match(/[1-7]/g).map(parseWeekday)
+    : readWeekdays(cell);
   return days.length > 0 ? days.map((day) => wording.days[day - 1]).join(',') : cell;
 }
 
@@ -54,7 +56,9 @@ function dayColumnTexts(days, wording) {
   if (held.every(({ cell, weekday }) => TICK.test(cell) || cell === '1' || readWeekdays(cell)[0] === weekday)) {
     return { weekday: held.map(({ weekday }) => wording.days[weekday - 1]).join(',') };
   }
-  return { time: held.map(({ cell, weekday }) => `${wording.days[weekday - 1]} ${periodText(cell, wording)}`).join('; ') };
+  return {
+    time: held.map(({ cell, weekday }) => `${wording.days[weekday - 1]} ${periodText(cell, wording)}`).join('; '),
+  };
 }
 
 const spaced = (...parts) => parts.filter(Boolean).join(' ');
@@ -73,8 +77,14 @@ export function readTimes({ days, ...columns }, wording) {
   const statesWeeks = readTimeText(time).some((meeting) => meeting.weeks.length > 0);
   if (statesWeeks) return { timeText: time, meetings: readTimeText(time) };
   const lines = inStep([weekday, periods, start, end, time, weeks]).map(([day, period, from, to, rest, week]) => {
-    const clock = period ? '' : [from, to].filter(Boolean).join('-');
-    const when = spaced(dayText(day, wording), periodText(period, wording), clock, day ? periodText(rest, wording) : rest);
+    // Some exports mark a class with no time by the same start and end.
+    const clock = period || from === to ? '' : [from, to].filter(Boolean).join('-');
+    const when = spaced(
+      dayText(day, wording),
+      periodText(period, wording),
+      clock,
+      day ? periodText(rest, wording) : rest,
+    );
     return when && spaced(when, weekText(week, wording));
   });
   const timeText = lines.filter(Boolean).join('; ');

@@ -1,5 +1,5 @@
 import { checkTableSize, ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
-import { MAX_JSON_DEPTH } from '../../../domain/catalogue/limits.js';
+import { MAX_JSON_CONTAINERS, MAX_JSON_DEPTH } from '../../../domain/catalogue/limits.js';
 import { say } from '../../../domain/schemas/validate.js';
 
 // A list under one of these keys gives a row for each of its items. Any other list is joined into one cell.
@@ -13,6 +13,10 @@ function checkDepth(depth) {
 
 /** One document, or one on each line. */
 function parseDocument(text) {
+  // An object costs far more memory than the two bytes that can write it.
+  if (text.length - text.replace(/[[{]/g, '').length > MAX_JSON_CONTAINERS) {
+    throw new ImportRefused(say('The JSON has more objects and lists than the limit'), MAX_JSON_CONTAINERS);
+  }
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -1,5 +1,4 @@
-import { ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
-import { bytesIn, MAX_FILE_MEGABYTES } from '../../../domain/catalogue/limits.js';
+import { checkFileSize, ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
 import { say } from '../../../domain/schemas/validate.js';
 import { decodeText } from '../../../domain/text/decodeText.js';
 import { readDelimited } from './readDelimited.js';
@@ -7,12 +6,6 @@ import { readJson } from './readJson.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const NOT_A_TABLE = say('This is not a CSV, TSV, .xlsx or JSON file');
-
-export function checkFileSize(size) {
-  if (size > bytesIn(MAX_FILE_MEGABYTES)) {
-    throw new ImportRefused(say('The file is larger than the limit'), `${MAX_FILE_MEGABYTES} MB`);
-  }
-}
 
 function textOf(bytes) {
   try {

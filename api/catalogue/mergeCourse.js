@@ -1,0 +1,48 @@
+import { groupBy, offeringKey } from '../../domain/catalogue/foldSections.js';
+import { offeringsMark } from '../electives/entered.js';
+
+const OFFERING_FIELD_COUNT = 3;
+
+/** A file without, say, a time column leaves the times alone: stored offerings that agree with it stand for its own. */
+function completeOfferings(incoming, stored, fields) {
+  if (fields.length === OFFERING_FIELD_COUNT) return incoming;
+  const statedPart = (offering) => JSON.stringify(fields.map((field) => offering[field]));
+  const agreeing = groupBy(stored, statedPart);
+  return [...new Set(incoming.flatMap((offering) => agreeing.get(statedPart(offering)) ?? [offering]))];
+}
+
+function mergeOfferings(stored, course, offeringFields, record) {
+  const terms = groupBy(stored.offerings, ({ term }) => term);
+  const incoming = groupBy(course.offerings, ({ term }) => term);
+  // Offerings with no term stand for every term, so they give way once a file names one.
+  if (incoming.size > 0 && !incoming.has(null) && offeringFields.length > 0) incoming.set(null, []);
+  for (const [term, stated] of incoming) {
+    const before = terms.get(term) ?? [];
+    const after = completeOfferings(stated, before, offeringFields);
+    const [oldKeys, newKeys] = [before, after].map((offerings) => new Set(offerings.map(offeringKey)));
+    const added = [...newKeys].filter((key) => !oldKeys.has(key)).length;
+    const removed = [...oldKeys].filter((key) => !newKeys.has(key)).length;
+    if (added + removed === 0) continue;
+    if (record(offeringsMark(term), { field: 'offerings', term, added, removed })) terms.set(term, after);
+  }
+  return [...terms.values()].flat();
+}
+
+/**
+ * A stored elective with what the file states of it. `changes` lists what that alters, and `kept` what it
+ * would have altered had an administrator not entered it.
+ */
+export function mergeCourse(stored, course, offeringFields) {
+  const [changes, kept] = [[], []];
+  const record = (mark, difference) => {
+    const isFree = !stored.entered.includes(mark);
+    (isFree ? changes : kept).push(difference);
+    return isFree;
+  };
+  const elective = { ...stored, offerings: mergeOfferings(stored, course, offeringFields, record) };
+  const { code, offerings, place, ...stated } = course;
+  for (const [field, to] of Object.entries({ archived: false, ...stated })) {
+    if (to !== stored[field] && record(field, { field, from: stored[field], to })) elective[field] = to;
+  }
+  return { elective, changes, kept };
+}

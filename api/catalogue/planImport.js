@@ -1,0 +1,59 @@
+import { codeKey } from '../../domain/catalogue/values.js';
+import { electiveSchema } from '../../domain/schemas/elective.js';
+import { validate } from '../../domain/schemas/validate.js';
+import { mergeCourse } from './mergeCourse.js';
+
+const labelOf = ({ code, name }) => ({ code, name });
+
+/** A spreadsheet drops the leading zeros of a code, which must not part a course from its reviews. */
+const zerolessKey = ({ code, name }) => `${code.replace(/^0+/, '')} ${name}`;
+
+/** Gives each course's stored elective, and leaves in `unmatched` those that the file lacks. */
+function matchCourses(stored, courses) {
+  const byCode = new Map(stored.map((elective) => [codeKey(elective.code), elective]));
+  const exactly = new Map(stored.map((elective) => [elective.code, elective]));
+  const matches = courses.map(({ code }) => exactly.get(code) ?? byCode.get(codeKey(code)));
+  const unmatched = new Set(stored);
+  matches.forEach((match) => unmatched.delete(match));
+  const byZeroless = new Map([...unmatched].map((elective) => [zerolessKey(elective), elective]));
+  courses.forEach((course, index) => {
+    const match = byZeroless.get(zerolessKey(course));
+    if (!matches[index] && unmatched.delete(match)) matches[index] = match;
+  });
+  return { matches, unmatched };
+}
+
+/** What importing a read file into the `stored` electives comes to: the electives to save, and lists for a preview. */
+export function planImport(stored, { courses, offeringFields, refused }, { archiveMissing }) {
+  const { matches, unmatched } = matchCourses(stored, courses);
+  const toSave = [];
+  const lists = { added: [], changed: [], unchanged: [], kept: [], missing: [], archived: [], refused: [...refused] };
+
+  function save(elective, { code, place }) {
+    const { value, problems } = validate(electiveSchema, elective);
+    if (value) toSave.push(elective.id ? { ...value, id: elective.id, entered: elective.entered } : value);
+    else lists.refused.push({ ...place, code, value: code, sentence: Object.values(problems)[0].sentence });
+    return Boolean(value);
+  }
+
+  courses.forEach((course, index) => {
+    if (!matches[index]) {
+      if (save(course, course)) lists.added.push({ ...labelOf(course), offeringCount: course.offerings.length });
+      return;
+    }
+    const { elective, changes, kept } = mergeCourse(matches[index], course, offeringFields);
+    if (kept.length > 0) lists.kept.push({ ...labelOf(elective), changes: kept });
+    if (changes.length === 0) lists.unchanged.push(labelOf(elective));
+    else if (save(elective, course)) lists.changed.push({ ...labelOf(elective), changes });
+  });
+
+  // A course whose row was refused is not missing from the file.
+  const refusedCodes = new Set(refused.map(({ code }) => codeKey(code)));
+  for (const elective of unmatched) {
+    if (elective.archived || refusedCodes.has(codeKey(elective.code))) continue;
+    const isArchived = archiveMissing && !elective.entered.includes('archived');
+    lists[isArchived ? 'archived' : 'missing'].push(labelOf(elective));
+    if (isArchived) toSave.push({ ...elective, archived: true });
+  }
+  return { toSave, lists };
+}
