@@ -7,8 +7,8 @@ import { say } from '../../../domain/schemas/validate.js';
 // Deflate expands by about 1,000 at most, so one step cannot pass the limit by much.
 const STEP_BYTES = 8 * 1024;
 const EXCEL_LAST_ROW = 1_048_576;
-const ROW_NUMBER = /<(?:\w+:)?row\s[^<>]*?\br=["']([^"']*)/g;
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>(?!<\/)/g;
+const ROW_NUMBER = /<(?:[^\s<>:]+:)?row\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<]*)/g;
+const FILLED_CELL = /<(?:[^\s<>:]+:)?c\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<]*)["'][^<>]*(?<!\/)>(?!<\/)/g;
 const DAMAGED = say('This is not a readable .xlsx workbook. Open it in a spreadsheet and save it as .xlsx or CSV');
 
 /** The workbook's XML parts, counted as they inflate, because an archive can lie about their sizes. */
@@ -41,13 +41,15 @@ const columnNumber = (letters) => [...letters].reduce((number, letter) => number
 /** The reader pads each sheet out to its furthest cell, so a few bytes could ask for billions of cells. */
 function checkExtent(parts) {
   let [rowCount, columnCount] = [0, 0];
-  for (const part of Object.values(parts)) {
+  for (const part of Object.values(parts).filter((bytes) => bytes.includes('sheetData'))) {
     const xml = part.toString('latin1');
     let lastRow = 0;
     for (const [, number] of xml.matchAll(ROW_NUMBER)) {
       if (!(number <= EXCEL_LAST_ROW)) throw new ImportRefused(DAMAGED);
     }
-    for (const [, letters, row] of xml.matchAll(FILLED_CELL)) {
+    for (const [, address] of xml.matchAll(FILLED_CELL)) {
+      const [, letters, row] = /^([A-Z]+)(\d+)$/.exec(address) ?? [];
+      if (!row) throw new ImportRefused(DAMAGED);
       lastRow = Math.max(lastRow, row);
       columnCount = Math.max(columnCount, columnNumber(letters));
     }

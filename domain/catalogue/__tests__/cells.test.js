@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readTimeText } from '../times.js';
+import { readAssessment, readCredit } from '../values.js';
+import { readWeekdays } from '../weekdays.js';
+
+function checkAll(read, cases) {
+  for (const [text, expected] of cases) assert.deepEqual(read(text), expected, text);
+}
+
+test('credits are numbers or ranges, in prose or not', () => {
+  const credit = (text) => Object.values(readCredit(text) ?? {});
+  checkAll(credit, [
+    ['2.0', [2, 2]],
+    ['0', [0, 0]],
+    ['2,5', [2.5, 2.5]],
+    ['１.５学分', [1.5, 1.5]],
+    ['3 hours.', [3, 3]],
+    ['1 TO 4 hours.', [1, 4]],
+    ['3 OR 4 hours.', [3, 4]],
+    ['1-5, max. 10', [1, 5]],
+    ['5 ECTS', [5, 5]],
+    ['3(2-2)', [3, 3]],
+    ['3-0-3', []],
+    ['4-Jan', []],
+    ['-2', []],
+    ['variable', []],
+  ]);
+});
+
+test('an assessment is known by its words', () => {
+  checkAll(readAssessment, [
+    ['闭卷考试', 'exam'],
+    ['课程论文', 'paper'],
+    ['Group project', 'project'],
+    ['Essay and exam', 'mixed'],
+    ['Essay, no final exam', 'paper'],
+    ['考查', null],
+  ]);
+});
+
+test('weekdays are read from letters, names and ranges', () => {
+  checkAll(readWeekdays, [
+    ['MTWRF', [1, 2, 3, 4, 5]],
+    ['TTh', [2, 4]],
+    ['TuTh', [2, 4]],
+    ['RSU', [4, 6, 7]],
+    ['Su', [7]],
+    ['M-W-F', [1, 3, 5]],
+    ['Mon/Wed', [1, 3]],
+    ['Tue-Thu', [2, 3, 4]],
+    ['周一、三', [1, 3]],
+    ['Online', []],
+  ]);
+});
+
+test('clock times are read with or without AM and PM', () => {
+  const times = (text) => readTimeText(text).map(({ weekday, start, end }) => `${weekday} ${start}-${end}`);
+  checkAll(times, [
+    ['MW 09:00 AM-10:50 AM', ['1 09:00-10:50', '3 09:00-10:50']],
+    ['F 11-12:15pm', ['5 11:00-12:15']],
+    ['R 6:30-8:00', ['4 18:30-20:00']],
+    ['Tue 0900-0950; Thu 2-4pm', ['2 09:00-09:50', '4 14:00-16:00']],
+    ['10:00-11:30 Sat', ['6 10:00-11:30']],
+    ['周三 18:30～20:05', ['3 18:30-20:05']],
+    ['Mon 25:00-26:00', []],
+    ['10:00-11:30', []],
+  ]);
+  assert.deepEqual(readTimeText('1-3周 周三 18:30-20:05')[0].weeks, [1, 2, 3]);
+});
+
+test('a time past the longest day or semester is not a meeting', () => {
+  checkAll(readTimeText, [
+    ['星期一第17-18节', []],
+    ['星期一第1-2节{1-40周}', []],
+  ]);
+});

@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readingOptions } from '../importOptions.js';
+import { readCourses } from '../readCourses.js';
+
+const read = (lines, options = {}) =>
+  readCourses([{ name: '', rows: lines.map((line) => line.split('|')) }], readingOptions(options));
+
+const codesOf = (...input) => read(...input).courses.map(({ code }) => code);
+
+const timesOf = ({ meetings }) =>
+  meetings.map((one) => `${one.weekday}:${one.startPeriod}-${one.endPeriod}:${one.weeks}`);
+
+test('sections fold into one course, with the credit range that they span', () => {
+  const { courses } = read([
+    'Year|Term|Subject|Number|Name|Credit Hours|CRN|Days|Start Time|End Time|Building|Room|Instructors',
+    '2026|Fall|GEO|100|Rocks &amp; Fossils|3 hours.|1|M|09:00 AM|09:50 AM|Kiln Hall|12|Marsh, I',
+    '2026|Fall|GEO|100|Rocks &amp; Fossils|3 hours.|1|R|01:00 PM|02:50 PM|Kiln Hall|12|Marsh, I',
+    '2026|Fall|geo|100|Rocks &amp; Fossils|4 hours.|2||ARRANGED||||Staff',
+    '2026|Fall|GEO|110|Caves|3 hours.|3||||||',
+    '2026|Fall|ART|100|Clay|2 hours.|4||||||',
+    '2026|Fall|ART|110|Glass|2 hours.|5||||||',
+  ]);
+  assert.deepEqual(
+    courses.map(({ code }) => code),
+    ['GEO 100', 'GEO 110', 'ART 100', 'ART 110'],
+  );
+  const [{ name, credit, creditMax, offerings }] = courses;
+  assert.deepEqual([name, credit, creditMax, offerings.length], ['Rocks & Fossils', 3, 4, 2]);
+  assert.deepEqual(offerings[0], {
+    term: '2026-2027-1',
+    teacher: 'Marsh, I',
+    location: 'Kiln Hall 12',
+    timeText: 'Mon 09:00 AM-09:50 AM; Thu 01:00 PM-02:50 PM',
+    meetings: [
+      { weekday: 1, start: '09:00', end: '09:50', weeks: [] },
+      { weekday: 4, start: '13:00', end: '14:50', weeks: [] },
+    ],
+  });
+});
+
+const TIME_LAYOUTS = {
+  'one column': ['上课时间', '星期二第3-4节{1-3周}'],
+  'a time and its weeks': ['上课时间|起止周', '周二3-4节|1-3'],
+  'a column for each part': ['星期|节次|周次', '2|3-4|1-3周'],
+  'first and last numbers': ['星期|开始节次|结束节次|起始周|结束周', '二|3|4|1|3'],
+  'a column for each day': ['周一|周二|周三|周四|周五|周次', '|3-4||||11100000'],
+  'ticked days': ['Mon|Tue|Wed|Thu|Fri|Periods|Weeks', 'N|Y|N|N|N|3-4|1-3'],
+  'unknown headings': ['甲|节次|乙', '星期二|3-4|1-3周'],
+};
+
+for (const [layout, [headings, cells]] of Object.entries(TIME_LAYOUTS)) {
+  test(`a time is read from ${layout}`, () => {
+    const { courses } = read([`code|name|${headings}`, `AR101|园林|${cells}`]);
+    assert.deepEqual(timesOf(courses[0].offerings[0]), ['2:3-4:1,2,3']);
+  });
+}
+
+test('rooms are taken from a column of times and places', () => {
+  const [offering] = read(['课程号|课程名|上课时间地点', 'A1|园林|1-2周 周一1-2节 文楼101;1-2周 周三5-6节 理楼8'])
+    .courses[0].offerings;
+  assert.deepEqual([offering.location, timesOf(offering)], ['文楼101, 理楼8', ['1:1-2:1,2', '3:5-6:1,2']]);
+});
+
+test('a row under merged cells is another meeting of the section above', () => {
+  const { courses } = read([
+    '课程编码|课程名称|主讲教师|星期节次|开课周',
+    'A1|园林|林望舒|周一(1-2)|第1-2周',
+    '|||周三(5-6)|第3周',
+  ]);
+  assert.deepEqual(courses[0].offerings.map(timesOf), [['1:1-2:1,2', '3:5-6:3']]);
+});
+
+test('headings are known with notes, in two languages and as pinyin initials', () => {
+  for (const header of [
+    '课程代码(必填)|*课程名称',
+    '课程编号 Course Code|课程名称\nTitle',
+    'KCH|KCMC',
+    'course_code|courseName',
+  ]) {
+    assert.deepEqual(codesOf([header, 'AR101|园林']), ['AR101'], header);
+  }
+  const [{ code, name }] = read(['课程|学分', '[AR101]园林|2']).courses;
+  assert.deepEqual([code, name], ['AR101', '园林']);
+});
+
+test('unknown columns are listed, and can be mapped by hand', () => {
+  const lines = ['Fach|Nr|Titel|Punkte', 'GEO|100|Gesteine|5'];
+  assert.deepEqual(read(lines).unmapped, ['code', 'name']);
+  const [course] = read(lines, { map: ['code=Fach+Nr', 'name=titel', 'credit=Punkte'] }).courses;
+  assert.deepEqual([course.code, course.name, course.credit], ['GEO 100', 'Gesteine', 5]);
+  assert.equal(read(['code|name|credit', 'A1|Art|2'], { map: ['credit='] }).courses[0].credit, undefined);
+  assert.throws(() => read(lines, { map: ['code=Kürzel'] }), /no such column: Kürzel/);
+  assert.throws(() => read(lines, { map: ['price=Nr'] }), /no such field: price/);
+  assert.throws(() => read(lines, { map: ['code'] }), /field=column/);
+});
+
+test('rows are narrowed by a whole value, or else by the start of one', () => {
+  const lines = ['code|name|类型|级别', 'A1|a|公选课(艺术)|1', 'B1|b|公选课(科学)|10', 'C1|c|主修|1'];
+  assert.deepEqual(codesOf(lines, { only: ['类型=公选课'] }), ['A1', 'B1']);
+  assert.deepEqual(codesOf(lines, { only: ['级别=1'] }), ['A1', 'C1']);
+  assert.deepEqual(codesOf(lines, { only: ['类型=公选课', '级别=1'] }), ['A1']);
+  assert.deepEqual(codesOf(lines, { only: ['类型=主修', '类型=公选课（科学）'] }), ['B1', 'C1']);
+});
+
+test("the term is the row's, else the one named, else the title's, else the file name's", () => {
+  const termOf = (...input) => read(...input).courses[0].offerings[0].term;
+  const lines = ['code|name|teacher', 'A1|Art|Ida'];
+  assert.equal(termOf(['code|name|学年|学期', 'A1|Art|25-26|二'], { term: 'Fall 2030' }), '2025-2026-2');
+  assert.equal(termOf(['2026-2027学年第一学期', ...lines], { term: 'Fall 2030' }), '2030-2031-1');
+  assert.equal(termOf(['2026-2027学年第一学期', ...lines], { fileName: '2025-2026-2.csv' }), '2026-2027-1');
+  assert.equal(termOf(lines, { fileName: '2025-2026-2.csv' }), '2025-2026-2');
+  assert.equal(termOf(lines), null);
+  assert.throws(() => read(lines, { term: 'next' }), /Write the term/);
+});
+
+test('a bad row is refused with its number and reason, and a bad cell leaves its course in', () => {
+  const { courses, refused, warnings } = read([
+    'code|name|credit|time',
+    '|Art|2|',
+    '',
+    'B1||2|',
+    '1.23E+11|Clay|2|',
+    'D1|Dance|Drama|2|Mon',
+    'E1|Ethics|lots|week 3, by appointment',
+    'E1|Ethics II||',
+  ]);
+  const summary = (notes) => notes.map(({ row, sentence }) => `${row} ${sentence}`);
+  assert.deepEqual(summary(refused), [
+    '2 The course code is missing',
+    '4 The course name is missing',
+    '5 A spreadsheet has rounded this course code',
+    '6 The row has more cells than the header. Check its commas and quotes',
+  ]);
+  assert.deepEqual(summary(warnings), [
+    '7 The credit could not be read and was left out',
+    '7 The time could not be read and is kept as text',
+    '8 Other rows give this code another name',
+  ]);
+  assert.deepEqual([courses.length, courses[0].offerings[0].timeText], [1, 'week 3, by appointment']);
+});
