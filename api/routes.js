@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { campusRoutes } from './campus/routes.js';
 import { electiveRoutes } from './electives/routes.js';
 import { feedbackRoutes } from './feedback/routes.js';
+import { catalogueImportRoutes } from './catalogue/routes.js';
 import { openApiDocument } from './http/openApi.js';
 import { inviteRoutes } from './invites/routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -22,7 +23,7 @@ const RESOURCES = [
   feedbackRoutes,
   accountRoutes,
   inviteRoutes,
-  // catalogue
+  catalogueImportRoutes,
 ];
 
 /** Every route of the API, in the form that http/mountRoutes.js describes. */

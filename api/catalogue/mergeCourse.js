@@ -1,4 +1,5 @@
-import { groupBy, offeringKey } from '../../domain/catalogue/foldSections.js';
+import { groupBy } from '../../domain/catalogue/foldSections.js';
+import { offeringKey } from '../../domain/catalogue/offeringKey.js';
 import { offeringsMark } from '../electives/entered.js';
 
 const OFFERING_FIELD_COUNT = 3;

@@ -5,8 +5,8 @@ import { mergeCourse } from './mergeCourse.js';
 
 const labelOf = ({ code, name }) => ({ code, name });
 
-/** A spreadsheet drops the leading zeros of a code, which must not part a course from its reviews. */
-const zerolessKey = ({ code, name }) => `${code.replace(/^0+/, '')} ${name}`;
+/** A code that has lost its leading zeros or its space must not part a course from its reviews. */
+const looseKey = ({ code, name }) => `${codeKey(code).replace(/^0+| /g, '')} ${name}`;
 
 /** Gives each course's stored elective, and leaves in `unmatched` those that the file lacks. */
 function matchCourses(stored, courses) {
@@ -15,9 +15,9 @@ function matchCourses(stored, courses) {
   const matches = courses.map(({ code }) => exactly.get(code) ?? byCode.get(codeKey(code)));
   const unmatched = new Set(stored);
   matches.forEach((match) => unmatched.delete(match));
-  const byZeroless = new Map([...unmatched].map((elective) => [zerolessKey(elective), elective]));
+  const byLooseKey = new Map([...unmatched].map((elective) => [looseKey(elective), elective]));
   courses.forEach((course, index) => {
-    const match = byZeroless.get(zerolessKey(course));
+    const match = byLooseKey.get(looseKey(course));
     if (!matches[index] && unmatched.delete(match)) matches[index] = match;
   });
   return { matches, unmatched };

@@ -1,4 +1,5 @@
 import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
+import { meetingKey, offeringKey } from './offeringKey.js';
 import { codeKey } from './values.js';
 
 const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'description', 'assessment'];
@@ -11,12 +12,6 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
-
-export const offeringKey = ({ term, teacher, location, timeText, meetings }) =>
-  JSON.stringify([term, teacher, location, timeText, meetings.map(meetingKey)]);
-
-const meetingKey = ({ weekday, startPeriod, endPeriod, start, end, weeks }) =>
-  [weekday, startPeriod ?? start, endPeriod ?? end, weeks].join(' ');
 
 const distinct = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first);
 

@@ -22,13 +22,15 @@ export const WORDING = {
 };
 
 const BARE_NUMBERS = /^\d[\d ,，、~-]*$/;
+// `Mon 9-11` is more likely hours than periods, and stays text. `周一 9-11` is periods.
+const MAY_NAME_PERIODS = /[\u4e00-\u9fa5]|\bperiod|\bp ?\d/i;
 const TICK = /^(y|yes|x|true|√|✓|是)$/i;
 const NO_TICK = /^(n|no|false|0|否)?$/i;
 
 /** The meetings that a text states, or none if any of them could not be a class. */
 export function readTimeText(text) {
   if (text.length > MAX_LENGTHS.timeText) return [];
-  const byPeriods = parseMeetings(text);
+  const byPeriods = MAY_NAME_PERIODS.test(text) ? parseMeetings(text) : [];
   const meetings = byPeriods.length > 0 ? byPeriods : readClockMeetings(text);
   const isSound = meetings.length <= MAX_MEETINGS && meetings.every((one) => validate(meetingSchema, one).value);
   return isSound ? meetings : [];
@@ -83,7 +85,7 @@ export function readTimes({ days, ...columns }, wording) {
       dayText(day, wording),
       periodText(period, wording),
       clock,
-      day ? periodText(rest, wording) : rest,
+      day && wording === WORDING.zh ? periodText(rest, wording) : rest,
     );
     return when && spaced(when, weekText(week, wording));
   });

@@ -13,8 +13,8 @@ export const paragraphs = (cell) =>
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ');
 
-/** Codes that differ only in case, width or spacing name one course. */
-export const codeKey = (code) => code.normalize('NFKC').toUpperCase().replace(/\s/g, '');
+/** Codes that differ only in case or width name one course. */
+export const codeKey = (code) => code.normalize('NFKC').toUpperCase();
 
 /** A spreadsheet rounds a long number to `1.23457E+11`, after which it names no course. */
 export const isRoundedCode = (code) => /^\d([.,]\d+)?E\+\d+$/i.test(code);

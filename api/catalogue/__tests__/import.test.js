@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { runCommand, scratchFolder } from '../../__tests__/support/commandLine.js';
 import { standInFor } from '../../__tests__/support/standIn.js';
 import { isPostgres } from '../../db/dialect.js';
+import { applyImport, readCatalogueFile } from '../importCatalogue.js';
 import { csvOf, HEADER, TABLE } from './support/files.js';
 
 const LISTS = ['added', 'changed', 'unchanged', 'kept', 'missing', 'archived', 'refused'];
@@ -119,14 +120,15 @@ test('a code whose leading zeros a spreadsheet dropped is the same course', asyn
 });
 
 test('an import that fails near its end saves nothing', async (t) => {
-  const { api, send, all } = await campusWith(t);
+  const { api, all } = await campusWith(t);
   await api.db.raw(
     isPostgres(api.db)
       ? "alter table electives add check (code <> 'C1999')"
       : "create trigger refuse before insert on electives when new.code = 'C1999' begin select raise(abort, 'full'); end",
   );
   const rows = Array.from({ length: 2000 }, (_, n) => [`C${n}`, 'Course']);
-  assert.equal((await send('import', [['code', 'name'], ...rows])).status, 500);
+  const read = await readCatalogueFile(csvOf([['code', 'name'], ...rows]), {});
+  await assert.rejects(applyImport(api.db, read, {}), /insert into/);
   assert.deepEqual([await all(), await api.db('electives')], [[], []]);
 });
 

@@ -65,6 +65,7 @@ test('clock times are read with or without AM and PM', () => {
     ['周三 18:30～20:05', ['3 18:30-20:05']],
     ['Mon 25:00-26:00', []],
     ['10:00-11:30', []],
+    ['Mon 9-11', []],
   ]);
   assert.deepEqual(readTimeText('1-3周 周三 18:30-20:05')[0].weeks, [1, 2, 3]);
 });
