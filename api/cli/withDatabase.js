@@ -1,4 +1,4 @@
-import { openDatabase } from '../db/database.js';
+import { closeDatabase, openDatabase } from '../db/database.js';
 
 /** Runs `work` on the campus's real database: PostgreSQL if DATABASE_URL is set, else SQLite in `dataDir`. */
 export async function withDatabase(dataDir, work) {
@@ -6,6 +6,6 @@ export async function withDatabase(dataDir, work) {
   try {
     return await work(db);
   } finally {
-    await db.destroy();
+    await closeDatabase(db);
   }
 }

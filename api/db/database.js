@@ -1,5 +1,6 @@
 import { mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
 import { isPostgres, takeTurns } from './dialect.js';
@@ -54,4 +55,10 @@ export async function openDatabase({ url, dataDir } = {}) {
     await db.destroy();
     throw error;
   }
+}
+
+/** Closes after queries that still wait for a connection, such as a rate limiter's after its request was answered. */
+export async function closeDatabase(db) {
+  while (db.client.pool?.numPendingAcquires() > 0) await sleep(5);
+  await db.destroy();
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import knex from 'knex';
-import { openDatabase } from '../../db/database.js';
+import { closeDatabase, openDatabase } from '../../db/database.js';
 
 // Never DATABASE_URL: that one may hold a campus's real data.
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -24,7 +24,7 @@ export async function openTestDatabase() {
   const schema = POSTGRES_URL ? await createTestSchema() : undefined;
   const db = await openDatabase({ url: schema?.url });
   async function close() {
-    await db.destroy();
+    await closeDatabase(db);
     await schema?.drop();
   }
   return { db, url: schema?.url, close };
