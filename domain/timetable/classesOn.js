@@ -33,6 +33,11 @@ export function classesOn({ semesters, shifts }, date) {
     .sort((a, b) => minutesOf(a.start) - minutesOf(b.start));
 }
 
-/** Courses with no weekday that run in a week. One that names no weeks could be any week's. */
-export const unscheduledIn = (semester, week) =>
-  semester.unscheduled.filter((course) => course.weeks.length === 0 || course.weeks.includes(week));
+/** A week's courses that still have no time. One that names no weeks could be any week's. */
+export function unscheduledIn({ unscheduled, sessions }, week) {
+  return unscheduled.filter(({ name, weeks }) => {
+    const given = sessions.filter((session) => session.source === 'manual' && session.name === name);
+    if (weeks.length === 0) return given.length === 0;
+    return weeks.includes(week) && !given.some((session) => session.weeks.includes(week));
+  });
+}

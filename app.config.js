@@ -1,0 +1,35 @@
+import campus from './campus.json' with { type: 'json' };
+
+const MAROON = '#912238';
+const APP_ID = 'edu.example.campusplanner';
+const FONTS = Object.entries({ 500: 'Medium', 600: 'SemiBold', 700: 'Bold', 800: 'ExtraBold' }).map(
+  ([weight, name]) => ({
+    weight: Number(weight),
+    path: `./node_modules/@expo-google-fonts/figtree/${weight}${name}/Figtree_${weight}${name}.ttf`,
+  }),
+);
+
+export default {
+  name: campus.name,
+  slug: 'campus-planner',
+  scheme: 'campusplanner',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: { package: APP_ID, adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: MAROON } },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  // The API's routes stand at the server's root, so the web build lives under a prefix.
+  experiments: { baseUrl: process.env.CAMPUS_WEB_PREFIX },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: MAROON }],
+    [
+      'expo-font',
+      {
+        android: { fonts: [{ fontFamily: 'Figtree', fontDefinitions: FONTS }] },
+        ios: { fonts: FONTS.map(({ path }) => path) },
+      },
+    ],
+  ],
+};

@@ -1,0 +1,1 @@
+export { SemesterList as default } from '@/components/semesters/SemesterList';

@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function MeButton() {
+  const { t } = useTranslation();
+  return <IconButton icon="person-circle-outline" label={t('common.me')} onPress={() => router.push('/me')} />;
+}

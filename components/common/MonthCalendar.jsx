@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Calendar from 'react-native-calendars/src/calendar';
+import { themedStyles, useTheme } from '@/context/theme';
+import { plusDays, WEEKDAYS } from '@/domain/time/dates';
+import { dayOfMonth, formatDate, formatMonth, shortWeekday } from '@/helpers/format';
+import { useToday } from '@/services/campus/now';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
+const LONGEST_MONTH = 31;
+
+// The library's own header and days know neither the campus's today nor the app's language.
+function MonthHeader({ month, onChange }) {
+  const { t } = useTranslation();
+  const step = (days) => onChange(firstOfMonth(plusDays(month, days)));
+  return (
+    <Column gap="xs">
+      <Row spread>
+        <IconButton icon="chevron-back" label={t('common.previousMonth')} onPress={() => step(-1)} />
+        <AppText variant="subheading">{formatMonth(t, month)}</AppText>
+        <IconButton icon="chevron-forward" label={t('common.nextMonth')} onPress={() => step(LONGEST_MONTH)} />
+      </Row>
+      <Row gap="hair">
+        {WEEKDAYS.map((weekday) => (
+          <AppText key={weekday} variant="caption" color="muted" centered grow>
+            {shortWeekday(t, weekday)}
+          </AppText>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const NoHeader = () => null;
+
+export function MonthCalendar({ value, onChange, minDate = '' }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const today = useToday();
+  const [month, setMonth] = useState(firstOfMonth(value || today));
+
+  function Day({ date: { dateString: date } }) {
+    const restingColor = firstOfMonth(date) === month ? 'text' : 'muted';
+    return (
+      <Touchable
+        aria-label={formatDate(t, date)}
+        disabled={date < minDate}
+        style={[styles.day, date === today && styles.today, date === value && styles.chosen]}
+        onPress={() => onChange(date)}
+      >
+        <AppText color={date === value ? 'onPrimary' : restingColor}>{dayOfMonth(date)}</AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Column gap="xs">
+      <MonthHeader month={month} onChange={setMonth} />
+      <Calendar
+        key={month}
+        initialDate={month}
+        firstDay={1}
+        showSixWeeks
+        customHeader={NoHeader}
+        dayComponent={Day}
+        style={styles.calendar}
+        theme={{ calendarBackground: colors.background, weekVerticalMargin: 0 }}
+      />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, size, tones }) => ({
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  day: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  today: { backgroundColor: tones.primary.soft },
+  chosen: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { clockTimeOf, minutesOf } from '@/domain/time/clock';
+import { Button } from './Button';
+import { PickerField } from './PickerField';
+import { TimeWheel } from './TimeWheel';
+
+// The wheels take a Date in the device's zone. Its day is one on which no zone changed its clocks.
+const onWheel = (time) => new Date(2001, 0, 17, 0, minutesOf(time));
+const offWheel = (date) => clockTimeOf(date.getHours() * 60 + date.getMinutes());
+
+/** A clock time, `HH:mm`. */
+export function TimeField({ value, onChange, ...field }) {
+  const { t } = useTranslation();
+  const shown = value || '08:00';
+  return (
+    <PickerField icon="time-outline" text={value} placeholder={t('common.choose')} {...field}>
+      {(close) => (
+        <>
+          <TimeWheel date={onWheel(shown)} onChange={(date) => onChange(offWheel(date))} />
+          <Button
+            label={t('common.done')}
+            onPress={() => {
+              onChange(shown);
+              close();
+            }}
+          />
+        </>
+      )}
+    </PickerField>
+  );
+}

@@ -1,0 +1,18 @@
+import { Toaster } from 'sonner-native';
+import { useTheme } from '@/context/theme';
+
+export function Toasts() {
+  const { dark, type, colors, size, space } = useTheme();
+  return (
+    <Toaster
+      theme={dark ? 'dark' : 'light'}
+      position="bottom-center"
+      offset={size.emblem + space.lg}
+      toastOptions={{
+        style: { backgroundColor: colors.card, borderWidth: space.hair, borderColor: colors.border },
+        titleStyle: { ...type.label, color: colors.text },
+        descriptionStyle: { ...type.caption, color: colors.muted },
+      }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useLocales } from 'expo-localization';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Toasts } from '@/components/common/Toasts';
+import { ThemeProvider } from '@/context/ThemeProvider';
+import { followLanguage } from '@/services/language';
+import { storesReady } from '@/services/storage/createStore';
+// A store starts to read when it is imported, and the first screen needs these.
+import '@/services/campus/campusStore';
+import '@/services/timetable/calendar';
+
+preventAutoHideAsync();
+Ionicons.loadFont();
+
+/** What every screen stands in. It waits for the device's own data, and never for the network. */
+export function AppShell({ children }) {
+  const [isReady, setReady] = useState(false);
+  const deviceLocales = useLocales();
+
+  useEffect(followLanguage, [deviceLocales]);
+  useEffect(() => {
+    storesReady().then(() => {
+      setReady(true);
+      hide();
+    });
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        {children}
+        <Toasts />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { COURSE_TYPE_ICONS } from '@/constants/courseTypeIcons';
+import { themedStyles, useTheme } from '@/context/theme';
+import { formatSlot, joinFacts } from '@/helpers/format';
+
+export const MAX_GRID_TEXT_SCALE = 1.3;
+const LINES_PER_PERIOD = 3.6;
+
+/** One class in the grid. The room keeps its lines at the foot, and a long name gives way. */
+export function ClassBlock({ block, rowHeight, roomy, onPress }) {
+  const { t } = useTranslation();
+  const { tones, colors } = useTheme();
+  const styles = useStyles();
+  const { session, overlay, overlaps, lane, laneCount } = block;
+  const tone = overlay?.tone ?? session.type;
+  const periods = session.endPeriod - session.startPeriod + 1;
+  const lines = Math.floor(periods * LINES_PER_PERIOD) - (roomy ? periods : 0);
+  const roomLines = session.location ? Math.min(periods + laneCount - 1, lines - 2, 3) : 0;
+  const showsMarks = periods > 1 || overlaps;
+  const place = {
+    top: (session.startPeriod - 1) * rowHeight,
+    height: periods * rowHeight,
+    left: `${(lane * 100) / laneCount}%`,
+    width: `${100 / laneCount}%`,
+  };
+  const label = joinFacts(
+    session.name,
+    t(`common.type.${session.type}`),
+    formatSlot(t, session),
+    session.location,
+    overlaps && t('timetable.overlap'),
+    overlay?.label,
+  );
+  const Surface = onPress ? Touchable : View;
+  const behaviour = onPress ? { onPress: () => onPress(block) } : { accessible: true, role: 'group' };
+  const text = { color: tone, maxFontSizeMultiplier: MAX_GRID_TEXT_SCALE };
+
+  return (
+    <Surface aria-label={label} style={[styles.place, place]} {...behaviour}>
+      <View
+        style={[
+          styles.block,
+          roomy && styles.roomy,
+          overlay && [styles.overlay, { borderColor: colors[tone] }],
+          { backgroundColor: tones[tone].soft },
+        ]}
+      >
+        <AppText
+          variant={roomy ? 'label' : 'small'}
+          numberOfLines={Math.max(1, lines - roomLines - (showsMarks ? 1 : 0))}
+          {...text}
+        >
+          {session.name}
+        </AppText>
+        {roomLines > 0 && (
+          <AppText variant={roomy ? 'caption' : 'tiny'} numberOfLines={roomLines} {...text}>
+            {session.location}
+          </AppText>
+        )}
+        {showsMarks && (
+          <View style={styles.marks}>
+            <Icon name={COURSE_TYPE_ICONS[session.type]} size={roomy ? 'iconSmall' : 'iconTiny'} color={tone} />
+            {overlaps && <Icon name="warning" size="iconSmall" color="danger" />}
+          </View>
+        )}
+      </View>
+    </Surface>
+  );
+}
+
+const useStyles = themedStyles(({ radius, space }) => ({
+  place: { position: 'absolute', padding: space.hair },
+  block: {
+    flex: 1,
+    gap: space.xxs,
+    padding: space.xxs,
+    paddingTop: space.xs,
+    borderRadius: radius.xs,
+    overflow: 'hidden',
+  },
+  roomy: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+  overlay: { borderWidth: space.hair, borderStyle: 'dashed' },
+  marks: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: 'auto',
+    paddingHorizontal: space.hair,
+  },
+}));

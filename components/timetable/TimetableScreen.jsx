@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Column, Row } from '@/components/common/Stack';
+import { TabScreen } from '@/components/common/TabScreen';
+import { size, space } from '@/constants/tokens';
+import { themedStyles } from '@/context/theme';
+import { WEEKDAYS } from '@/domain/time/dates';
+import { COURSE_TYPES } from '@/domain/timetable/limits';
+import { dateInWeek, nearestSemester, nearestWeek } from '@/domain/timetable/semester';
+import { formatWeeks } from '@/helpers/format';
+import { useToday } from '@/services/campus/now';
+import { useSemesters } from '@/services/timetable/timetableStore';
+import { importLink, openCourse, openSessionEditor } from './links';
+import { ShiftNotes } from './ShiftNotes';
+import { TypeBadge } from './TypeBadge';
+import { UnscheduledBanner } from './UnscheduledBanner';
+import { WeekGrid } from './WeekGrid';
+import { WeekSwitcher } from './WeekSwitcher';
+
+const sideways = (onSwipe) =>
+  Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-space.xl, space.xl])
+    .failOffsetY([-space.lg, space.lg])
+    .onEnd(({ translationX }) => Math.abs(translationX) > size.touch && onSwipe(-Math.sign(translationX)));
+
+function SemesterWeek({ semester, homeWeek }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [chosenWeek, setWeek] = useState(homeWeek);
+  const withinTerm = (wanted) => Math.min(Math.max(wanted, 1), semester.weekCount);
+  const week = withinTerm(chosenWeek);
+
+  return (
+    <TabScreen
+      title={formatWeeks(t, [week])}
+      subtitle={semester.name}
+      actions={
+        <>
+          {week !== homeWeek && (
+            <IconButton
+              icon="arrow-undo-outline"
+              color="primary"
+              label={t('timetable.thisWeek')}
+              onPress={() => setWeek(homeWeek)}
+            />
+          )}
+          <IconButton
+            icon="cloud-download-outline"
+            label={t('timetable.import')}
+            onPress={() => router.push(importLink(semester.id))}
+          />
+          <IconButton
+            icon="add"
+            filled
+            label={t('timetable.session.add')}
+            onPress={() => openSessionEditor(semester)}
+          />
+        </>
+      }
+      below={<WeekSwitcher semester={semester} week={week} onChange={setWeek} />}
+    >
+      <ShiftNotes dates={WEEKDAYS.map((weekday) => dateInWeek(semester, week, weekday))} style={styles.notice} />
+      <UnscheduledBanner semester={semester} week={week} style={styles.notice} />
+      {semester.sessions.length === 0 && (
+        <Banner tone="neutral" icon="hand-left-outline" text={t('timetable.emptyHint')} style={styles.notice} />
+      )}
+      <GestureDetector gesture={sideways((step) => setWeek(withinTerm(week + step)))} touchAction="pan-y">
+        <View collapsable={false} style={styles.grid}>
+          <WeekGrid
+            semester={semester}
+            week={week}
+            onPressClass={openCourse}
+            onAddAt={(cell) => openSessionEditor(semester, cell)}
+          >
+            <Column style={styles.foot}>
+              <Row wrap role="group" aria-label={t('timetable.legend')}>
+                {COURSE_TYPES.map((type) => (
+                  <TypeBadge key={type} type={type} />
+                ))}
+              </Row>
+              <Row spread>
+                <AppText variant="caption" color="muted" grow>
+                  {t('timetable.gestureHint')}
+                </AppText>
+                <Button
+                  kind="text"
+                  compact
+                  label={t('timetable.semester.list')}
+                  onPress={() => router.push('/semesters')}
+                />
+              </Row>
+            </Column>
+          </WeekGrid>
+        </View>
+      </GestureDetector>
+    </TabScreen>
+  );
+}
+
+export function TimetableScreen({ semesterId }) {
+  const semesters = useSemesters();
+  const today = useToday();
+  const semester = semesters.find(({ id }) => id === semesterId) ?? nearestSemester(semesters, today);
+  if (!semester) return null;
+  const homeWeek = nearestWeek(semester, today);
+  // The key returns the grid to this week when a new one begins.
+  return <SemesterWeek key={`${semester.id} ${homeWeek}`} semester={semester} homeWeek={homeWeek} />;
+}
+
+const useStyles = themedStyles(() => ({
+  notice: { marginHorizontal: space.sm, marginTop: space.xs },
+  grid: { flex: 1 },
+  foot: { padding: space.lg },
+}));

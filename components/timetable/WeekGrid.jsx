@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { size } from '@/constants/tokens';
+import { themedStyles } from '@/context/theme';
+import { range } from '@/domain/timetable/numbers';
+import { weekColumns } from '@/domain/timetable/weekColumns';
+import { useIsWide } from '@/helpers/useIsWide';
+import { useShifts } from '@/services/timetable/shiftStore';
+import { ClassBlock, MAX_GRID_TEXT_SCALE } from './ClassBlock';
+import { GridDays } from './GridDays';
+
+const NO_OVERLAYS = [];
+
+// An overlay may use periods that this semester has no bells for.
+const bellText = (bell) => bell && `${bell.start}\n${bell.end}`;
+
+// Empty days give their width to the others, so that four Chinese characters fit on a line at 360 points.
+function widthShare({ weekday, blocks }) {
+  if (blocks.length === 0) return weekday > 5 ? 0.58 : 0.85;
+  return blocks.some(({ laneCount }) => laneCount > 1) ? 1.45 : 1;
+}
+
+/**
+ * One week of a semester. `overlays` are `{ semester, tone }`, drawn beside its own classes.
+ * It scrolls under its row of days, with `children` at its foot, unless `scroll` is false.
+ */
+export function WeekGrid({ semester, week, overlays = NO_OVERLAYS, scroll = true, onPressClass, onAddAt, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const shifts = useShifts((state) => state.shifts);
+  const rowHeight = size.gridRow * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_GRID_TEXT_SCALE);
+  const { columns, periodCount } = useMemo(
+    () => weekColumns({ semester, week, shifts, overlays }),
+    [semester, week, shifts, overlays],
+  );
+  const shares = columns.map(widthShare);
+  const periodAt = (y) => Math.min(Math.floor(y / rowHeight) + 1, semester.bells.length);
+  const Rows = scroll ? ScrollView : View;
+
+  return (
+    <>
+      <GridDays columns={columns} shares={shares} shifts={shifts} />
+      <Rows tabIndex={scroll ? 0 : undefined} role="group" aria-label={t('timetable.grid')}>
+        <View>
+          {range(1, periodCount).map((period) => (
+            <View key={period} style={[styles.row, { height: rowHeight }]}>
+              <View style={styles.gutter}>
+                <AppText variant="label" maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}>
+                  {period}
+                </AppText>
+                <AppText variant="tiny" color="muted" centered maxFontSizeMultiplier={1}>
+                  {bellText(semester.bells[period - 1])}
+                </AppText>
+              </View>
+            </View>
+          ))}
+          <View style={styles.columns}>
+            {columns.map(({ weekday, blocks }, index) => (
+              <View key={weekday} testID={`day-${weekday}`} style={{ flex: shares[index] }}>
+                {onAddAt && (
+                  <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    style={styles.emptyCells}
+                    onLongPress={({ nativeEvent }) => onAddAt({ weekday, period: periodAt(nativeEvent.locationY) })}
+                  />
+                )}
+                {blocks.map((block, order) => (
+                  <ClassBlock
+                    key={order}
+                    block={block}
+                    rowHeight={rowHeight}
+                    roomy={isWide && scroll}
+                    onPress={onPressClass}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
+        </View>
+        {children}
+      </Rows>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  row: { borderTopWidth: space.hair, borderTopColor: colors.fill },
+  gutter: { width: size.gridGutter, flex: 1, alignItems: 'center', justifyContent: 'center' },
+  columns: { position: 'absolute', top: 0, bottom: 0, left: size.gridGutter, right: space.xxs, flexDirection: 'row' },
+  emptyCells: { flex: 1 },
+}));

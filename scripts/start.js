@@ -1,0 +1,8 @@
+import { buildWebIfStale, installIfMissing } from './setUp.js';
+
+installIfMissing();
+buildWebIfStale();
+
+// The server runs in this process, so that stopping `npm start` stops it.
+process.argv.splice(2, 0, 'serve', '--sample', ...(process.env.PORT ? ['--port', process.env.PORT] : []));
+await import('../api/cli/main.js');
