@@ -73,7 +73,9 @@ export function rowReader(columns, mapping, defaultTerm) {
       return null;
     };
 
-    const named = { code: lineOf('code').normalize('NFKC'), name: lineOf('name') };
+    // A subject without its number would fold unrelated courses into one.
+    const hasWholeCode = mapping.code.every((index) => paragraphs(cells[index] ?? ''));
+    const named = { code: hasWholeCode ? lineOf('code').normalize('NFKC') : '', name: lineOf('name') };
     const [, bracketed, rest] = (mapping.code[0] === mapping.name[0] && CODE_BEFORE_NAME.exec(named.name)) || [];
     const { code, name } = bracketed ? { code: bracketed, name: rest } : named;
     if (!(code && name && /\w/.test(code)) && SUMMARY_ROW.test(cells.find(Boolean))) return null;

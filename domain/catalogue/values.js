@@ -2,14 +2,20 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
 const PLACEHOLDER = /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad]|arr(anged)?|n\/a|#n\/a|null|nan|none|staff)$/i;
-const LINE_BREAK_TAG = /<br ?\/?>/gi;
+const LINE_BREAK_TAG = /<br ?\/?>|<\/(p|div|li)>/gi;
+const OTHER_TAG = /<\/?(p|div|span|font|a|b|i|u|em|strong|ul|ol|li)(\s[^<>]{0,500})?>/gi;
+// A whole number that passed through a column of decimals.
+const NEEDLESS_POINT = /^(\d+)\.0$/;
 
 /** `[MA101]Calculus`, where one column holds both. */
 export const CODE_BEFORE_NAME = /^[[【]([\w.-]+)[\]】]\s*(.+)$/s;
 
 /** A cell's text with its line breaks, or '' for the ways of writing "nothing". */
-export const paragraphs = (cell) =>
-  PLACEHOLDER.test(cell) ? '' : decodeHTMLStrict(cell).replace(LINE_BREAK_TAG, '\n').trim();
+export function paragraphs(cell) {
+  if (PLACEHOLDER.test(cell)) return '';
+  const text = cell.replace(NEEDLESS_POINT, '$1').replace(LINE_BREAK_TAG, '\n').replace(OTHER_TAG, '');
+  return decodeHTMLStrict(text).trim();
+}
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ');
 

@@ -5,6 +5,7 @@ import { readDelimited } from './readDelimited.js';
 import { readJson } from './readJson.js';
 import { readWorkbook } from './readWorkbook.js';
 
+const STRAY_NULS = 3;
 const NOT_A_TABLE = say('This is not a CSV, TSV, .xlsx or JSON file');
 
 function textOf(bytes) {
@@ -25,7 +26,8 @@ export async function readSheets(bytes) {
     throw new ImportRefused(say('This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV'));
   }
   const text = textOf(bytes);
-  if (text.startsWith('%PDF') || text.slice(0, 1000).includes('\0')) throw new ImportRefused(NOT_A_TABLE);
+  if (text.startsWith('%PDF') || text.slice(0, 1000).split('\0').length > STRAY_NULS)
+    throw new ImportRefused(NOT_A_TABLE);
   if (/^\s*<[a-z!?]/i.test(text)) {
     throw new ImportRefused(say('This is a web page. Open it in a spreadsheet and save it as .xlsx or CSV'));
   }

@@ -139,3 +139,9 @@ test('a bad row is refused with its number and reason, and a bad cell leaves its
   ]);
   assert.deepEqual([courses.length, courses[0].offerings[0].timeText], [1, 'week 3, by appointment']);
 });
+
+test('a code in two columns needs both, and loses the point that a data frame adds', () => {
+  const { courses, refused } = read(['Subject|Number|Title', 'GEO|100.0|<b>Rocks</b>', 'GEO||Caves']);
+  assert.deepEqual([courses[0].code, courses[0].name, courses.length], ['GEO 100', 'Rocks', 1]);
+  assert.deepEqual([refused[0].row, refused[0].sentence], [3, 'The course code is missing']);
+});
