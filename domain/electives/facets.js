@@ -3,10 +3,10 @@ import { ascending } from '../timetable/numbers.js';
 function mostCommonFirst(values) {
   const counts = new Map();
   for (const value of values.filter(Boolean)) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].map(([value, count]) => ({ value, count })).sort((a, b) => b.count - a.count);
+  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
 }
 
-/** The choices that this catalogue gives the filters: its credits, and `{ value, count }` for the others. */
+/** The choices that this catalogue gives the filters. */
 export const facetsOf = ({ listed }) => ({
   credit: ascending(listed.flatMap((row) => [row.leastCredit, row.mostCredit]).filter(Number.isFinite)),
   department: mostCommonFirst(listed.map((row) => row.department)),

@@ -1,8 +1,8 @@
 // A query's filters. Each is off while its value is missing, false or an empty list.
 import { isInTerm, timeOfDayOf } from './meetings.js';
-import { ENOUGH_REVIEWS } from './ratings.js';
+import { ENOUGH_REVIEWS, GOOD_AVERAGE, LIGHT_WORKLOAD } from './ratings.js';
 
-export const FILTER_NAMES = [
+const FILTER_NAMES = [
   'minGrading',
   'minOverall',
   'maxWorkload',
@@ -18,16 +18,16 @@ export const FILTER_NAMES = [
 
 /** The one-tap chips. "Mixed" assessment may hold an exam, so "No exam" leaves it out. */
 export const QUICK_FILTERS = {
-  gradesWell: { name: 'minGrading', value: 4 },
-  wellTaught: { name: 'minOverall', value: 4 },
+  gradesWell: { name: 'minGrading', value: GOOD_AVERAGE },
+  wellTaught: { name: 'minOverall', value: GOOD_AVERAGE },
   noExam: { name: 'assessment', value: ['paper', 'project', 'attendance'] },
-  lightWorkload: { name: 'maxWorkload', value: 2.5 },
+  lightWorkload: { name: 'maxWorkload', value: LIGHT_WORKLOAD },
   fits: { name: 'fits', value: true },
 };
 
 const listOf = (value) => [value ?? []].flat();
 
-export const isSet = (value) => (Array.isArray(value) ? value.length > 0 : value === 0 || Boolean(value));
+const isSet = (value) => (Array.isArray(value) ? value.length > 0 : value === 0 || Boolean(value));
 
 export const activeFilters = (query) => FILTER_NAMES.filter((name) => isSet(query[name]));
 

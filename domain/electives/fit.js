@@ -4,8 +4,7 @@ import { sharePeriods } from '../timetable/conflicts.js';
 import { hasPeriods, isInTerm, overlapInTime } from './meetings.js';
 import { compactNameOf } from './text/words.js';
 
-// From best to worst. An elective takes the best fit among its offerings.
-const FITS = ['taking', 'fits', 'unknown', 'clashes'];
+const UNKNOWN = { fit: 'unknown' };
 const EVERY_WEEK = -1;
 
 /** Weeks as bits. A meeting that states no weeks may fall in any of them. */
@@ -35,13 +34,6 @@ export function createFitChecker(semester) {
     return offering.meetings.some(isBusyAt) ? 'clashes' : 'fits';
   }
 
-  /** Also gives 'taking' for a course already in the timetable, which would otherwise clash with itself. */
-  function fitOf(elective, offerings = elective.offerings) {
-    if (taken.has(compactNameOf(elective))) return 'taking';
-    const fits = offerings.filter((offering) => isInTerm(offering, semester.termKey)).map(fitOfOffering);
-    return FITS.find((fit) => fits.includes(fit)) ?? 'unknown';
-  }
-
   function clashesOf(offering) {
     const clashing = offering.meetings.flatMap((meeting) =>
       byWeekday[meeting.weekday].filter((busy) => meetsDuring(meeting, busy)),
@@ -49,15 +41,29 @@ export function createFitChecker(semester) {
     return [...new Set(clashing.map((busy) => busy.session))];
   }
 
-  const known = new WeakMap();
-  const rememberedFitOf = (elective) => known.get(elective) ?? known.set(elective, fitOf(elective)).get(elective);
-
-  /** The best fit among the offerings that `isWanted`. Rechecks only where that can change the answer. */
-  function fitAmong(elective, isWanted) {
-    const fit = rememberedFitOf(elective);
-    if (!isWanted || fit === 'taking' || fit === 'clashes' || elective.offerings.length < 2) return fit;
-    return fitOf(elective, elective.offerings.filter(isWanted));
+  function findPlace(elective, isWanted) {
+    // A course that is already in the timetable would otherwise clash with itself.
+    if (taken.has(compactNameOf(elective))) return { fit: 'taking' };
+    let best;
+    for (const offering of elective.offerings) {
+      if (!isInTerm(offering, semester.termKey) || (isWanted && !isWanted(offering))) continue;
+      const fit = fitOfOffering(offering);
+      if (fit === 'fits') return { fit, offering };
+      if (!best || fit === 'unknown') best = fit === 'unknown' ? UNKNOWN : { fit, offering };
+    }
+    return best ?? UNKNOWN;
   }
 
-  return { termKey: semester.termKey, fitOf: fitAmong, fitOfOffering, clashesOf };
+  const places = new WeakMap();
+
+  /**
+   * `{ fit, offering }` for the best of an elective's offerings, or of those that `isWanted`. From best to worst the
+   * fit is 'taking', 'fits', 'unknown' or 'clashes'; only the second and the last come with an offering.
+   */
+  function placeOf(elective, isWanted) {
+    const place = places.get(elective) ?? places.set(elective, findPlace(elective)).get(elective);
+    return !isWanted || (place.offering && isWanted(place.offering)) ? place : findPlace(elective, isWanted);
+  }
+
+  return { termKey: semester.termKey, placeOf, fitOfOffering, clashesOf };
 }

@@ -1,8 +1,10 @@
 // From a catalogue offering to sessions in the student's timetable.
+import { conflict } from '../timetable/conflicts.js';
 import { MAX_NAME_LENGTH } from '../timetable/limits.js';
-import { range } from '../timetable/numbers.js';
+import { ascending, range } from '../timetable/numbers.js';
 import { byStart, lastDayOf, nearestSemester } from '../timetable/semester.js';
 import { isInTerm, periodsOf } from './meetings.js';
+import { compactNameOf } from './text/words.js';
 
 /**
  * The semester that the student is choosing for. Selection often opens before the running term ends, so this is
@@ -52,4 +54,23 @@ export function sessionsFor(elective, offering, semester) {
     });
   }
   return { sessions };
+}
+
+/** The semester without this course, so that its offerings can be tried against everything else. */
+export function without(semester, elective) {
+  const isOther = (course) => course.electiveId !== elective.id && compactNameOf(course) !== compactNameOf(elective);
+  return { ...semester, sessions: semester.sessions.filter(isOther) };
+}
+
+/** The week in which to show an offering: one with a clash if it has any, and from this week on if possible. */
+export function tellingWeek(sessions, clashes, thisWeek) {
+  const weeks = ascending(sessions.flatMap((session) => session.weeks));
+  const clashing = weeks.filter((week) =>
+    sessions.some(
+      (session) =>
+        session.weeks.includes(week) && clashes.some((other) => conflict({ ...session, weeks: [week] }, other)),
+    ),
+  );
+  const candidates = clashing.length > 0 ? clashing : weeks;
+  return candidates.find((week) => week >= thisWeek) ?? candidates[0];
 }

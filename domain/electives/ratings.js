@@ -3,7 +3,10 @@
 export const ENOUGH_REVIEWS = 3;
 export const NO_REVIEWS = { reviewCount: 0, sumOverall: 0, sumGrading: 0, sumWorkload: 0, reportedAssessment: null };
 
+export const GOOD_AVERAGE = 4;
+export const LIGHT_WORKLOAD = 2.5;
 const POOR_AVERAGE = 2.5;
+const HEAVY_WORKLOAD = 4;
 
 /** To one decimal, halves up, or null with no reviews. Scaling before dividing keeps a mean of 4.35 at 4.4. */
 export const averageOf = (sum, count) => (count > 0 ? Math.round((sum * 10) / count) / 10 : null);
@@ -19,9 +22,17 @@ export const hasFewReviews = (summary) => summary.reviewCount < ENOUGH_REVIEWS;
 /** The catalogue's method, else the one that most reviewers report, else null. */
 export const assessmentOf = (elective, summary) => elective.assessment ?? summary.reportedAssessment ?? null;
 
-/** Which of 'poorlyTaught' and 'harshlyGraded' enough reviews agree on. */
-export function cautionsOf(summary) {
-  if (hasFewReviews(summary)) return [];
-  const { avgOverall, avgGrading } = averagesOf(summary);
-  return [avgOverall <= POOR_AVERAGE && 'poorlyTaught', avgGrading <= POOR_AVERAGE && 'harshlyGraded'].filter(Boolean);
+/** 'good' or 'poor' where enough reviews put the named average at either end, else null. */
+export function standingOf(name, summary) {
+  if (hasFewReviews(summary)) return null;
+  const average = averagesOf(summary)[name];
+  const isWorkload = name === 'avgWorkload';
+  if (isWorkload ? average <= LIGHT_WORKLOAD : average >= GOOD_AVERAGE) return 'good';
+  return (isWorkload ? average >= HEAVY_WORKLOAD : average <= POOR_AVERAGE) ? 'poor' : null;
 }
+
+const CAUTIONS = { poorlyTaught: 'avgOverall', harshlyGraded: 'avgGrading' };
+
+/** Which of 'poorlyTaught' and 'harshlyGraded' enough reviews agree on. */
+export const cautionsOf = (summary) =>
+  Object.keys(CAUTIONS).filter((caution) => standingOf(CAUTIONS[caution], summary) === 'poor');

@@ -11,23 +11,23 @@ const scoresFor = (index, query) => (query.q?.trim() ? scoreText(textIndexOf(ind
 
 function select(index, query, scores, checker) {
   const isWanted = offeringTest(query, index.bells, checker?.termKey);
-  const fitOf = (row) => checker?.fitOf(row.elective, isWanted);
+  const placeOf = (row) => checker?.placeOf(row.elective, isWanted);
   let rows = scores ? index.listed.filter((row) => scores[row.position] > 0) : index.listed;
   for (const test of rowTests(query, isWanted)) rows = rows.filter(test);
-  if (!query.fits || !checker) return { rows, fitOf, timeUnknown: new Set() };
+  if (!query.fits || !checker) return { rows, placeOf, timeUnknown: new Set() };
 
   const timeUnknown = new Set();
   rows = rows.filter((row) => {
-    const fit = fitOf(row);
+    const { fit } = placeOf(row);
     if (fit !== 'unknown') return fit !== 'clashes';
     timeUnknown.add(row);
     return query.includeTimeUnknown;
   });
-  return { rows, fitOf, timeUnknown };
+  return { rows, placeOf, timeUnknown };
 }
 
 /**
- * Gives `{ items: [{ elective, summary, fit }], total, timeUnknownCount }` for one page.
+ * Gives `{ items: [{ elective, summary, fit, offering }], total, timeUnknownCount }` for one page.
  *
  * `query` holds any of `q`, `sort` (one of SORTS), the thresholds `minGrading`, `minOverall` and `maxWorkload`, the
  * switch `enoughReviews`, and `assessment`, `credit`, `department`, `category`, `weekday` and `timeOfDay`, each one
@@ -36,7 +36,7 @@ function select(index, query, scores, checker) {
  */
 export function searchElectives(index, query, { offset = 0, limit = 20, checker } = {}) {
   const scores = scoresFor(index, query);
-  const { rows, fitOf, timeUnknown } = select(index, query, scores, checker);
+  const { rows, placeOf, timeUnknown } = select(index, query, scores, checker);
   const sort = query.sort ?? 'recommended';
   // A chosen sort outranks how well the text matches, except that guesses still come last.
   const bestMatch = sort === 'recommended' ? Infinity : BEST_GUESS + 1;
@@ -48,7 +48,7 @@ export function searchElectives(index, query, { offset = 0, limit = 20, checker 
   const positions = firstInOrder(rows, offset + limit, { sort, campusMean: campusMeanOf(index.totals), groupOf });
   const items = positions.slice(offset).map((position) => {
     const row = index.listed[position];
-    return { elective: row.elective, summary: row.summary, fit: fitOf(row) };
+    return { elective: row.elective, summary: row.summary, ...placeOf(row) };
   });
   return { items, total: rows.length, timeUnknownCount: timeUnknown.size };
 }

@@ -35,11 +35,11 @@ const FITS = {
 };
 
 for (const [what, [offerings, fit]] of Object.entries(FITS)) {
-  test(`a course with ${what}: ${fit}`, () => assert.equal(checker.fitOf(offered('Film', ...offerings)), fit));
+  test(`a course with ${what}: ${fit}`, () => assert.equal(checker.placeOf(offered('Film', ...offerings)).fit, fit));
 }
 
 test('a course already in the timetable does not clash with itself', () => {
-  assert.equal(checker.fitOf(offered('ＣＡＬＣＵＬＵＳ', clashing)), 'taking');
+  assert.equal(checker.placeOf(offered('ＣＡＬＣＵＬＵＳ', clashing)).fit, 'taking');
 });
 
 test('an offering clashes exactly when the timetable would flag it after adding', () => {

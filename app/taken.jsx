@@ -1,0 +1,1 @@
+export { TakenScreen as default } from '@/components/electives/TakenScreen';

@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { Column, Row } from '@/components/common/Stack';
+import { themedStyles } from '@/context/theme';
+import { currentOfferings, teachersOf } from '@/domain/electives/offerings';
+import { hasFewReviews } from '@/domain/electives/ratings';
+import { joinFacts } from '@/helpers/format';
+import { Cautions } from './Cautions';
+import { edgeFor, FitBadge } from './FitBadge';
+import { formatAssessment, formatCredit, formatList, formatWhen } from './labels';
+import { AVERAGES, Score } from './Score';
+import { ShortlistButton } from './ShortlistButton';
+
+/** `offering` is the one that earned the course its `fit`, if any did. */
+export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, offering, termKey, selected, onOpen }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const teachers = teachersOf([offering ?? [], currentOfferings(elective, termKey)].flat());
+  const isRated = summary.reviewCount > 0;
+  return (
+    <View testID="elective-row">
+      <Card edge={edgeFor(fit)} selected={selected} style={styles.card} onPress={() => onOpen(elective.id)}>
+        <Column gap="xxs">
+          <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+            {elective.name}
+            {Boolean(elective.altName) && (
+              <AppText variant="caption" color="muted">
+                {`  ${elective.altName}`}
+              </AppText>
+            )}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.name}>
+            {joinFacts(formatCredit(t, elective), formatAssessment(t, elective, summary), formatList(t, teachers))}
+          </AppText>
+        </Column>
+        {isRated && (
+          <Row gap="md" align="flex-end">
+            {AVERAGES.map((name) => (
+              <Score key={name} name={name} summary={summary}>
+                <AppText variant="small" color="muted">
+                  {t(`electives.average.${name}`)}
+                </AppText>
+              </Score>
+            ))}
+          </Row>
+        )}
+        <Row gap="xs" wrap style={styles.badges}>
+          {elective.archived ? (
+            <Badge icon="archive" label={t('electives.archived')} />
+          ) : (
+            <FitBadge fit={fit} when={offering && formatWhen(t, offering)} />
+          )}
+          <Cautions summary={summary} />
+          {hasFewReviews(summary) && <Badge label={t('electives.fewReviews')} />}
+          <AppText variant="caption" color="muted" style={styles.count}>
+            {t('electives.reviewCount', { count: summary.reviewCount })}
+          </AppText>
+        </Row>
+      </Card>
+      <View style={styles.corner}>
+        <ShortlistButton electiveId={elective.id} name={elective.name} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ space }) => ({
+  card: { paddingVertical: space.md },
+  name: { marginRight: space.xl + space.xs },
+  badges: { marginTop: space.xs },
+  count: { marginLeft: 'auto' },
+  corner: { position: 'absolute', top: space.xxs, right: space.xxs },
+}));

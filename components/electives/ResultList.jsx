@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { Row } from '@/components/common/Stack';
+import { themedStyles } from '@/context/theme';
+import { activeFilters } from '@/domain/electives/filters';
+import { setFilter } from '@/services/catalogue/choices';
+import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
+import { ElectiveRow } from './ElectiveRow';
+import { NoResults } from './NoResults';
+import { SortButton } from './SortButton';
+import { TakenPrompt } from './TakenPrompt';
+
+// Left on, the list would chase the rows that were in view through each new result.
+const STAY_PUT = { disabled: true };
+
+/** The rows of `search`, which is useSearch's answer. Only those in view are drawn. */
+export const ResultList = memo(function ResultList({ search, selectedId, onOpen, onRefresh, onClearSearch }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { query, found, showMore, termKey } = search;
+  const toReview = useCoursesToReview();
+  const list = useRef(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isBrowsing = query.q.trim() === '' && activeFilters(query).length === 0;
+
+  // Listing the courses of unknown time only adds rows at the end, so the student keeps their place.
+  const { includeTimeUnknown, ...question } = query;
+  const asked = JSON.stringify(question);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [asked]);
+
+  function refresh() {
+    setIsRefreshing(true);
+    onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={found.items}
+      keyExtractor={({ elective }) => elective.id}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <ElectiveRow {...item} termKey={termKey} selected={item.elective.id === selectedId} onOpen={onOpen} />
+        </View>
+      )}
+      ListHeaderComponent={
+        found.total > 0 && (
+          <View style={styles.head}>
+            {isBrowsing && <TakenPrompt courses={toReview} style={styles.prompt} />}
+            <Row spread>
+              <AppText variant="label" color="muted" role="status">
+                {t('electives.courseCount', { count: found.total })}
+              </AppText>
+              <SortButton />
+            </Row>
+          </View>
+        )
+      }
+      ListEmptyComponent={
+        found.loosen && <NoResults query={query} loosen={found.loosen} onClearSearch={onClearSearch} />
+      }
+      ListFooterComponent={
+        <View style={styles.item}>
+          {found.timeUnknownCount > 0 && !includeTimeUnknown && (
+            <Banner
+              tone="neutral"
+              icon="help-circle"
+              title={t('electives.timeUnknown.title', { count: found.timeUnknownCount })}
+              text={t('electives.timeUnknown.text')}
+              action={{ label: t('electives.timeUnknown.show'), onPress: () => setFilter('includeTimeUnknown', true) }}
+            />
+          )}
+        </View>
+      }
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      onEndReached={showMore}
+      onEndReachedThreshold={2}
+    />
+  );
+});
+
+const useStyles = themedStyles(({ space }) => ({
+  head: { paddingLeft: space.lg, paddingRight: space.sm },
+  prompt: { marginTop: space.md, marginRight: space.sm },
+  item: { paddingHorizontal: space.lg, paddingTop: space.xxs, paddingBottom: space.md - space.xxs },
+}));

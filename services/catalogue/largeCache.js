@@ -1,0 +1,18 @@
+// JSON too large for AsyncStorage, kept in files. Not in the cache folder, which the system may empty at any time.
+import { File, Paths } from 'expo-file-system';
+
+const fileNamed = (name) => new File(Paths.document, `${name}.json`);
+
+export async function readLarge(name) {
+  const file = fileNamed(name);
+  return file.exists ? JSON.parse(await file.text()) : undefined;
+}
+
+/** Writes beside the old copy first, so a full disk leaves that one whole. */
+export async function writeLarge(name, value) {
+  const [draft, file] = [fileNamed(`${name}.draft`), fileNamed(name)];
+  draft.create({ overwrite: true });
+  draft.write(JSON.stringify(value));
+  if (file.exists) file.delete();
+  draft.move(file);
+}

@@ -1,0 +1,2 @@
+// JSON too large for localStorage, kept in IndexedDB.
+export { get as readLarge, set as writeLarge } from 'idb-keyval';
