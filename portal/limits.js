@@ -6,6 +6,7 @@ export const MAX_SPAN = 1000;
 export const MAX_TABLE_SLOTS = 500_000;
 export const MAX_ELEMENTS = 250_000;
 export const MAX_ENTRIES = 10_000;
+export const MAX_CHANGES = 300;
 export const MAX_FIELD_LENGTH = 2000;
 
 const REASONS = {

@@ -1,8 +1,10 @@
 import { findOne } from './html/query.js';
+import { MAX_CHANGES, MAX_ENTRIES, PageRefused } from './limits.js';
 import { READERS } from './readers/index.js';
 import { openSource } from './source/openSource.js';
 import { assemble } from './timetable/assemble.js';
 import { termOfPage } from './timetable/calendar.js';
+import { applyChanges } from './timetable/changes.js';
 
 const asksForPassword = ({ root }) => findOne(root, ({ attributes }) => attributes.type?.toLowerCase() === 'password');
 
@@ -26,13 +28,13 @@ function kindOf({ sessions, unscheduled, unread }, isRecognised) {
  */
 export function readPages(texts) {
   const findings = texts.map((text) => readSource(openSource(text)));
-  const timetables = findings.filter((found) => found.entries).sort((a, b) => b.entries.length - a.entries.length);
+  const source = findings.some((found) => found.entries) ? 'entries' : 'spareEntries';
+  const timetables = findings.filter((found) => found[source]).sort((a, b) => b[source].length - a[source].length);
   // The page with the courses knows best which term they belong to.
   const first = (name) => [...timetables, ...findings].find((found) => found[name])?.[name] ?? null;
-  const timetable = assemble(
-    findings.flatMap((found) => found.entries ?? []),
-    findings.flatMap((found) => found.bells ?? []),
-  );
+  const all = (name) => findings.flatMap((found) => found[name] ?? []);
+  if (all(source).length > MAX_ENTRIES || all('changes').length > MAX_CHANGES) throw new PageRefused('tooMany');
+  const timetable = assemble(applyChanges(all(source), all('changes')), all('bells'));
   const kind = kindOf(timetable, timetables.length > 0);
   return {
     kind,

@@ -1,8 +1,18 @@
-// Any product, or none: a list with recognisable column headings.
+// Any product, or none: a list with recognisable column headings, or a week grid whose cells give their weeks.
 import { courseLists, timedEntries } from '../tables/courseList.js';
+import { entriesOfCell } from '../tables/freeCell.js';
+import { weekGrids } from '../tables/weekGrid.js';
 
 function readHtml(page) {
-  return courseLists(page).some((list) => list.isTimed) && { entries: timedEntries(page) };
+  // A calendar has weekday columns too, but no periods.
+  const grid = weekGrids(page).find(({ cells }) => cells.some((cell) => cell.periods.length > 0));
+  const listed = timedEntries(page);
+  // A list beside a grid says all that the grid does, in clearer columns.
+  if (grid && !listed.some((entry) => entry.weekday)) {
+    const entries = grid.cells.flatMap((cell) => entriesOfCell(cell));
+    if (entries.length > 0) return { entries: [...entries, ...listed], bells: grid.bells };
+  }
+  return courseLists(page).some((list) => list.isTimed) && { entries: listed, bells: grid?.bells };
 }
 
 export const plainTable = { family: 'table', readHtml };

@@ -1,6 +1,7 @@
 // A table with a column for each weekday and a row for each period or group of periods.
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeekday } from '../../domain/notation/weekday.js';
+import { parseWeeks } from '../../domain/notation/weeks.js';
 import { ascending } from '../../domain/timetable/numbers.js';
 import { bellsOfLabel } from '../timetable/bells.js';
 import { cellText, headedTables, ownCells } from './layOut.js';
@@ -14,7 +15,10 @@ function weekdayColumns(cells) {
     const text = cellText(cell);
     return text.length > LONGEST_DAY_HEADER || /^\d+$/.test(text) ? null : parseWeekday(text.split('\n')[0]);
   });
-  return new Set(weekdays.filter(Boolean)).size >= FEWEST_DAYS ? weekdays : null;
+  if (new Set(weekdays.filter(Boolean)).size < FEWEST_DAYS) return null;
+  // A grid of labs repeats its periods for each week, which a column before them names.
+  const isByWeek = cellText(cells[0]) === '周次' && cellText(cells[1]) === '节次';
+  return { weekdays, isByWeek };
 }
 
 /** The label nearest to the days says the most: 上午 is followed by 第1节. A time may have a column of its own. */
@@ -24,7 +28,7 @@ function labelOfRow(cells, firstDayColumn) {
   return { periods, text: texts.join(' ') };
 }
 
-function readGrid({ header: weekdays, slots, firstRow, element }) {
+function readGrid({ header: { weekdays, isByWeek }, slots, firstRow, element }) {
   const firstDayColumn = weekdays.findIndex(Boolean);
   const labels = slots.map((cells, row) => labelOfRow(row < firstRow ? [] : cells, firstDayColumn));
   const cells = [];
@@ -35,7 +39,7 @@ function readGrid({ header: weekdays, slots, firstRow, element }) {
       if (columnSpan > 2 && weekday !== weekdays[column + columnSpan - 1]) notes.push(element);
       else if (weekday) {
         const periods = ascending(labels.slice(row, row + rowSpan).flatMap((label) => label.periods));
-        cells.push({ element, weekday, periods });
+        cells.push({ element, weekday, periods, ...(isByWeek && { weeks: parseWeeks(cellText(slots[row][0])) }) });
       }
     }
   }
@@ -61,8 +65,10 @@ export function gridsHolding(page, holdsMarkup) {
     const width = table.slots.reduce((widest, cells) => Math.max(widest, cells.length), 0);
     const firstMarked = marked.reduce((first, cell) => Math.min(first, cell.column), width);
     const monday = Math.min(firstMarked, Math.max(width - 7, labelColumns(table.slots)));
-    const header = Array.from({ length: Math.min(width, monday + 7) }, (_, i) => (i < monday ? null : i - monday + 1));
-    return [readGrid({ ...table, header, firstRow: 0 })];
+    const weekdays = Array.from({ length: Math.min(width, monday + 7) }, (_, i) =>
+      i < monday ? null : i - monday + 1,
+    );
+    return [readGrid({ ...table, header: { weekdays }, firstRow: 0 })];
   });
 }
 

@@ -2,7 +2,7 @@
 import { MAX_NAME_LENGTH, MAX_PERIODS, MAX_SESSIONS, MAX_WEEKS } from '../../domain/timetable/limits.js';
 import { WEEKDAYS } from '../../domain/time/dates.js';
 import { squeeze } from '../html/text.js';
-import { MAX_ENTRIES, PageRefused } from '../limits.js';
+import { PageRefused } from '../limits.js';
 import { bellTable, inferPeriods, periodsDuring } from './bells.js';
 import { mergeSessions } from './merge.js';
 import { tidyLocation, tidyName, tidyTeachers } from './tidy.js';
@@ -55,7 +55,6 @@ function sortEntries(entries) {
 
 /** `{ sessions, unscheduled, unread, bells, bellsInferred }` from the entries and bells of all pages. */
 export function assemble(found, statedBells) {
-  if (found.length > MAX_ENTRIES) throw new PageRefused('tooMany');
   const entries = found.map(tidied);
   const bells = numberPeriods(entries, statedBells);
   const { timed, untimed, unread } = sortEntries(entries);

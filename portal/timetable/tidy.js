@@ -7,7 +7,8 @@ const NAME_PREFIX = /^(?:[*＊] ?|[【[(（][调补停换代]课?[】\])）] ?|\
 const JOB_TITLE =
   /(?:(?:正高级|副高级|高级|助理|特聘|客座|兼职|外聘|副)?(?:教授|讲师|研究员|实验师|工程师|会计师|经济师|政工师|馆员|编审|(?:主任|主治)(?:医|护|技|药)师)|助教|实验员|研究实习员|其[他它]|无职称|未定级|未定职级|未评级|[正副]高级?|[中初]级)$/;
 const OFFICE = /^.{2,}(?:教研室?|研究所|学院|中心|办公室)$/;
-const NOTE = /[(（[【][^()（）[\]【】]*[)）\]】]/g;
+const NOTE = /[[【][^[\]【】]*[\]】]|[(（]([^()（）]*)[)）]/g;
+const ROLE = /^(?:高校|[主辅]讲|外聘|无|[\w-]*\d)?$/;
 
 const plain = (value) => squeeze(String(value ?? '').slice(0, MAX_FIELD_LENGTH));
 
@@ -23,16 +24,23 @@ function withoutJobTitle(name) {
   return bare.length === 1 ? name : bare;
 }
 
-/** The teachers' names as a list. */
+/** The teachers' names as a list. Some portals write `office/name(office)`. */
 export function tidyTeachers(teacher) {
   const text = plain(teacher);
+  const offices = [];
+  // A note such as (篮球) tells the student which group is theirs, so it stays.
+  const withoutRole = (note, words = '') => {
+    const isOffice = text.includes(`${words}/`) || OFFICE.test(words);
+    if (isOffice) offices.push(words);
+    return isOffice || ROLE.test(words) || JOB_TITLE.test(words) ? '' : note;
+  };
   const names = text
-    .replace(NOTE, '')
+    .replace(NOTE, withoutRole)
+    .replace(NOTE, withoutRole)
     .replace(/\*/g, '')
     .split(/[,，、;；/]|(?<=[\u4e00-\u9fa5]{2}) (?=[\u4e00-\u9fa5]{2})/)
     .map((name) => withoutJobTitle(name.trim()))
     .filter((name) => !statesNothing(name));
-  // Some portals write `office/name(office)`.
-  const people = names.filter((name) => !OFFICE.test(name) && !text.includes(`(${name})`));
+  const people = names.filter((name) => !OFFICE.test(name) && !offices.includes(name));
   return people.length > 0 ? people : names;
 }

@@ -1,0 +1,109 @@
+// A grid cell that holds its entries as plain lines. Each entry has one line that gives its weeks.
+import { scanTimes } from '../../domain/notation/meetings.js';
+import { parsePeriods } from '../../domain/notation/periods.js';
+import { halfWidth } from '../../domain/notation/spelling.js';
+import { parseWeeks } from '../../domain/notation/weeks.js';
+import { spacedLinesOf } from '../html/text.js';
+import { MAX_ENTRIES, MAX_FIELD_LENGTH, PageRefused } from '../limits.js';
+import { statesNothing } from '../timetable/entries.js';
+import { typeOfWord } from '../timetable/types.js';
+import { labelledFields } from './labelledFields.js';
+
+// Weeks, then periods in brackets, with no unit on either: `1-16 单 [1-2]`, `1-16(3,4)`.
+const COMPACT_TIME = /^(\d[\d,\- ]{0,80}(?:\(?[单双]\)? ?)?)[[(](\d[\d,-]{0,30})[\])]$/;
+const SEPARATOR = /^[-—_=]{3,}$/;
+const COURSE_NATURE = /^(?:.{0,6}(?:[必选辅重]修|[任限公通必]选)课?|课外|[(（][调换停补]\d*[)）])$/;
+const TYPE_LINE = /^[(（[【]?(?:理论|讲课|实验|上机|实践)课?(?:学时)?[)）\]】]?$/;
+const ROOM = /\d|[楼馆场室厅房区]|平台|线上|网[络课]|中心|\b(?:room|lab|hall)\b/i;
+const CLASS_GROUP = /\d班|班$|\d人[)）]?$|^[\w.-]{9,}$/;
+
+function timesOf(line) {
+  const [, weeks, periods] = COMPACT_TIME.exec(halfWidth(line)) ?? [];
+  if (weeks) return [{ weeks: parseWeeks(weeks), periods: parsePeriods(periods), before: '', after: '' }];
+  const labelled = /^(?:周次|周数)[:：]([\d,，\-单双()（） ]+)$/.exec(line);
+  if (labelled) return [{ weeks: parseWeeks(labelled[1]), before: '', after: '' }];
+  return /周|week/i.test(line) ? scanTimes(line).filter((time) => time.weeks) : [];
+}
+
+function linesWithBreaks(element) {
+  const lines = [];
+  let followsBreak = false;
+  for (const whole of spacedLinesOf(element)) {
+    const text = whole.slice(0, MAX_FIELD_LENGTH);
+    if (!text || SEPARATOR.test(text)) followsBreak = true;
+    else if (!COURSE_NATURE.test(text) || lines.length === 0) {
+      if (lines.push({ text, followsBreak, times: timesOf(text) }) > MAX_ENTRIES) throw new PageRefused('tooMany');
+      followsBreak = false;
+    }
+  }
+  return lines;
+}
+
+/** An entry starts after a break, or else as many lines before its time as the cell's first entry does. */
+function blocksOf(lines) {
+  const anchors = lines.flatMap((line, index) => (line.times.length > 0 ? [index] : []));
+  const starts = anchors.map((anchor, n) => {
+    if (n === 0) return 0;
+    const earliest = anchors[n - 1] + 1;
+    const broken = lines.slice(earliest, anchor).findLastIndex((line) => line.followsBreak);
+    return broken >= 0 ? earliest + broken : Math.max(earliest, anchor - anchors[0]);
+  });
+  const texts = (from, to) => lines.slice(from, to).map((line) => line.text);
+  return anchors.map((anchor, n) => ({
+    times: lines[anchor].times,
+    above: texts(starts[n], anchor),
+    below: texts(anchor + 1, starts[n + 1]),
+    text: texts(starts[n], starts[n + 1]).join(' '),
+  }));
+}
+
+/** Tells teachers from rooms by their labels or their look, for products that keep no fixed order. */
+export function rolesByLook(above, below = []) {
+  const lines = [...above, ...below];
+  const labelled = labelledFields(lines.join(' '));
+  const rest = lines.filter((line) => !/[:：]/.test(line) && !CLASS_GROUP.test(line));
+  return {
+    teacher: labelled.teacher ?? rest.find((line) => !ROOM.test(line)),
+    location: labelled.location ?? rest.findLast((line) => ROOM.test(line)),
+  };
+}
+
+const wordsOf = (text = '') =>
+  text
+    .replace(/(?:周次|周数|时间)[:：]?$/, '')
+    .split(/[\s◇;；]+/)
+    .filter(Boolean);
+
+/**
+ * The entries of a week grid's cell. `rolesOf(above, below)` gives `{ teacher, location }` from the lines around the
+ * time, the name apart. Text with no time in it comes back as one entry that cannot be read.
+ */
+export function entriesOfCell({ element, ...place }, rolesOf = rolesByLook) {
+  const lines = linesWithBreaks(element);
+  const blocks = blocksOf(lines);
+  if (blocks.length === 0) {
+    const [name, ...others] = lines.map((line) => line.text);
+    return statesNothing(name) ? [] : [{ name, ...place, ...rolesByLook(others), text: [name, ...others].join(' ') }];
+  }
+  let course;
+  return blocks.flatMap(({ times, above, below, text }) => {
+    const [name, ...others] = [...above, ...wordsOf(times[0].before)];
+    const typeLine = [...others, ...below].find((line) => TYPE_LINE.test(line));
+    const isDetail = (line) => line !== typeLine;
+    // A time with no name above it is a further meeting of the course before.
+    if (name) course = { name: labelledFields(name).name ?? name, type: typeOfWord(typeLine), others };
+    const periodsLine = [...others, ...below].find((line) => /^[[(（第]{0,2}\d[\d,，-]*节[\])）]?$/.test(line));
+    return times.map(({ weekday = place.weekday, periods, weeks, after }) => ({
+      name: course?.name,
+      type: course?.type,
+      ...rolesOf(
+        (course?.others ?? []).filter((line) => isDetail(line) && line !== periodsLine),
+        [...wordsOf(after), ...below].filter((line) => isDetail(line) && line !== periodsLine),
+      ),
+      weekday,
+      periods: periods ?? (periodsLine ? parsePeriods(periodsLine) : place.periods),
+      weeks,
+      text,
+    }));
+  });
+}

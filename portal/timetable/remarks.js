@@ -1,0 +1,26 @@
+// The footnote under a grid: `name teacher 15-18周;` or `name 第20周 teacher;`, once for each course.
+import { scanTimes } from '../../domain/notation/meetings.js';
+import { MAX_ENTRIES, MAX_FIELD_LENGTH } from '../limits.js';
+import { statesNothing } from './entries.js';
+
+const TITLE = /^(?:(?:备\s?注|注\d?|实践环节|未安排时间课程|无课表课程)\s?[:：]\s?)+/;
+const PEOPLE =
+  /^(?:(?:[\u4e00-\u9fa5]{2,4}\d{0,2}|[\u4e00-\u9fa5]+[·•][\u4e00-\u9fa5·•]+|[A-Za-z]{3,})(?:[,，、]|$))+$/;
+
+function entryOf(text) {
+  const [time] = scanTimes(text.slice(0, MAX_FIELD_LENGTH));
+  if (!time?.weeks || !time.before) return { text };
+  const words = time.before.split(' ');
+  const named = words.length > 1 && PEOPLE.test(words.at(-1)) ? words.pop() : '';
+  const teacher = named || time.after.split(' ').find((word) => PEOPLE.test(word));
+  const { weekday, periods, weeks } = time;
+  return { name: words.join(' '), teacher, weekday, periods, weeks, mayRepeat: true, text };
+}
+
+export function remarkEntries(lines) {
+  const items = lines.flatMap((line) => line.split(/[;；]/, MAX_ENTRIES + 1));
+  return items
+    .map((item) => item.trim().replace(TITLE, ''))
+    .filter((item) => !statesNothing(item))
+    .map(entryOf);
+}
