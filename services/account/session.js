@@ -10,6 +10,9 @@ export const useSession = create(() => ({ ready: false, user: null, token: null 
 
 export const signedInUser = (session = useSession.getState()) => (session.token ? session.user : null);
 
+/** The user whose session has ended without their signing out, or null. */
+export const useLapsedUser = () => useSession(({ token, user }) => (token ? null : user));
+
 /** Whose drafts and waiting sends are shown: null when nobody has signed in, or after signing out. */
 export const deviceOwnerId = (session = useSession.getState()) => session.user?.id ?? null;
 
