@@ -4,6 +4,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '@/components/common/Toasts';
+import { PlannerBackground } from '@/components/planner/PlannerBackground';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { followLanguage } from '@/services/language';
 import { storesReady } from '@/services/storage/createStore';
@@ -32,6 +33,7 @@ export function AppShell({ children }) {
     <GestureHandlerRootView>
       <ThemeProvider>
         {children}
+        <PlannerBackground />
         <Toasts />
       </ThemeProvider>
     </GestureHandlerRootView>

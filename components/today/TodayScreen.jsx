@@ -3,6 +3,7 @@ import { Body } from '@/components/common/Body';
 import { DayHeading } from '@/components/common/DayHeading';
 import { Section } from '@/components/common/Section';
 import { TabScreen } from '@/components/common/TabScreen';
+import { DayPlan } from '@/components/planner/DayPlan';
 import { ClassCard } from '@/components/timetable/ClassCard';
 import { ShiftNotes } from '@/components/timetable/ShiftNotes';
 import { UnscheduledBanner } from '@/components/timetable/UnscheduledBanner';
@@ -41,6 +42,7 @@ export function TodayScreen() {
             ))}
           </Section>
         )}
+        <DayPlan date={date} />
       </Body>
     </TabScreen>
   );

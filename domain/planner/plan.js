@@ -41,6 +41,8 @@ export const removeItem = (plan, id) => without(plan, (item) => item.id === id);
 
 export const removeTask = (plan, id) => without(plan, (item) => item.parentTaskId === id);
 
+export const removeBefore = (plan, date) => without(plan, (item) => item.start < date);
+
 /** Accepts a proposal: the task joins the plan, with a study item for each chunk. */
 export function addTask({ items, tasks }, { chunks, reminderMin, ...fields }, newId) {
   const task = { id: newId(), ...fields };
@@ -52,3 +54,15 @@ export function addTask({ items, tasks }, { chunks, reminderMin, ...fields }, ne
 }
 
 export const chunksOf = ({ items }, taskId) => items.filter((item) => item.parentTaskId === taskId);
+
+/** The tasks that are not yet due on a date or have a chunk on it, soonest first, with their chunks counted. */
+export function tasksOn(plan, date) {
+  const worked = new Set(itemsOn(plan.items, date).map(({ parentTaskId }) => parentTaskId));
+  return plan.tasks
+    .filter((task) => task.deadline >= date || worked.has(task.id))
+    .sort((a, b) => (a.deadline < b.deadline ? -1 : 1))
+    .map((task) => {
+      const chunks = chunksOf(plan, task.id);
+      return { ...task, chunkCount: chunks.length, doneCount: chunks.filter(({ done }) => done).length };
+    });
+}

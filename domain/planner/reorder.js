@@ -39,3 +39,15 @@ export function reorderSlot(slot, fromIndex, toIndex, tasks) {
   };
   return items.some(becomesLate) ? { refusal: 'pastDeadline' } : { items };
 }
+
+/** Where row `index` of a list belongs once dragged by `distance`: past each neighbour that it has half covered. */
+export function dropIndex(heights, index, distance) {
+  const step = Math.sign(distance);
+  let place = index;
+  let left = Math.abs(distance);
+  while (left > heights[place + step] / 2) {
+    place += step;
+    left -= heights[place];
+  }
+  return place;
+}

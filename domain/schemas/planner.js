@@ -60,3 +60,26 @@ export const splitTaskSchema = (now) =>
     across(['time', 'date'], ({ date, time }) => momentOf(date, time) > now, say('This deadline has passed')),
     v.transform(({ date, time, ...rest }) => ({ ...rest, deadline: momentOf(date, time) })),
   );
+
+// Checks only what the app relies on, and cheaply, since every item is read at launch.
+const storedMoment = v.pipe(v.string(), v.isoDateTime());
+
+export const storedPlan = v.object({
+  items: v.array(
+    v.object({
+      id: v.string(),
+      title: v.string(),
+      category: v.picklist(CATEGORIES),
+      start: storedMoment,
+      end: storedMoment,
+      reminderMin: v.nullable(v.number()),
+      parentTaskId: v.nullable(v.string()),
+      done: v.boolean(),
+      order: v.number(),
+    }),
+  ),
+  tasks: v.array(v.object({ id: v.string(), title: v.string(), deadline: storedMoment })),
+});
+
+/** Where a proposed chunk should start instead. */
+export const chunkStartSchema = v.object({ date: calendarDate, start: clockTime });

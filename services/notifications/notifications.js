@@ -1,5 +1,6 @@
 // Local notifications. No push token is ever asked for. A channel is `{ id, name }`, which Android lists in its settings.
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -67,3 +68,6 @@ export function onNotificationTap(open) {
   const subscription = Notifications.addNotificationResponseReceivedListener(handle);
   return () => subscription.remove();
 }
+
+/** Where a refusal can be taken back. A page cannot open the browser's settings, so on the web this is null. */
+export const openNotificationSettings = () => Linking.openSettings();

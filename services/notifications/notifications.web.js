@@ -43,3 +43,5 @@ export function onNotificationTap(open) {
   tapListeners.add(open);
   return () => tapListeners.delete(open);
 }
+
+export const openNotificationSettings = null;

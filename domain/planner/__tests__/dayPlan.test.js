@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { clockTimeOf } from '../../time/clock.js';
 import { dayPlan } from '../dayPlan.js';
-import { reorderSlot } from '../reorder.js';
+import { dropIndex, reorderSlot } from '../reorder.js';
 import { suggestTimes } from '../suggestTimes.js';
 import {
   anyCalendar,
@@ -90,7 +90,12 @@ test('reordering refuses to overfill a slot or to push a chunk past its deadline
 test('a new item is offered the first unused time that has not passed', () => {
   const items = [item('a', '08:00', '09:30')];
   const at = (time) => suggestTimes({ calendar, items, now: `${MONDAY}T${time}` }, MONDAY);
-  assert.deepEqual(at('07:00'), { start: '09:30', end: '10:20' });
-  assert.deepEqual(at('15:02'), { start: '15:05', end: '16:05' });
-  assert.deepEqual(at('23:58'), { start: '08:00', end: '09:00' });
+  assert.deepEqual(at('07:00'), { start: `${MONDAY}T09:30`, end: `${MONDAY}T10:20` });
+  assert.deepEqual(at('15:02'), { start: `${MONDAY}T15:05`, end: `${MONDAY}T16:05` });
+  assert.deepEqual(at('23:58'), { start: `${MONDAY}T08:00`, end: `${MONDAY}T09:00` });
+});
+
+test('a dragged row passes each neighbour that it has half covered, and stops at the ends', () => {
+  const places = [0, 39, 41, 99, 101, 999, -29, -31, -999].map((distance) => dropIndex([60, 50, 80, 40], 1, distance));
+  assert.deepEqual(places, [1, 1, 2, 2, 3, 3, 1, 0, 0]);
 });

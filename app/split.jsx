@@ -1,0 +1,1 @@
+export { SplitTask as default } from '@/components/planner/split/SplitTask';

@@ -1,0 +1,1 @@
+export { WidgetHelp as default } from '@/components/widgetHelp/WidgetHelp';

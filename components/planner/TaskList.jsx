@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { IconLine } from '@/components/common/IconLine';
+import { Section } from '@/components/common/Section';
+import { Column, Row } from '@/components/common/Stack';
+import { useConfirm } from '@/components/common/useConfirm';
+import { tasksOn } from '@/domain/planner/plan';
+import { formatMoment } from '@/helpers/format';
+import { deleteTask, usePlan } from '@/services/planner/planStore';
+
+/** The split tasks that matter on a date, with how far each has come. */
+export function TaskList({ date }) {
+  const { t } = useTranslation();
+  const tasks = tasksOn(usePlan(), date);
+  const [confirm, question] = useConfirm();
+
+  async function remove({ id, title, chunkCount }) {
+    const text = t('planner.task.deleteText', { title, count: chunkCount });
+    if (await confirm({ title: t('planner.task.deleteQuestion'), text, action: t('common.delete') })) deleteTask(id);
+  }
+
+  return (
+    <Section
+      title={t('planner.task.heading')}
+      trailing={
+        <Button
+          kind="soft"
+          compact
+          icon="cut-outline"
+          label={t('planner.split.title')}
+          onPress={() => router.push('/split')}
+        />
+      }
+    >
+      {tasks.length === 0 && <AppText color="muted">{t('planner.task.empty')}</AppText>}
+      {tasks.map((task) => (
+        <Card key={task.id} edge={task.state === 'done' ? 'success' : 'primary'}>
+          <Row>
+            <Column gap="xs" grow>
+              <AppText variant="subheading">{task.title}</AppText>
+              <IconLine
+                icon="hourglass-outline"
+                text={t('planner.task.due', { moment: formatMoment(t, task.deadline) })}
+              />
+              <IconLine
+                icon="checkmark-done-outline"
+                color={task.state === 'done' ? 'success' : 'muted'}
+                text={t(`planner.task.${task.state}`, { done: task.doneCount, count: task.chunkCount })}
+              />
+            </Column>
+            <IconButton
+              icon="trash-outline"
+              color="muted"
+              label={t('planner.task.delete', { title: task.title })}
+              onPress={() => remove(task)}
+            />
+          </Row>
+        </Card>
+      ))}
+      {question}
+    </Section>
+  );
+}
