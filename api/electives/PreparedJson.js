@@ -27,7 +27,8 @@ export class PreparedJson {
     res.vary('Accept-Encoding').setHeader('ETag', `W/${this.#tag}`);
     // Not req.fresh, which obeys the `Cache-Control: no-cache` that fetch adds to every conditional request.
     if (req.headers['if-none-match']?.includes(this.#tag)) return void res.status(304).end();
-    const encoding = req.acceptsEncodings(ENCODINGS) || 'identity';
+    // Browsers name gzip before Brotli, so our order decides and not theirs.
+    const encoding = ENCODINGS.find((name) => req.acceptsEncodings(name)) ?? 'identity';
     const body = await (this.#encoded[encoding] ??= ENCODERS[encoding](this.#bytes));
     if (encoding !== 'identity') res.setHeader('Content-Encoding', encoding);
     res.type('json').setHeader('Content-Length', body.length).end(body);

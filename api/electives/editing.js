@@ -1,6 +1,6 @@
 // An administrator's own edits, which are marked as entered.
 import { randomUUID } from 'node:crypto';
-import { parseMeetings } from '../../domain/notation/meetings.js';
+import { readTimeText } from '../../domain/catalogue/times.js';
 import { electiveSchema } from '../../domain/schemas/elective.js';
 import { say } from '../../domain/schemas/validate.js';
 import { checked, notFound, refuseField } from '../http/errors.js';
@@ -11,8 +11,8 @@ const BLANK = { ...checked(electiveSchema, { code: '-', name: '-' }), code: '', 
 
 /** An unchanged time keeps its meetings, which an import may have read from columns other than the text. */
 function withMeetings(offering, stored) {
-  const sameTime = ({ term, timeText }) => term === offering.term && timeText === offering.timeText;
-  const meetings = offering.meetings ?? stored.find(sameTime)?.meetings ?? parseMeetings(offering.timeText);
+  const sameTime = ({ term, timeText }) => timeText && term === offering.term && timeText === offering.timeText;
+  const meetings = offering.meetings ?? stored.find(sameTime)?.meetings ?? readTimeText(offering.timeText);
   return { ...offering, meetings };
 }
 

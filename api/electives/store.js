@@ -1,5 +1,6 @@
 // Every write to the catalogue goes through here. A stored elective is the API's, plus `entered`.
 import { hash, randomUUID } from 'node:crypto';
+import { offeringKey } from '../../domain/catalogue/offeringKey.js';
 import { inBatches } from '../db/batches.js';
 import { takeTurns } from '../db/dialect.js';
 import { nextRevision } from './revisions.js';
@@ -13,16 +14,13 @@ const fromRow = ({ revision: _revision, ...row }) => ({
   entered: JSON.parse(row.entered),
 });
 
-const meetingKey = ({ weekday, startPeriod, endPeriod, start, end, weeks }) =>
-  `${weekday} ${startPeriod ?? start} ${endPeriod ?? end} ${weeks}`;
-
 /** Ids follow from content, so an offering in a student's timetable is still recognised after the next import. */
 export function identifyOfferings(electiveId, offerings) {
   const byId = new Map();
   for (const { term, teacher, location, timeText, meetings = [] } of offerings) {
-    const content = JSON.stringify([electiveId, term, teacher, location, timeText, meetings.map(meetingKey)]);
-    const id = hash('sha256', content).slice(0, OFFERING_ID_LENGTH);
-    byId.set(id, { id, term, teacher, location, timeText, meetings });
+    const offering = { term, teacher, location, timeText, meetings };
+    const id = hash('sha256', electiveId + offeringKey(offering)).slice(0, OFFERING_ID_LENGTH);
+    byId.set(id, { id, ...offering });
   }
   return [...byId.values()];
 }

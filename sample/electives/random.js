@@ -1,7 +1,8 @@
-/** Seeded choices (the Park-Miller generator), so that made-up data is the same on every run. */
+import { randomLcg } from 'd3-random';
+
+/** Seeded choices, so that made-up data is the same on every run. */
 export function seededRandom(seed) {
-  let state = seed;
-  const next = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  const next = randomLcg(seed);
   const below = (count) => Math.floor(next() * count);
   return { next, below, chance: (share) => next() < share, pick: (choices) => choices[below(choices.length)] };
 }
