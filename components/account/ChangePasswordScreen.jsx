@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { useSubmit } from '@/components/backend/useSubmit';
 import { passwordChangeSchema } from '@/domain/schemas/account';
-import { goBack } from '@/helpers/goBack';
+import { useLeave } from '@/helpers/useLeave';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { changePassword } from '@/services/account/accountActions';
 import { AccountForm } from './AccountForm';
@@ -10,11 +10,12 @@ import { PasswordField, thenGoTo, thenSubmit } from './credentialFields';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
+  const leave = useLeave();
   const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', newPassword: '' });
   const submit = useSubmit(form, async (passwords) => {
     await changePassword(passwords);
     toast.success(t('account.password.done'));
-    goBack();
+    leave();
   });
   return (
     <AccountForm

@@ -7,13 +7,14 @@ import { Banner } from '@/components/common/Banner';
 import { SettingCard } from '@/components/common/SettingCard';
 import { useConfirm } from '@/components/common/useConfirm';
 import { useAccount } from '@/context/AccountProvider';
-import { goBack } from '@/helpers/goBack';
+import { useLeave } from '@/helpers/useLeave';
 import { deleteAccount } from '@/services/account/accountActions';
 import { explainError } from '@/services/backend/explainError';
 import { AccountForm } from './AccountForm';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const leave = useLeave();
   const { user, requireSignIn } = useAccount();
   const [wipeDevice, setWipeDevice] = useState(false);
   const [confirm, question] = useConfirm();
@@ -22,7 +23,7 @@ export function DeleteAccountScreen() {
     onSuccess() {
       toast.success(t('account.delete.done'));
       if (wipeDevice) router.dismissTo('/');
-      else goBack();
+      else leave();
     },
   });
 

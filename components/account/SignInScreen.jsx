@@ -5,7 +5,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Column } from '@/components/common/Stack';
 import { signInSchema } from '@/domain/schemas/account';
-import { goBack } from '@/helpers/goBack';
+import { useLeave } from '@/helpers/useLeave';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { signIn } from '@/services/account/accountActions';
 import { useLapsedUser } from '@/services/account/session';
@@ -16,10 +16,11 @@ import { NotPortalNotice, PasswordField, thenGoTo, thenSubmit, UsernameField } f
 // Sign-in, sign-up and recovery replace one another, so that going back always returns to where the user was.
 export function SignInScreen() {
   const { t } = useTranslation();
+  const leave = useLeave();
   const lapsed = useLapsedUser();
   const waiting = useWaiting();
   const form = useSchemaForm(signInSchema, { username: lapsed?.username ?? '', password: '' });
-  const submit = useSubmit(form, (credentials) => signIn(credentials).then(goBack));
+  const submit = useSubmit(form, (credentials) => signIn(credentials).then(leave));
   const links = (
     <Column gap="xs">
       <Button kind="outlined" label={t('account.signIn.create')} onPress={() => router.replace('/account/sign-up')} />

@@ -1,28 +1,52 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { averagesOf } from '@/domain/electives/ratings';
 import { usePagedRead, useRead } from '@/services/backend/reads';
+import { catalogueKeys, useCatalogueElective } from '@/services/catalogue/useCatalogue';
 
 export const reviewKeys = {
-  /** Everything about one elective that a review of it changes. */
   elective: (electiveId) => ['elective', electiveId],
-  reviews: (electiveId) => ['elective', electiveId, 'reviews'],
+  list: (electiveId) => ['elective', electiveId, 'reviews'],
   own: (electiveId) => ['elective', electiveId, 'own-review'],
   mine: ['my-reviews'],
 };
 
+/** Every read that writing or deleting a review of this elective changes. */
+export const readsChangedByReview = (electiveId) => [
+  reviewKeys.elective(electiveId),
+  reviewKeys.mine,
+  catalogueKeys.all,
+];
+
 export const electivePath = (electiveId) => `/electives/${encodeURIComponent(electiveId)}`;
 
-export const useElectiveRead = (electiveId) =>
-  useRead({ key: reviewKeys.elective(electiveId), path: electivePath(electiveId) });
+/**
+ * `elective` is the backend's answer, fresh or cached. Without one it is the device's catalogue entry and summary,
+ * which lack the `histograms`, `assessments`, `teachers` and `terms`.
+ */
+export function useElective(electiveId) {
+  const read = useRead({ key: reviewKeys.elective(electiveId), path: electivePath(electiveId) });
+  const listed = useCatalogueElective(electiveId);
+  const elective = useMemo(
+    () => read.data ?? (listed && { ...listed.elective, ...listed.summary, ...averagesOf(listed.summary) }),
+    [read.data, listed],
+  );
+  return { data: elective, error: read.error, refetch: read.refetch };
+}
 
-/** `view` is `{sort, teacher, term}`. */
-export const useReviewList = (electiveId, view) =>
-  usePagedRead({
-    key: reviewKeys.reviews(electiveId),
+/** Other people's reviews. `view` is `{sort, teacher, term}`; the last list stays while another view loads. */
+export function useOthersReviews(electiveId, view) {
+  const read = usePagedRead({
+    key: reviewKeys.list(electiveId),
     path: `${electivePath(electiveId)}/reviews`,
     params: view,
     scope: 'viewer',
+    placeholderData: keepPreviousData,
   });
+  // A vote cast between two pages can move a review onto both.
+  const unique = new Map(read.items.map((review) => [review.id, review]));
+  return { ...read, items: [...unique.values()].filter((review) => !review.mine) };
+}
 
-export const useOwnReviewRead = (electiveId) =>
-  useRead({ key: reviewKeys.own(electiveId), path: `${electivePath(electiveId)}/review`, scope: 'account' });
-
-export const useMyReviewList = () => usePagedRead({ key: reviewKeys.mine, path: '/account/reviews', scope: 'account' });
+export const useMyReviews = ({ enabled } = {}) =>
+  usePagedRead({ key: reviewKeys.mine, path: '/account/reviews', scope: 'account', enabled });

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { FormRefusal } from '@/components/backend/FormRefusal';
+import { useSubmit } from '@/components/backend/useSubmit';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { FormField } from '@/components/common/FormField';
+import { Sheet } from '@/components/common/Sheet';
+import { useDiscardQuestion } from '@/components/common/useDiscardGuard';
+import { REPORT_REASONS, reportSchema } from '@/domain/schemas/review';
+import { useSchemaForm } from '@/helpers/useSchemaForm';
+import { reportReview } from '@/services/reviews/reactions';
+
+export function ReportSheet({ review, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(reportSchema, { reason: null, note: '' });
+  const { mayDiscard, question } = useDiscardQuestion(Boolean(form.formState.dirtyFields.note));
+  const submit = useSubmit(form, async (report) => {
+    await reportReview(review, report);
+    onClose();
+    toast.success(t('reviews.report.done'));
+  });
+  return (
+    <Sheet
+      title={t('reviews.report.title')}
+      onClose={async () => (await mayDiscard()) && onClose()}
+      footer={<Button label={t('reviews.report.action')} {...submit} />}
+    >
+      <AppText color="muted">{t('reviews.report.text')}</AppText>
+      <FormField
+        form={form}
+        name="reason"
+        as={ChoiceField}
+        label={t('reviews.report.reason')}
+        options={REPORT_REASONS.map((value) => ({ value, label: t(`reviews.report.reasons.${value}`) }))}
+      />
+      <FormField form={form} name="note" label={t('reviews.report.note')} multiline />
+      <FormRefusal form={form} />
+      {question}
+    </Sheet>
+  );
+}

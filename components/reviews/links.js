@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const writeReview = (id) => router.push({ pathname: '/elective/[id]/review', params: { id } });

@@ -1,0 +1,42 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { ChoiceField } from '@/components/common/ChoiceField';
+import { FormField } from '@/components/common/FormField';
+import { themedStyles } from '@/context/theme';
+import { ASSESSMENTS } from '@/domain/schemas/elective';
+import { SCORES } from '@/domain/schemas/review';
+import { assessmentName } from '../scores';
+import { AdviceField } from './AdviceField';
+import { ScoreField } from './ScoreField';
+import { TeacherField } from './TeacherField';
+import { TermField } from './TermField';
+
+/** `anchor` comes from useAnchors, so that a failed check can scroll to its field. */
+export function ReviewFields({ form, elective, anchor }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const term = useWatch({ control: form.control, name: 'term' });
+  const field = (name, as, props) => (
+    <View key={name} ref={anchor(name)}>
+      <FormField form={form} name={name} as={as} {...props} />
+    </View>
+  );
+  const assessments = ASSESSMENTS.map((value) => ({ value, label: assessmentName(t, value) }));
+  return (
+    <>
+      <Card style={styles.group}>
+        {field('term', TermField)}
+        {field('teacher', TeacherField, { elective, term })}
+      </Card>
+      <Card style={styles.group}>{SCORES.map((score) => field(score, ScoreField, { score }))}</Card>
+      <Card style={styles.group}>
+        {field('assessment', ChoiceField, { label: t('reviews.fields.assessment'), options: assessments })}
+        {field('advice', AdviceField)}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ group: { gap: space.lg } }));

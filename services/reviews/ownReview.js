@@ -1,0 +1,66 @@
+// One person's review of one elective can be in three places at once: published, waiting to be sent, and a draft.
+import { backend } from '@/services/backend/client';
+import { discardDraft, readDraft, saveDraft, useDraft, useDrafts } from '@/services/backend/drafts';
+import { refreshReads } from '@/services/backend/queryClient';
+import { useRead } from '@/services/backend/reads';
+import { send, useWaiting, withdraw } from '@/services/backend/sendQueue';
+import { electivePath, readsChangedByReview, reviewKeys, useMyReviews } from './reviewReads';
+
+const PREFIX = 'review/';
+const keyOf = (electiveId) => PREFIX + electiveId;
+const pathOf = (electiveId) => `${electivePath(electiveId)}/review`;
+
+// The course's name is kept with the text, so that My reviews can list it with no network.
+const withCourse = ({ id, name }, review) => ({ elective: { id, name }, review });
+
+/** `published` is null when there is none, and undefined while that is not known. */
+export function useOwnReview(electiveId) {
+  const read = useRead({ key: reviewKeys.own(electiveId), path: pathOf(electiveId), scope: 'account' });
+  const listed = useMyReviews({ enabled: false }).items.find((review) => review.electiveId === electiveId);
+  const key = keyOf(electiveId);
+  const draft = useDraft(key);
+  return {
+    published: read.data ? read.data.review : listed,
+    waiting: useWaiting(key).find((item) => item.key === key)?.draft.values.review,
+    draft: draft && { review: draft.values.review, refusal: draft.refusal },
+    isFirstLoad: read.isLoading && !read.isFetched && !listed,
+    error: read.error,
+  };
+}
+
+/** The reviews that only this device has, as `{elective, review, refusal?}`. */
+export function useUnsentReviews() {
+  return {
+    waiting: useWaiting(PREFIX).map((item) => item.draft.values),
+    drafts: useDrafts(PREFIX).map(({ values, refusal }) => ({ ...values, refusal })),
+  };
+}
+
+export const readReviewDraft = (electiveId) => readDraft(keyOf(electiveId))?.values.review;
+
+export const saveReviewDraft = (elective, review) => saveDraft(keyOf(elective.id), withCourse(elective, review));
+
+export const discardReviewDraft = (electiveId) => discardDraft(keyOf(electiveId));
+
+/** Gives the send queue's `{outcome, error}`. The route is an upsert, so a repeat changes nothing. */
+export const sendReview = (elective, review) =>
+  send({
+    key: keyOf(elective.id),
+    title: elective.name,
+    request: { method: 'put', path: pathOf(elective.id), body: review },
+    draft: { key: keyOf(elective.id), values: withCourse(elective, review) },
+    refresh: readsChangedByReview(elective.id),
+  });
+
+/** Turns a waiting review back into a draft. An earlier try may have arrived unanswered, hence the refresh. */
+export async function stopSending(elective, review) {
+  if (!readReviewDraft(elective.id)) saveReviewDraft(elective, review);
+  await withdraw(keyOf(elective.id));
+  refreshReads(...readsChangedByReview(elective.id));
+}
+
+/** Needs the network. It is offered only while no newer version is waiting, which would bring the review back. */
+export async function deleteReview(electiveId) {
+  await backend.delete(pathOf(electiveId));
+  await refreshReads(...readsChangedByReview(electiveId));
+}
