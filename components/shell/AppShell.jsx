@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '@/components/common/Toasts';
 import { PlannerBackground } from '@/components/planner/PlannerBackground';
+import { BackendProvider } from '@/context/BackendProvider';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { followLanguage } from '@/services/language';
 import { storesReady } from '@/services/storage/createStore';
@@ -32,8 +33,10 @@ export function AppShell({ children }) {
   return (
     <GestureHandlerRootView>
       <ThemeProvider>
-        {children}
-        <PlannerBackground />
+        <BackendProvider>
+          {children}
+          <PlannerBackground />
+        </BackendProvider>
         <Toasts />
       </ThemeProvider>
     </GestureHandlerRootView>
