@@ -1,6 +1,6 @@
 // How closely one typed word matches one catalogue word.
 
-const NONE = 0;
+export const NONE = 0;
 /** A typo or an abbreviation: what the student probably meant. */
 const GUESS = 1;
 const GOOD_GUESS = 2;
@@ -15,13 +15,22 @@ const [U, V] = [117, 118];
 /** `minInside` is the shortest text worth finding in the middle of a word: "art" may be, "ar" is not. */
 export function literalCloseness(typed, word, minInside) {
   if (word.startsWith(typed)) return word.length === typed.length ? WHOLE : START;
-  return typed.length >= minInside ? INSIDE : NONE;
+  return typed.length >= minInside && word.includes(typed) ? INSIDE : NONE;
 }
 
 /** A guess if `word` starts with `typed`, given one wrong, missing, extra or swapped letter. */
 export function typoCloseness(typed, word) {
+  if (word.length < typed.length - 1) return NONE;
   let at = 0;
   while (at < typed.length && typed[at] === word[at]) at++;
+  // Most words are ruled out here: after any one typo, the letters that follow are at most one place out.
+  if (
+    at + 1 < typed.length &&
+    typed[at + 1] !== word[at] &&
+    typed[at + 1] !== word[at + 1] &&
+    typed[at] !== word[at + 1]
+  )
+    return NONE;
   const resumes = (typedSkip, wordSkip) => word.startsWith(typed.slice(at + typedSkip), at + wordSkip);
   const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
   return resumes(1, 1) || resumes(0, 1) || resumes(1, 0) || (swapped && resumes(2, 2)) ? GUESS : NONE;
@@ -77,7 +86,8 @@ export function pinyinCloseness(typed, initial, key) {
 
 /** `gaoshu` for `GaoDengShuXue`. It must start with the name's first syllable, or too much would match. */
 export function pinyinAbbreviationCloseness(typed, key) {
-  if (!typed.startsWith(key.slice(0, nextSyllable(key, 1)).toLowerCase())) return NONE;
+  if (key.charCodeAt(0) !== typed.charCodeAt(0) - CAPITAL_OFFSET) return NONE;
+  if (!typed.startsWith(key.slice(1, nextSyllable(key, 1)), 1)) return NONE;
   const syllables = key.match(/[A-Z][a-z]*/g).map((syllable) => syllable.toLowerCase());
   return abbreviationCloseness(typed, syllables);
 }

@@ -17,14 +17,28 @@ export function createLexicon(rowCount, wordsOfRow) {
   const ends = new Int32Array(words.length);
   let end = -1;
   words.forEach((word, position) => (ends[position] = end += word.length + SEPARATOR.length));
-  return { words, rows: [...rowsByWord.values()], ends, text: words.join(SEPARATOR) };
+  return { words, rows: [...rowsByWord.values()], ends, text: words.join(SEPARATOR), narrowed: new Map() };
 }
 
-/** Calls `visit(word, rows)` once for each word that contains `fragment`. */
-export function eachWordWith({ words, rows, ends, text }, fragment, visit) {
+function positionsWith({ ends, text }, fragment) {
+  const positions = [];
   let position = 0;
   for (let at = text.indexOf(fragment); at >= 0; at = text.indexOf(fragment, ends[position])) {
     while (ends[position] < at) position++;
-    visit(words[position], rows[position]);
+    positions.push(position);
   }
+  return positions;
+}
+
+/**
+ * The positions of the words that contain `fragment` and pass `keeps`, remembered under `stem`. Stems are three
+ * letters at most and empty answers are not kept, so this memory is bounded by the lexicon's own size.
+ */
+export function candidates(lexicon, stem, fragment = stem, keeps = () => true) {
+  let positions = lexicon.narrowed.get(stem);
+  if (!positions) {
+    positions = positionsWith(lexicon, fragment).filter((position) => keeps(lexicon.words[position]));
+    if (positions.length > 0) lexicon.narrowed.set(stem, positions);
+  }
+  return positions;
 }

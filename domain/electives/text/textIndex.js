@@ -2,11 +2,12 @@
 import {
   abbreviationCloseness,
   literalCloseness,
+  NONE,
   pinyinAbbreviationCloseness,
   pinyinCloseness,
   typoCloseness,
 } from './closeness.js';
-import { createLexicon, eachWordWith } from './lexicon.js';
+import { candidates, createLexicon } from './lexicon.js';
 import { isHan, isLatin, wordsOf } from './words.js';
 
 export const MAX_QUERY_LENGTH = 100;
@@ -59,31 +60,41 @@ export function createTextIndex(electives) {
 function scoreWord(index, typed, { mayGuess }) {
   const scores = new Uint8Array(index.rowCount);
   let matched = 0;
-  const scan = (field, fragment, closenessOf) =>
-    eachWordWith(field.lexicon, fragment, (word, rows) => {
-      const score = field.scores[closenessOf(word)];
-      for (let i = 0; score > 0 && i < rows.length; i++) {
-        if (scores[rows[i]] === 0) matched++;
-        if (scores[rows[i]] < score) scores[rows[i]] = score;
+  function scan(field, positions, closenessOf) {
+    for (let i = 0; i < positions.length; i++) {
+      const score = field.scores[closenessOf(field.lexicon.words[positions[i]])];
+      const rows = field.lexicon.rows[positions[i]];
+      for (let j = 0; score > 0 && j < rows.length; j++) {
+        if (scores[rows[j]] === 0) matched++;
+        if (scores[rows[j]] < score) scores[rows[j]] = score;
       }
-    });
+    }
+  }
+  function scanWordsWith(fields, fragment, closenessOf) {
+    for (const field of fields) scan(field, candidates(field.lexicon, fragment), closenessOf);
+  }
 
-  const minInside = isHan(typed) ? 1 : 3;
+  const [pair, stem] = [typed.slice(0, 2), typed.slice(0, 3)];
   const initial = typed[0].toUpperCase();
-  for (const field of index.literal) scan(field, typed, (word) => literalCloseness(typed, word, minInside));
+  const minInside = isHan(typed) ? 1 : 3;
+  const spelledLike = (start, { lexicon }) =>
+    candidates(lexicon, start, initial, (key) => pinyinCloseness(start, initial, key) !== NONE);
+
+  scanWordsWith(index.literal, stem, (word) => literalCloseness(typed, word, minInside));
   if (isLatin(typed)) {
-    for (const field of index.pinyin) scan(field, initial, (key) => pinyinCloseness(typed, initial, key));
+    for (const field of index.pinyin)
+      scan(field, spelledLike(stem, field), (key) => pinyinCloseness(typed, initial, key));
   }
   if (!mayGuess || matched >= COMMON_WORD_ROWS) return scores;
 
   if (isHan(typed)) {
-    for (const field of index.prose) scan(field, typed[0], (word) => abbreviationCloseness(typed, word));
+    scanWordsWith(index.prose, typed[0], (word) => abbreviationCloseness(typed, word));
   } else if (isLatin(typed) && typed.length >= MIN_TYPO_LENGTH) {
-    scan(index.pinyin[0], initial + typed[1], (key) => pinyinAbbreviationCloseness(typed, key));
+    const [names] = index.pinyin;
+    scan(names, spelledLike(pair, names), (key) => pinyinAbbreviationCloseness(typed, key));
     // In five letters or more, one typo leaves the first two or the last two intact.
-    for (const intact of [typed.slice(0, 2), typed.slice(-2)]) {
-      for (const field of index.prose) scan(field, intact, (word) => typoCloseness(typed, word));
-    }
+    for (const intact of [pair, typed.slice(-2)])
+      scanWordsWith(index.prose, intact, (word) => typoCloseness(typed, word));
   }
   return scores;
 }
