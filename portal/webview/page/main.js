@@ -1,0 +1,24 @@
+// The script that runs inside the portal's pages. The build bundles this folder into one string.
+// Portals replace built-ins with their own (Zhengfang's `filter`, `some` and `every` swap their arguments, others
+// redefine `Map` or give arrays a `toJSON`), so this folder keeps to plain loops and flat messages.
+import { openChannel } from './channel.js';
+import { frameDocuments, isSignInPage, snapshot } from './documents.js';
+import { watch } from './watch.js';
+
+const STARTED = '__campusPlannerImport';
+
+/** Follows this page until it goes away. Android injects again after each change of the address's fragment. */
+export function start(settings) {
+  if (document[STARTED]) return;
+  document[STARTED] = true;
+  watch(openChannel(settings), settings);
+}
+
+/** "Read this page": hands over what is on show, sign-in pages excepted. */
+export function readNow(settings) {
+  const channel = openChannel(settings);
+  const pages = [];
+  for (const doc of frameDocuments()) if (!isSignInPage(doc)) pages.push(snapshot(doc));
+  if (pages.length > 0) channel.sendPages('asked', pages);
+  else channel.send({ type: 'notice', code: 'signInFirst' });
+}
