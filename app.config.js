@@ -32,6 +32,7 @@ export default {
     'expo-router',
     'expo-background-task',
     ['expo-notifications', { icon: './assets/mark.png', color: MAROON }],
+    ['./plugins/withUnencryptedHosts.cjs', { portal: campus.portal }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: MAROON }],
     [

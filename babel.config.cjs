@@ -1,7 +1,12 @@
+const inlinePortalScript = require('./plugins/inlinePortalScript.cjs');
+
 module.exports = (api) => {
   const isProduction = api.env('production');
   return {
     presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]],
-    plugins: isProduction ? ['react-native-paper/babel'] : [],
+    plugins: [
+      [inlinePortalScript, { cacheKey: inlinePortalScript.scriptHash() }],
+      ...(isProduction ? ['react-native-paper/babel'] : []),
+    ],
   };
 };

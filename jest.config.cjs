@@ -11,6 +11,7 @@ const UNTRANSPILED = [
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
+  'csv-parse',
 ];
 
 module.exports = {

@@ -8,6 +8,7 @@ import { PlannerBackground } from '@/components/planner/PlannerBackground';
 import { BackendProvider } from '@/context/BackendProvider';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { followLanguage } from '@/services/language';
+import { clearAfterVisit } from '@/services/portal/portalTraces';
 import { storesReady } from '@/services/storage/createStore';
 // A store starts to read when it is imported, and the first screen needs these.
 import '@/services/campus/campusStore';
@@ -22,6 +23,7 @@ export function AppShell({ children }) {
   const deviceLocales = useLocales();
 
   useEffect(followLanguage, [deviceLocales]);
+  useEffect(clearAfterVisit, []);
   useEffect(() => {
     storesReady().then(() => {
       setReady(true);

@@ -38,3 +38,9 @@ export const portalSchema = v.object({
   unencryptedHosts: hostList,
   desktop: v.optional(v.boolean(), false),
 });
+
+/** The hosts that may be reached over http://: those listed, and the portal's own if its address says so. */
+export function unencryptedHostsOf({ url, unencryptedHosts }) {
+  const start = parseWebAddress(url);
+  return [...new Set([...(start?.protocol === 'http:' ? [start.hostname] : []), ...unencryptedHosts])];
+}

@@ -5,7 +5,7 @@ import { judgeAddress, placeOf } from './hosts.js';
 import { parseMessage, STEPS } from './messages.js';
 import { pageBatch } from './pageBatch.js';
 
-export const OPENING_MS = 30_000;
+export const OPENING_MS = 45_000;
 /** Longer than the most requests that a route makes between two steps can take. */
 export const SILENCE_MS = 90_000;
 
@@ -13,7 +13,7 @@ export const SILENCE_MS = 90_000;
  * `phase` is opening, signIn, fetching or browsing. `notice` is a code for what did not work.
  * `gate` is a move that was stopped: `{verdict, host, strayed}`, where `strayed` means that it had already happened.
  */
-export const openingState = (portal) => ({
+const openingState = (portal) => ({
   address: portal.url,
   place: placeOf(portal.url),
   phase: 'opening',
@@ -29,16 +29,21 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
   let state = openingState(portal);
   let stoppedAddress = null;
   let closed = false;
-  let timer = setTimeout(() => fail('timeout'), OPENING_MS);
+  let timer;
+
+  // The student may take any time to sign in, browse or answer. Only the portal is timed.
+  function restartTimer() {
+    clearTimeout(timer);
+    if (state.gate) return;
+    if (state.phase === 'opening') timer = setTimeout(() => fail('timeout'), OPENING_MS);
+    if (state.phase === 'fetching')
+      timer = setTimeout(() => update({ phase: 'browsing', notice: 'noAnswer' }), SILENCE_MS);
+  }
 
   function update(changes) {
     if (closed) return;
     state = { ...state, ...changes };
-    // The student may take any time to sign in, browse or answer. Only the portal is timed.
-    if (state.gate || state.phase !== 'opening') clearTimeout(timer);
-    if (!state.gate && state.phase === 'fetching') {
-      timer = setTimeout(() => update({ phase: 'browsing', notice: 'noAnswer' }), SILENCE_MS);
-    }
+    restartTimer();
     onChange(state);
   }
 
@@ -71,7 +76,9 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
     }
     if (refusal) return source === 'asked' ? fail(refusal) : update({ notice: refusal });
     if (source === 'asked') return update({ notice: result.signIn ? 'signInFirst' : 'notATimetable' });
-    if (source === 'route') update({ notice: result.signIn ? 'signedOut' : result.kind === 'empty' ? 'emptyTerm' : 'noRoute' });
+    if (source === 'seen') return;
+    if (result.kind === 'empty') return update({ notice: 'emptyTerm' });
+    update({ notice: result.signIn ? 'signedOut' : 'noRoute' });
   }
 
   const handlers = {
@@ -83,6 +90,7 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
     end: finishBatch,
   };
 
+  update({});
   return {
     close,
     fail,

@@ -2,7 +2,8 @@
 const TYPED_INTO = 'input, textarea, [contenteditable]';
 
 // Zhengfang's password field is of type text until it gets the focus.
-const PASSWORD_FIELDS = 'input[type="password" i], input[autocomplete$="-password"], input[autocomplete="one-time-code"]';
+const PASSWORD_FIELDS =
+  'input[type="password" i], input[autocomplete$="-password"], input[autocomplete="one-time-code"]';
 
 /** The top document and those of all its frames, however deep. A frame of another origin gives no document. */
 export function frameDocuments() {

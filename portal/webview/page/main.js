@@ -7,7 +7,7 @@ import { watch } from './watch.js';
 
 const STARTED = '__campusPlannerImport';
 
-/** Follows this page until it goes away. Android injects again after each change of the address's fragment. */
+/** Follows this page until it goes away. It may be injected many times over. */
 export function start(settings) {
   if (document[STARTED]) return;
   document[STARTED] = true;

@@ -65,7 +65,7 @@ export function watch(channel, settings) {
 
   async function keepLooking() {
     try {
-      await look();
+      if (document.readyState !== 'loading') await look();
     } finally {
       setTimeout(keepLooking, LOOK_EVERY_MS);
     }

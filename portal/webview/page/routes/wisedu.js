@@ -18,12 +18,21 @@ export const wisedu = {
     const post = (path, fields) => portal.post(`${term.app}/modules/${path}`, fields);
 
     portal.step('timetable');
-    const timetable = await post('xskcb/xskcb.do', { XNXQDM: term.code });
-    required(timetable.json?.datas?.xskcb);
+    const inTerm = { XNXQDM: term.code };
+    const timetable = await portal.firstOf(['xskcb/xskcb.do', 'xskcb/cxxszhxqkb.do'], async (path) => {
+      const answer = await post(path, inTerm);
+      return required(answer.json?.datas && answer);
+    });
+    const rescheduled = await portal.optional(post('xskcb/xsdkkc.do', inTerm));
+
+    const labs = await portal.labs(post('syjxkcb/cxsyjxxskb.do', inTerm));
+    const unscheduled = await portal.labs(post('xskcb/xswpkc.do', inTerm));
 
     portal.step('dates');
     const [from, to, XQ] = term.code.split('-');
-    return [timetable, term.answer, await portal.optional(post('jshkcb/cxjcs.do', { XN: `${from}-${to}`, XQ }))];
+    const firstDay = await portal.optional(post('jshkcb/cxjcs.do', { XN: `${from}-${to}`, XQ }));
+    const bells = await portal.optional(post('jshkcb/jc.do'));
+    return [timetable, rescheduled, labs, unscheduled, term.answer, firstDay, bells];
   },
 };
 

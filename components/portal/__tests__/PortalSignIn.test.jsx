@@ -1,0 +1,228 @@
+// The library's own JavaScript runs here. Only its native view is replaced, and events are shaped as its source does.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
+import campus from '@/campus.json';
+import { ThemeProvider } from '@/context/ThemeProvider';
+import { timetableAnswer } from '@/sample/portal/timetable';
+import { useCampusStore } from '@/services/campus/campusStore';
+import '@/services/language';
+import { clearWebData } from '@/services/portal/clearWebData';
+import { usePortalStore } from '@/services/portal/portalStore';
+import { clearAfterVisit } from '@/services/portal/portalTraces';
+import { saveAllStores, wipeStores } from '@/services/storage/createStore';
+import { PortalSignIn } from '../PortalSignIn';
+
+const mockAnswer = jest.fn();
+jest.mock('@/services/portal/clearWebData', () => ({ clearWebData: jest.fn() }));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  __esModule: true,
+  default: { shouldStartLoadWithLockIdentifier: (...answer) => mockAnswer(...answer) },
+}));
+jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => {
+  const { View } = require('react-native');
+  return {
+    __esModule: true,
+    default: (props) => <View testID="web-view" {...props} />,
+    Commands: { injectJavaScript: jest.fn(), goBack: jest.fn() },
+  };
+});
+
+const PORTAL = { url: 'https://jw.example.edu/', hosts: ['cas.example.edu'], unencryptedHosts: ['old.example.edu'] };
+const onRead = jest.fn();
+const onFail = jest.fn();
+const webView = () => screen.getByTestId('web-view').props;
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+function emit(name, nativeEvent) {
+  let prevented = false;
+  const event = {
+    nativeEvent,
+    persist() {},
+    preventDefault: () => (prevented = true),
+    isDefaultPrevented: () => prevented,
+  };
+  act(() => void webView()[name](event));
+}
+
+function mayLoad(url, details) {
+  emit('onShouldStartLoadWithRequest', { url, lockIdentifier: 1, ...details });
+  return mockAnswer.mock.lastCall[0];
+}
+
+function post(message, url = 'https://jw.example.edu') {
+  const runId = /"runId":"([^"]+)"/.exec(webView().injectedJavaScript)[1];
+  emit('onMessage', { url, data: JSON.stringify({ runId, ...message }) });
+}
+
+function postTimetable({ url, labsMissing = false } = {}) {
+  post({ type: 'html', html: JSON.stringify(timetableAnswer({ key: '2026-2027-1' })) }, url);
+  post({ type: 'end', source: 'route', labsMissing }, url);
+}
+
+function mount(portal) {
+  useCampusStore.setState({ served: { ...campus, portal } });
+  render(<PortalSignIn onRead={onRead} onFail={onFail} />, { wrapper: ThemeProvider });
+}
+
+async function open(portal = PORTAL) {
+  mount(portal);
+  await screen.findByTestId('web-view');
+}
+
+async function typeAddress(address) {
+  fireEvent.changeText(screen.getByLabelText('Portal address'), address);
+  await act(async () => press('Open the portal'));
+}
+
+beforeEach(async () => {
+  await waitFor(() => expect(usePortalStore.getState().needsClearing).toBe(false));
+  await wipeStores();
+  jest.clearAllMocks();
+  clearWebData.mockResolvedValue();
+});
+
+test('the view is private, keeps pop-ups to itself and gets the whole script as text', async () => {
+  await open();
+  expect(webView()).toMatchObject({ incognito: true, cacheEnabled: false, setSupportMultipleWindows: false });
+  expect(webView().onOpenWindow).toBeUndefined();
+  expect(webView().injectedJavaScript).toMatch(/xskbcx_cxXsgrkb.*PortalScript\.start\(.*true;$/s);
+
+  emit('onLoadingProgress', { progress: 0.7 });
+  expect(Commands.injectJavaScript.mock.lastCall[1]).toBe(webView().injectedJavaScript);
+});
+
+test('a desktop-only portal is asked for its desktop pages', async () => {
+  await open({ ...PORTAL, desktop: true });
+  expect(webView()).toMatchObject({ contentMode: 'desktop', userAgent: expect.stringContaining('Windows') });
+});
+
+test('progress is shown, then the timetable is handed on and the view closes', async () => {
+  await open();
+  post({ type: 'phase', phase: 'fetching' });
+  post({ type: 'step', step: 'labs' });
+  expect(screen.getByText('Fetching labs and practice…')).toBeTruthy();
+
+  postTimetable({ url: 'https://ads.test' });
+  expect(onRead).not.toHaveBeenCalled();
+  postTimetable({ labsMissing: true });
+  expect(onRead.mock.lastCall[0]).toMatchObject({
+    kind: 'timetable',
+    unread: [{ text: expect.stringMatching(/lab list/) }],
+  });
+  expect(screen.queryByTestId('web-view')).toBeNull();
+});
+
+test('"Read this page" asks the page on show', async () => {
+  await open();
+  post({ type: 'phase', phase: 'browsing' });
+  press('Read this page');
+  expect(Commands.injectJavaScript.mock.lastCall[1]).toContain('PortalScript.readNow(');
+});
+
+test('the current host is always shown, with a warning when it is not encrypted', async () => {
+  await open();
+  expect(screen.getByText('jw.example.edu')).toBeTruthy();
+  expect(screen.queryByText(/Not encrypted/)).toBeNull();
+  emit('onLoadingStart', { url: 'http://old.example.edu/login' });
+  expect(screen.getByText('old.example.edu')).toBeTruthy();
+  expect(screen.getByText(/Not encrypted/)).toBeTruthy();
+});
+
+test('other hosts are refused, in a pop-up too, and never handed to the system browser', async () => {
+  await open();
+  post({ type: 'phase', phase: 'signIn' });
+  expect(mayLoad('https://cas.example.edu/login')).toBe(true);
+  expect(mayLoad('https://captcha.test/', { isTopFrame: false, hasTargetFrame: true })).toBe(true);
+  expect(mayLoad('market://details')).toBe(false);
+  expect(mayLoad('http://cas.example.edu/login')).toBe(false);
+  expect(mayLoad('https://jw.example.edu.other.test/', { isTopFrame: false, hasTargetFrame: false })).toBe(false);
+  expect(screen.getByText('jw.example.edu.other.test')).toBeTruthy();
+  expect(screen.queryByText(/continue/)).toBeNull();
+  expect(Linking.canOpenURL).not.toHaveBeenCalled();
+});
+
+test('a page that Android let through is taken off the screen', async () => {
+  await open();
+  emit('onLoadingStart', { url: 'https://other.test/posted' });
+  expect(screen.queryByTestId('web-view')).toBeNull();
+  press('OK');
+  expect(onFail).toHaveBeenCalledWith(expect.stringMatching(/not allowed/));
+});
+
+test.each([
+  ['iOS', 'onLoadingError', { code: -1202, description: '此服务器的证书无效' }, /certificate/],
+  ['Android', 'onLoadingError', { code: 3, description: 'SSL error: Hostname mismatch' }, /certificate/],
+  ['Android, after a redirect', 'onLoadSubResourceError', { url: 'https://cas.example.edu/' }, /certificate/],
+  ['no network', 'onLoadingError', { code: -2, description: 'net::ERR_NAME_NOT_RESOLVED' }, /not be reached/],
+])('a page that cannot load ends the visit with its cause: %s', async (_case, name, details, cause) => {
+  await open();
+  mayLoad('https://cas.example.edu/');
+  emit('onLoadSubResourceError', { url: 'https://pictures.test/logo.png' });
+  expect(onFail).not.toHaveBeenCalled();
+  emit(name, details);
+  expect(onFail.mock.calls).toEqual([[expect.stringMatching(cause)]]);
+  expect(screen.queryByTestId('web-view')).toBeNull();
+});
+
+describe('cookies, cache and storage', () => {
+  test.each([
+    ['the timetable was read', () => postTimetable()],
+    ['the page crashed', () => emit('onContentProcessDidTerminate', {})],
+    ['the student left', () => screen.unmount()],
+  ])('are cleared on entering, and again after %s', async (_way, leave) => {
+    await open();
+    expect(clearWebData).toHaveBeenCalledTimes(1);
+    leave();
+    await waitFor(() => expect(clearWebData).toHaveBeenCalledTimes(2));
+  });
+
+  test('are cleared on starting over, under a new import', async () => {
+    await open();
+    const firstScript = webView().injectedJavaScript;
+    press('Sign out and start over');
+    await screen.findByTestId('web-view');
+    expect(clearWebData).toHaveBeenCalledTimes(3);
+    expect(webView().injectedJavaScript).not.toBe(firstScript);
+  });
+
+  test('are cleared at launch if the app was killed in the portal, and not otherwise', async () => {
+    await act(async () => clearAfterVisit());
+    expect(clearWebData).not.toHaveBeenCalled();
+    await open();
+    expect(JSON.parse(await AsyncStorage.getItem('campus.portal')).state.needsClearing).toBe(true);
+    await act(async () => clearAfterVisit());
+    expect(clearWebData).toHaveBeenCalledTimes(2);
+  });
+
+  test('keep the portal shut if they cannot be cleared', async () => {
+    clearWebData.mockRejectedValueOnce(new Error('no web view'));
+    mount(PORTAL);
+    await waitFor(() => expect(onFail).toHaveBeenCalledWith(expect.stringMatching(/could not be cleared/)));
+    expect(screen.queryByTestId('web-view')).toBeNull();
+  });
+});
+
+test('with no portal named, the address and confirmed hosts are all that is stored or logged', async () => {
+  const logs = ['log', 'warn', 'error'].map((level) => jest.spyOn(console, level));
+  mount(null);
+  await typeAddress('http://jw.example.edu');
+  expect(screen.getByText(/would send your password unencrypted/)).toBeTruthy();
+  await typeAddress('jw.example.edu');
+  await screen.findByTestId('web-view');
+
+  const signIn = 'https://cas.example.edu/login?password=hunter2';
+  expect(mayLoad(signIn)).toBe(false);
+  press('It’s my university’s, continue');
+  expect(webView().source.uri).toBe(signIn);
+  expect(mayLoad(signIn)).toBe(true);
+  emit('onLoadingStart', { url: signIn });
+  postTimetable();
+
+  await waitFor(() => expect(usePortalStore.getState().needsClearing).toBe(false));
+  await saveAllStores();
+  expect(usePortalStore.getState().typed).toEqual({ url: 'https://jw.example.edu/', hosts: ['cas.example.edu'] });
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify([stored, logs.map((log) => log.mock.calls)])).not.toMatch(/hunter2|kbList/);
+});

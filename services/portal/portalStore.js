@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import { portalSchema } from '@/domain/schemas/portal';
+import { createStore } from '@/services/storage/createStore';
+
+/**
+ * All that the app keeps about the portal. `typed` is `{url, hosts}` where the student gave the address.
+ * `needsClearing` is true from opening the portal until its traces are gone.
+ */
+export const usePortalStore = createStore({
+  name: 'portal',
+  initial: { typed: null, needsClearing: false },
+  schema: v.object({ typed: v.nullable(portalSchema), needsClearing: v.boolean() }),
+});
+
+/** Hosts confirmed for one portal say nothing about another. */
+export const saveTypedAddress = (url) =>
+  usePortalStore.setState(({ typed }) => ({ typed: typed?.url === url ? typed : { url, hosts: [] } }));
+
+export const rememberHost = (host) =>
+  usePortalStore.setState(({ typed }) => ({ typed: { ...typed, hosts: [...typed.hosts, host] } }));
