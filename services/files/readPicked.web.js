@@ -1,0 +1,1 @@
+export const readPicked = (asset) => asset.file.arrayBuffer();
