@@ -3,7 +3,7 @@ import { useTheme } from '@/context/theme';
 import { Field, useInputStyles } from './Field';
 
 export function TimeField({ label, hideLabel, hint, error, grow, value, onChange }) {
-  const { dark } = useTheme();
+  const { dark, space, type } = useTheme();
   const styles = useInputStyles();
   return (
     <Field label={!hideLabel && label} hint={hint} error={error} grow={grow}>
@@ -16,6 +16,7 @@ export function TimeField({ label, hideLabel, hint, error, grow, value, onChange
           styles.box,
           styles.text,
           error && styles.invalid,
+          { paddingHorizontal: space.sm, fontSize: type.label.fontSize },
           { borderStyle: 'solid', boxSizing: 'border-box', width: '100%', colorScheme: dark ? 'dark' : 'light' },
         ],
       })}

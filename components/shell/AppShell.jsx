@@ -7,6 +7,7 @@ import { Toasts } from '@/components/common/Toasts';
 import { PlannerBackground } from '@/components/planner/PlannerBackground';
 import { BackendProvider } from '@/context/BackendProvider';
 import { ThemeProvider } from '@/context/ThemeProvider';
+import { refreshCampus } from '@/services/campus/refreshCampus';
 import { followLanguage } from '@/services/language';
 import { clearAfterVisit } from '@/services/portal/portalTraces';
 import { storesReady } from '@/services/storage/createStore';
@@ -24,6 +25,7 @@ export function AppShell({ children }) {
 
   useEffect(followLanguage, [deviceLocales]);
   useEffect(clearAfterVisit, []);
+  useEffect(refreshCampus, []);
   useEffect(() => {
     storesReady().then(() => {
       setReady(true);

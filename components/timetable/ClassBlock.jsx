@@ -9,6 +9,13 @@ import { formatSlot, joinFacts } from '@/helpers/format';
 
 export const MAX_GRID_TEXT_SCALE = 1.3;
 const LINES_PER_PERIOD = 3.6;
+const CHINESE_CHARACTERS_PER_LINE = 4;
+
+// Latin letters and digits are about half as wide as Chinese characters.
+function linesNeeded(text, laneCount) {
+  const width = text.length - text.replace(/[^ -~]/g, '').length * 0.4;
+  return Math.ceil((width * Math.sqrt(laneCount)) / CHINESE_CHARACTERS_PER_LINE);
+}
 
 /** One class in the grid. The room keeps its lines at the foot, and a long name gives way. */
 export function ClassBlock({ block, rowHeight, roomy, onPress }) {
@@ -19,7 +26,7 @@ export function ClassBlock({ block, rowHeight, roomy, onPress }) {
   const tone = overlay?.tone ?? session.type;
   const periods = session.endPeriod - session.startPeriod + 1;
   const lines = Math.floor(periods * LINES_PER_PERIOD) - (roomy ? periods : 0);
-  const roomLines = session.location ? Math.min(periods + laneCount - 1, lines - 2, 3) : 0;
+  const roomLines = Math.min(roomy ? laneCount : linesNeeded(session.location, laneCount), lines - 2, 3);
   const showsMarks = periods > 1 || overlaps;
   const place = {
     top: (session.startPeriod - 1) * rowHeight,
@@ -56,7 +63,7 @@ export function ClassBlock({ block, rowHeight, roomy, onPress }) {
         >
           {session.name}
         </AppText>
-        {roomLines > 0 && (
+        {Boolean(session.location) && (
           <AppText variant={roomy ? 'caption' : 'tiny'} numberOfLines={roomLines} {...text}>
             {session.location}
           </AppText>

@@ -17,7 +17,7 @@ import { range } from '@/domain/timetable/numbers';
 import { joinFacts, shortWeekday } from '@/helpers/format';
 import { goBack } from '@/helpers/goBack';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
-import { saveSession, useSemester, withoutId } from '@/services/timetable/timetableStore';
+import { saveSession, useSemester } from '@/services/timetable/timetableStore';
 import { typeOptions } from './TypeBadge';
 import { WeeksField } from './WeeksField';
 
@@ -36,14 +36,14 @@ function newSession({ semester, like, weekday, period }) {
   };
 }
 
-function OverlapWarning({ form, others }) {
+function OverlapWarning({ form, sessions }) {
   const { t } = useTranslation();
-  const names = new Set(conflictsWith(useWatch({ control: form.control }), others).map(({ name }) => name));
-  if (names.size === 0) return null;
+  const names = conflictsWith(useWatch({ control: form.control }), sessions);
+  if (names.length === 0) return null;
   return (
     <Banner
       icon="warning"
-      title={t('timetable.overlapsNamed', { name: [...names].join(', ') })}
+      title={t('timetable.overlapsNamed', { name: names.join(', ') })}
       text={t('timetable.session.overlapAllowed')}
     />
   );
@@ -93,7 +93,7 @@ function SessionForm({ semester, initial }) {
         <FormField {...field('endPeriod')} as={SelectField} options={periodsBy('end')} grow />
       </Row>
       <FormField form={form} name="weeks" as={WeeksField} weekCount={weekCount} />
-      <OverlapWarning form={form} others={withoutId(semester.sessions, initial.id)} />
+      <OverlapWarning form={form} sessions={semester.sessions} />
       <FormField {...field('location')} />
       <FormField {...field('teacher')} />
       <FormField {...field('notes')} multiline />

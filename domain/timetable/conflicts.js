@@ -4,5 +4,7 @@ export const sharePeriods = (a, b) => a.startPeriod <= b.endPeriod && b.startPer
 export const conflict = (a, b) =>
   a.weekday === b.weekday && sharePeriods(a, b) && a.weeks.some((week) => b.weeks.includes(week));
 
-export const conflictsWith = (session, sessions) =>
-  sessions.filter((other) => other !== session && conflict(session, other));
+/** The names of the other sessions that a session conflicts with. */
+export const conflictsWith = (session, sessions) => [
+  ...new Set(sessions.filter((other) => other.id !== session.id && conflict(session, other)).map(({ name }) => name)),
+];

@@ -1,9 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { readPicked } from './readPicked';
+import { takeBytes } from './takeBytes';
 
-/** Gives `{ name, size, read() }`, or null if the user cancels. Any type can be picked: exports are often misnamed. */
-export async function pickFile() {
-  const { assets } = await getDocumentAsync({ base64: false });
-  const asset = assets?.[0];
-  return asset ? { name: asset.name, size: asset.size, read: () => readPicked(asset) } : null;
+/** Lets the user choose a file. Gives null, or `{ name, bytes }`, where `bytes` is null for a file over `maxBytes`. */
+export async function pickFile(maxBytes) {
+  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  return canceled ? null : { name: assets[0].name, bytes: await takeBytes(assets[0], maxBytes) };
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { storedSemester } from '@/domain/schemas/timetable';
+import { entriesOf, splitEntries } from '@/domain/timetable/entries';
 import { termKeyOf } from '@/domain/timetable/semester';
 import { newId } from '@/services/newId';
 import { createStore } from '@/services/storage/createStore';
 
 export const useTimetable = createStore({
   name: 'timetable',
-  // `lastImport` is `{ semesterId, before }`: the semester as it was, or null if the import made it.
+  // `lastImport` holds what undoing it needs.
   initial: { semesters: [], lastImport: null },
   schema: v.object({ semesters: v.array(storedSemester) }),
 });
@@ -26,24 +27,29 @@ function changeSemester(id, change) {
   }));
 }
 
+export const emptySemester = (fields) => ({
+  id: newId(),
+  termKey: termKeyOf(fields.startMonday),
+  sessions: [],
+  unscheduled: [],
+  ...fields,
+});
+
 export function addSemester(fields) {
-  const semester = { id: newId(), termKey: termKeyOf(fields.startMonday), sessions: [], unscheduled: [], ...fields };
+  const semester = emptySemester(fields);
   useTimetable.setState(({ semesters }) => ({ semesters: [...semesters, semester] }));
   return semester.id;
 }
 
 export function editSemester(id, fields) {
   // A key that came from the portal stays; one that came from the first Monday follows it.
-  changeSemester(id, ({ termKey, termFromPortal }) => ({
-    ...fields,
-    termKey: termFromPortal ? termKey : termKeyOf(fields.startMonday),
-  }));
+  changeSemester(id, ({ imported }) => ({ ...fields, termKey: imported?.termKey ?? termKeyOf(fields.startMonday) }));
 }
 
 export function deleteSemester(id) {
   useTimetable.setState(({ semesters, lastImport }) => ({
     semesters: withoutId(semesters, id),
-    lastImport: lastImport?.semesterId === id ? null : lastImport,
+    lastImport: lastImport?.before.id === id ? null : lastImport,
   }));
 }
 
@@ -53,10 +59,10 @@ export function saveSession(semesterId, session) {
   changeSemester(semesterId, ({ sessions }) => ({ sessions: withItem(sessions, whole) }));
 }
 
-/** Deletes a session or an unscheduled course. */
+/** Deletes a session or an unscheduled course. An imported one is remembered, so the next import leaves it out. */
 export function deleteEntry(semesterId, id) {
-  changeSemester(semesterId, ({ sessions, unscheduled }) => ({
-    sessions: withoutId(sessions, id),
-    unscheduled: withoutId(unscheduled, id),
+  changeSemester(semesterId, (semester) => ({
+    ...splitEntries(withoutId(entriesOf(semester), id)),
+    leftOut: [...(semester.leftOut ?? []), ...entriesOf(semester).filter((entry) => entry.id === id && entry.imported)],
   }));
 }

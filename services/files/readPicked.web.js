@@ -1,1 +1,0 @@
-export const readPicked = (asset) => asset.file.arrayBuffer();
