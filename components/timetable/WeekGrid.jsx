@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -24,9 +24,18 @@ function widthShare({ weekday, blocks }) {
 
 /**
  * One week of a semester. `overlays` are `{ semester, tone }`, drawn beside its own classes.
- * It scrolls under its row of days, with `children` at its foot, unless `scroll` is false.
+ * It scrolls under its row of days, from `focusPeriod` and with `children` at its foot, unless `scroll` is false.
  */
-export function WeekGrid({ semester, week, overlays = NO_OVERLAYS, scroll = true, onPressClass, onAddAt, children }) {
+export function WeekGrid({
+  semester,
+  week,
+  overlays = NO_OVERLAYS,
+  scroll = true,
+  focusPeriod = 1,
+  onPressClass,
+  onAddAt,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -38,12 +47,20 @@ export function WeekGrid({ semester, week, overlays = NO_OVERLAYS, scroll = true
   );
   const shares = columns.map(widthShare);
   const periodAt = (y) => Math.min(Math.floor(y / rowHeight) + 1, semester.bells.length);
+  const rows = useRef(null);
   const Rows = scroll ? ScrollView : View;
+  const showFocus = () => rows.current.scrollTo({ y: (focusPeriod - 2) * rowHeight, animated: false });
 
   return (
     <>
       <GridDays columns={columns} shares={shares} shifts={shifts} />
-      <Rows tabIndex={scroll ? 0 : undefined} role="group" aria-label={t('timetable.grid')}>
+      <Rows
+        ref={rows}
+        onContentSizeChange={scroll && focusPeriod > 2 ? showFocus : undefined}
+        tabIndex={scroll ? 0 : undefined}
+        role="group"
+        aria-label={t('timetable.grid')}
+      >
         <View>
           {range(1, periodCount).map((period) => (
             <View key={period} style={[styles.row, { height: rowHeight }]}>
