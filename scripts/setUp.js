@@ -5,8 +5,16 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 export const ROOT = path.dirname(import.meta.dirname);
-const WEB_FOLDERS = 'app components widgets context services constants helpers locales assets portal domain'.split(' ');
-const WEB_FILES = ['index.js', 'campus.json', 'app.config.js', 'babel.config.cjs', 'package-lock.json'];
+const WEB_FOLDERS =
+  'app components widgets context services constants helpers locales assets portal domain plugins'.split(' ');
+const WEB_FILES = [
+  'index.js',
+  'campus.json',
+  'app.config.js',
+  'babel.config.cjs',
+  'metro.config.cjs',
+  'package-lock.json',
+];
 
 const inRoot = (file) => path.join(ROOT, file);
 const readIfThere = (file) => (fs.existsSync(inRoot(file)) ? fs.readFileSync(inRoot(file), 'utf8') : null);
