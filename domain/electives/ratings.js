@@ -22,14 +22,16 @@ export const hasFewReviews = (summary) => summary.reviewCount < ENOUGH_REVIEWS;
 /** The catalogue's method, else the one that most reviewers report, else null. */
 export const assessmentOf = (elective, summary) => elective.assessment ?? summary.reportedAssessment ?? null;
 
-/** 'good' or 'poor' where enough reviews put the named average at either end, else null. */
-export function standingOf(name, summary) {
-  if (hasFewReviews(summary)) return null;
-  const average = averagesOf(summary)[name];
+/** 'good' or 'poor' where a value of the named average lies at either end, else null. */
+export function standingOfAverage(name, average) {
   const isWorkload = name === 'avgWorkload';
   if (isWorkload ? average <= LIGHT_WORKLOAD : average >= GOOD_AVERAGE) return 'good';
   return (isWorkload ? average >= HEAVY_WORKLOAD : average <= POOR_AVERAGE) ? 'poor' : null;
 }
+
+/** Few reviews earn neither praise nor blame. */
+export const standingOf = (name, summary) =>
+  hasFewReviews(summary) ? null : standingOfAverage(name, averagesOf(summary)[name]);
 
 const CAUTIONS = { poorlyTaught: 'avgOverall', harshlyGraded: 'avgGrading' };
 

@@ -1,0 +1,1 @@
+export { ElectivesTab as default } from '@/components/electives/ElectivesTab';
