@@ -116,6 +116,47 @@ test('items in a slot are reordered by drag, or by buttons, and keep their lengt
   await expectStored(page, ['03-02T10:00-10:30 Read', '03-02T10:30-12:00 Write']);
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger drags an item without scrolling the day', async ({ page }) => {
+    await openPlanner(page, [anItem('Read', '10:00', '10:30'), anItem('Write', '10:30', '12:00', 1)]);
+    const { x, y } = await button(page, 'Reorder Write').boundingBox();
+    const screen = await page.context().newCDPSession(page);
+    const touch = (type, rise) =>
+      screen.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: type === 'touchEnd' ? [] : [{ x: x + 20, y: y + 20 - rise }],
+      });
+    await touch('touchStart', 0);
+    for (const rise of [10, 30, 50, 70]) await touch('touchMove', rise);
+    await touch('touchEnd');
+    await expectStored(page, ['03-02T10:00-11:30 Write', '03-02T11:30-12:00 Read']);
+    expect((await button(page, 'Reorder Read').boundingBox()).y).toBe(y);
+  });
+});
+
+test('a reminder is raised when it is due', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.raised = [];
+    window.Notification = class {
+      static permission = 'granted';
+      constructor(title, { body }) {
+        window.raised.push(`${title}: ${body}`);
+      }
+    };
+  });
+  await page.clock.install({ time: new Date(`${MONDAY}T07:00+08:00`) });
+  const items = [{ ...anItem('Run', '07:30', '07:50'), reminderMin: 10 }];
+  await seedSemester(page, { startMonday: MONDAY }, { planner: { items, tasks: [] } });
+  await page.goto('planner');
+  await expect(shown(page, '10 min before')).toBeVisible();
+  await page.clock.fastForward('15:00');
+  expect(await page.evaluate(() => window.raised)).toEqual([]);
+  await page.clock.fastForward('06:00');
+  await expect.poll(() => page.evaluate(() => window.raised)).toEqual(['Run: Mon 2 Mar, 07:30–07:50']);
+});
+
 test('an item is added clear of classes, shows on Today, and is edited and deleted there', async ({ page }) => {
   await openPlanner(page);
   await button(page, 'Plan something for 15:10–22:00').click();

@@ -25,5 +25,10 @@ module.exports = (config) => {
   // targets/widgets/Snapshot.swift derives the same name.
   const appGroups = { 'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`] };
   config.ios.entitlements = { ...config.ios.entitlements, ...appGroups };
-  return withPlugins(config, [['react-native-android-widget', { widgets }], '@bacons/apple-targets']);
+  return withPlugins(config, [
+    ['react-native-android-widget', { widgets }],
+    '@bacons/apple-targets',
+    // Below its podspec's 16.4, CocoaPods skips the module that hands the snapshot over, and says little of it.
+    ['expo-build-properties', { ios: { deploymentTarget: '16.4' } }],
+  ]);
 };

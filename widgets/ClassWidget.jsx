@@ -56,9 +56,9 @@ function nextClassLines(words, { today, tomorrow, next }) {
   if (!next) return [{ text: words.noClassesAhead, lines: 3 }];
   const day = { [today.date]: words.today, [tomorrow.date]: words.tomorrow }[next.date] ?? datedName(words, next.date);
   return [
-    { text: next.name, variant: 'subheading', color: 'text', lines: 2 },
-    { text: `${day} ${next.start}–${next.end}`, lines: 2 },
-    { text: joinFacts(next.location, words.types[next.type]), lines: 2 },
+    { text: next.name, variant: 'heading', color: 'text', lines: 2 },
+    { text: `${day} ${next.start}–${next.end}` },
+    { text: joinFacts(next.location, words.types[next.type]) },
   ];
 }
 
@@ -95,6 +95,7 @@ export function ClassWidget({ kit, name, snapshot, now, scheme, height, fontScal
         width: FILL,
         height: FILL,
         flexDirection: columns.length > 0 ? 'row' : 'column',
+        justifyContent: 'center',
         padding: space.md,
         borderRadius: radius.xl,
         backgroundColor: look.colors.background,

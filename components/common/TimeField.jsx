@@ -4,9 +4,9 @@ import { Button } from './Button';
 import { PickerField } from './PickerField';
 import { TimeWheel } from './TimeWheel';
 
-// The wheels take a Date in the device's zone. Its day is one on which no zone changed its clocks.
-const onWheel = (time) => new Date(2001, 0, 17, 0, minutesOf(time));
-const offWheel = (date) => clockTimeOf(date.getHours() * 60 + date.getMinutes());
+// The wheels run on UTC, so that Hermes and the system cannot disagree about a zone's offset on this day.
+const onWheel = (time) => new Date(Date.UTC(2001, 0, 17, 0, minutesOf(time)));
+const offWheel = (date) => clockTimeOf(date.getUTCHours() * 60 + date.getUTCMinutes());
 
 /** A clock time, `HH:mm`. */
 export function TimeField({ value, onChange, ...field }) {

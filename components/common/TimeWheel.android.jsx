@@ -9,6 +9,7 @@ export function TimeWheel({ date, onChange }) {
       // British English counts 24 hours, as the rest of the app does.
       locale="en-GB"
       is24hourSource="locale"
+      timeZoneOffsetInMinutes={0}
       theme={dark ? 'dark' : 'light'}
       date={date}
       onDateChange={onChange}

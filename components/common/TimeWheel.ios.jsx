@@ -9,6 +9,7 @@ export function TimeWheel({ date, onChange }) {
       mode="time"
       display="spinner"
       locale="en-GB"
+      timeZoneName="UTC"
       themeVariant={dark ? 'dark' : 'light'}
       value={date}
       onChange={(_event, chosen) => chosen && onChange(chosen)}

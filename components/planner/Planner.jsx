@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body } from '@/components/common/Body';
@@ -7,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MonthCalendar } from '@/components/common/MonthCalendar';
 import { Sheet } from '@/components/common/Sheet';
 import { SplitView } from '@/components/common/SplitView';
+import { Row } from '@/components/common/Stack';
 import { TabScreen } from '@/components/common/TabScreen';
 import { suggestTimes } from '@/domain/planner/suggestTimes';
 import { isCalendarDate } from '@/domain/time/dates';
@@ -51,6 +53,18 @@ export function Planner({ chosen, onChoose }) {
       <SplitView
         list={
           <Body>
+            <Row spread wrap>
+              <Button
+                kind="soft"
+                compact
+                icon="cut-outline"
+                label={t('planner.split.title')}
+                onPress={() => router.push('/split')}
+              />
+              {date !== today && (
+                <Button kind="text" compact label={t('planner.backToToday')} onPress={() => choose(today)} />
+              )}
+            </Row>
             {isWide ? month : day}
             <TaskList date={date} />
           </Body>
@@ -58,11 +72,7 @@ export function Planner({ chosen, onChoose }) {
         detail={<Body>{day}</Body>}
       />
       {isPicking && (
-        <Sheet
-          title={t('planner.chooseDate')}
-          onClose={() => setPicking(false)}
-          actions={<Button kind="text" compact label={t('common.today')} onPress={() => choose(today)} />}
-        >
+        <Sheet title={t('planner.chooseDate')} onClose={() => setPicking(false)}>
           {month}
         </Sheet>
       )}

@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { IconLine } from '@/components/common/IconLine';
@@ -23,20 +21,9 @@ export function TaskList({ date }) {
     if (await confirm({ title: t('planner.task.deleteQuestion'), text, action: t('common.delete') })) deleteTask(id);
   }
 
+  if (tasks.length === 0) return null;
   return (
-    <Section
-      title={t('planner.task.heading')}
-      trailing={
-        <Button
-          kind="soft"
-          compact
-          icon="cut-outline"
-          label={t('planner.split.title')}
-          onPress={() => router.push('/split')}
-        />
-      }
-    >
-      {tasks.length === 0 && <AppText color="muted">{t('planner.task.empty')}</AppText>}
+    <Section title={t('planner.task.heading')}>
       {tasks.map((task) => (
         <Card key={task.id} edge={task.state === 'done' ? 'success' : 'primary'}>
           <Row>

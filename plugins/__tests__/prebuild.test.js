@@ -41,6 +41,11 @@ before(() => {
   for (const source of SOURCES.split(' '))
     fs.cpSync(path.join(ROOT, source), path.join(copy, source), { recursive: true });
   fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction');
+  // Project names are made from the campus's, which is seldom plain ASCII.
+  fs.writeFileSync(
+    path.join(copy, 'campus.json'),
+    JSON.stringify({ ...JSON.parse(read('campus.json')), name: '示例大学课表' }),
+  );
   node('scripts/native.js');
 });
 
@@ -99,6 +104,12 @@ test('iOS has the widget extension, and both share one App Group and no other en
       `group.${APP_ID}`,
     ]);
   }
+});
+
+test('iOS targets a version on which the module that feeds the widgets is linked', () => {
+  const [needed] = all(read('node_modules/@bacons/apple-targets/ios/ExtensionStorage.podspec'), /:ios, '([\d.]+)'/g);
+  const targeted = JSON.parse(read('ios/Podfile.properties.json'))['ios.deploymentTarget'];
+  assert.ok(Number(targeted) >= Number(needed), `${targeted} is below ${needed}`);
 });
 
 test('iOS names only the photo picker and background processing', () => {

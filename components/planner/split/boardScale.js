@@ -1,6 +1,6 @@
 import { lengthOf, PLANNING_HOURS } from '@/domain/planner/spans';
 
-export const POINTS_PER_MINUTE = 0.75;
+export const POINTS_PER_MINUTE = 1;
 
 export const BOARD_HEIGHT = lengthOf(PLANNING_HOURS) * POINTS_PER_MINUTE;
 
