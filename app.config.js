@@ -1,7 +1,9 @@
 import campus from './campus.json' with { type: 'json' };
 
 const MAROON = '#912238';
-const APP_ID = process.env.CAMPUS_APP_ID ?? 'edu.example.campusplanner';
+// A campus team sets these two before its first build: see docs/phone-apps.md.
+const APP_ID = 'edu.example.campusplanner';
+const APPLE_TEAM_ID = '';
 const FONTS = Object.entries({ 500: 'Medium', 600: 'SemiBold', 700: 'Bold', 800: 'ExtraBold' }).map(
   ([weight, name]) => ({
     weight: Number(weight),
@@ -15,7 +17,7 @@ export default {
   scheme: 'campusplanner',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, appleTeamId: process.env.CAMPUS_APPLE_TEAM_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, appleTeamId: APPLE_TEAM_ID, supportsTablet: true },
   android: {
     package: APP_ID,
     // Android would otherwise copy the app's data to the owner's Google account.

@@ -5,15 +5,15 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import appConfig from '../../app.config.js';
 import { ROOT } from '../../scripts/setUp.js';
 
 const SOURCES = 'app.config.js campus.json package.json index.js assets domain locales plugins scripts targets widgets';
-const APP_ID = 'edu.test.planner';
+const APP_ID = appConfig.android.package;
 const copy = fs.mkdtempSync(path.join(os.tmpdir(), 'campus-prebuild-'));
 
 const read = (...parts) => fs.readFileSync(path.resolve(copy, ...parts), 'utf8');
-const node = (...args) =>
-  execFileSync(process.execPath, args, { cwd: copy, env: { ...process.env, CAMPUS_APP_ID: APP_ID }, stdio: 'pipe' });
+const node = (...args) => execFileSync(process.execPath, args, { cwd: copy, stdio: 'pipe' });
 const all = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 const androidManifest = () => read('android/app/src/main/AndroidManifest.xml');
 const iosName = () =>
@@ -67,7 +67,10 @@ test('Android has the three widgets, each redrawn every half hour', () => {
       read(`android/app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`),
       /updatePeriodMillis="1800000"/,
     );
-    assert.match(read('android/app/src/main/java/edu/test/planner/widget', `${name}.java`), /extends RNWidgetProvider/);
+    assert.match(
+      read('android/app/src/main/java', ...APP_ID.split('.'), 'widget', `${name}.java`),
+      /extends RNWidgetProvider/,
+    );
   }
 });
 
@@ -104,6 +107,12 @@ test('iOS has the widget extension, and both share one App Group and no other en
       `group.${APP_ID}`,
     ]);
   }
+});
+
+test('the settings that are built into the app name that App Group', () => {
+  node('node_modules/expo-constants/scripts/getAppConfig.js', copy, copy);
+  const { entitlements } = JSON.parse(read('app.config')).ios;
+  assert.deepEqual(entitlements['com.apple.security.application-groups'], [`group.${APP_ID}`]);
 });
 
 test('iOS targets a version on which the module that feeds the widgets is linked', () => {
