@@ -1,4 +1,5 @@
 import 'expo-router/entry';
+import './services/push/lectureAlerts';
 import { registerWidgets } from './widgets/homeScreen';
 
 // What runs while the app is closed is registered here, since no route loads then.

@@ -8,6 +8,7 @@ import { PlannerBackground } from '@/components/planner/PlannerBackground';
 import { BackendProvider } from '@/context/BackendProvider';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { refreshCampus } from '@/services/campus/refreshCampus';
+import { followCampusLife } from '@/services/campusLife';
 import { followLanguage } from '@/services/language';
 import { clearAfterVisit } from '@/services/portal/portalTraces';
 import { storesReady } from '@/services/storage/createStore';
@@ -26,6 +27,7 @@ export function AppShell({ children }) {
   useEffect(followLanguage, [deviceLocales]);
   useEffect(clearAfterVisit, []);
   useEffect(refreshCampus, []);
+  useEffect(followCampusLife, []);
   useEffect(() => {
     storesReady().then(() => {
       setReady(true);

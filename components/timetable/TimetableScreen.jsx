@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Column, Row } from '@/components/common/Stack';
 import { TabScreen } from '@/components/common/TabScreen';
+import { EndedNotice } from '@/components/sharing/EndedNotice';
+import { SubscribedClassSheet } from '@/components/sharing/SubscribedClassSheet';
 import { size, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/theme';
 import { WEEKDAYS } from '@/domain/time/dates';
@@ -16,6 +19,7 @@ import { COURSE_TYPES } from '@/domain/timetable/limits';
 import { dateInWeek, nearestSemester, nearestWeek } from '@/domain/timetable/semester';
 import { formatWeeks } from '@/helpers/format';
 import { useToday } from '@/services/campus/now';
+import { useSubscribedOverlays } from '@/services/sharing/subscriptions';
 import { useSemesters } from '@/services/timetable/timetableStore';
 import { importLink, openCourse, openSessionEditor } from './links';
 import { ShiftNotes } from './ShiftNotes';
@@ -35,6 +39,8 @@ function SemesterWeek({ semester, homeWeek }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [chosenWeek, setWeek] = useState(homeWeek);
+  const overlays = useSubscribedOverlays();
+  const [subscribedBlock, showSubscribed] = useState(null);
   const withinTerm = (wanted) => Math.min(Math.max(wanted, 1), semester.weekCount);
   const week = withinTerm(chosenWeek);
 
@@ -69,6 +75,7 @@ function SemesterWeek({ semester, homeWeek }) {
     >
       <ShiftNotes dates={WEEKDAYS.map((weekday) => dateInWeek(semester, week, weekday))} style={styles.notice} />
       <UnscheduledBanner semester={semester} week={week} style={styles.notice} />
+      <EndedNotice monday={dateInWeek(semester, week, 1)} style={styles.notice} />
       {semester.sessions.length === 0 && (
         <Banner tone="neutral" icon="hand-left-outline" text={t('timetable.emptyHint')} style={styles.notice} />
       )}
@@ -77,7 +84,8 @@ function SemesterWeek({ semester, homeWeek }) {
           <WeekGrid
             semester={semester}
             week={week}
-            onPressClass={openCourse}
+            overlays={overlays}
+            onPressClass={(block) => (block.overlay ? showSubscribed(block) : openCourse(block))}
             onAddAt={(cell) => openSessionEditor(semester, cell)}
           >
             <Column style={styles.foot}>
@@ -85,6 +93,7 @@ function SemesterWeek({ semester, homeWeek }) {
                 {COURSE_TYPES.map((type) => (
                   <TypeBadge key={type} type={type} />
                 ))}
+                {overlays.length > 0 && <Badge tone="shared" icon="people-outline" label={t('sharing.subscribed')} />}
               </Row>
               <Row spread>
                 <AppText variant="caption" color="muted" grow>
@@ -101,6 +110,7 @@ function SemesterWeek({ semester, homeWeek }) {
           </WeekGrid>
         </View>
       </GestureDetector>
+      {subscribedBlock && <SubscribedClassSheet block={subscribedBlock} onClose={() => showSubscribed(null)} />}
     </TabScreen>
   );
 }

@@ -1,10 +1,17 @@
 import * as v from 'valibot';
 import { MAX_SESSIONS, USUAL_PERIODS } from '../timetable/limits.js';
+import { CODE_ALPHABET, plainCode } from './codes.js';
 import { across, requiredText } from './fields.js';
 import { bellTable, semesterFields, sessionSchema } from './timetable.js';
 import { say } from './validate.js';
 
 export const SHARE_CODE_LENGTH = 8;
+
+const SHARE_CODE = new RegExp(`\\b[${CODE_ALPHABET}]{${SHARE_CODE_LENGTH}}\\b`);
+
+/** The code in pasted text: the whole of it however spaced, or a word of a longer message. */
+export const shareCodeIn = (text) =>
+  (text.match(SHARE_CODE) ?? plainCode(text).match(SHARE_CODE) ?? text.toUpperCase().match(SHARE_CODE))?.[0];
 
 const withoutNotes = ({ notes, ...session }) => session;
 

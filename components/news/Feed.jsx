@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfflineBanner } from '@/components/backend/OfflineBanner';
+import { ReadFailure } from '@/components/backend/ReadState';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Loading } from '@/components/common/Loading';
+import { themedStyles } from '@/context/theme';
+import { ArticleCard } from './ArticleCard';
+
+// Left on, a refresh would add new articles above the top of the view.
+const STAY_AT_TOP = { disabled: true };
+
+function NoArticles({ feed }) {
+  const { t } = useTranslation();
+  if (feed.data)
+    return <EmptyState icon="newspaper-outline" title={t('news.empty.title')} text={t('news.empty.text')} />;
+  return feed.error ? <ReadFailure error={feed.error} onRetry={feed.refetch} /> : <Loading />;
+}
+
+/** The articles of `feed`, which is useFeed's answer. */
+export function Feed({ feed, selectedId, onOpen }) {
+  const styles = useStyles();
+  const [isPulled, setPulled] = useState(false);
+
+  function refresh() {
+    setPulled(true);
+    feed.refetch().finally(() => setPulled(false));
+  }
+
+  return (
+    <>
+      {(feed.data || feed.items.length > 0) && (
+        <OfflineBanner error={feed.error} onRetry={feed.refetch} style={styles.banner} />
+      )}
+      <FlashList
+        data={feed.items}
+        extraData={selectedId}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <ArticleCard article={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
+          </View>
+        )}
+        ListEmptyComponent={<NoArticles feed={feed} />}
+        ListFooterComponent={feed.isFetchingNextPage ? <Loading /> : null}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        refreshing={isPulled}
+        onRefresh={refresh}
+        onEndReached={feed.loadMore}
+        onEndReachedThreshold={0.5}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  banner: { marginHorizontal: space.lg, marginTop: space.md },
+  list: { paddingVertical: space.md },
+  item: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+}));

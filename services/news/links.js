@@ -1,0 +1,1 @@
+export const articleLink = (id) => `/article?id=${encodeURIComponent(id)}`;
