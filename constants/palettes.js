@@ -83,7 +83,7 @@ const colourBlindDarkTones = {
   danger: tone('#FFAB6E', '#4A2B14'),
   theory: tone('#A9DCFB', '#16425C'),
   lab: tone('#FFC79C', '#573012'),
-  computer: tone('#EDEDED', '#47474B'),
+  computer: tone('#EDEDED', '#424246'),
   practice: tone('#F3EC8A', '#454012'),
   shared: tone('#F0BBD9', '#4B2A3E'),
 };

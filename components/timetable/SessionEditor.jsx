@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
@@ -58,10 +59,11 @@ function SessionForm({ semester, initial }) {
   const periodsBy = (edge) =>
     bells.map((bell, index) => ({ value: index + 1, label: joinFacts(index + 1, bell[edge]) }));
 
+  // Until the student picks an end, the session keeps its length.
+  const hasChosenEnd = useRef(false);
   function moveEndAlong(startPeriod) {
-    if (form.getFieldState('endPeriod').isDirty) return;
-    const defaultValue = Math.min(startPeriod + initial.endPeriod - initial.startPeriod, bells.length);
-    form.resetField('endPeriod', { defaultValue });
+    if (hasChosenEnd.current) return form.trigger('endPeriod');
+    form.setValue('endPeriod', Math.min(startPeriod + initial.endPeriod - initial.startPeriod, bells.length));
   }
 
   function save(fields) {
@@ -90,7 +92,13 @@ function SessionForm({ semester, initial }) {
           onChanged={moveEndAlong}
           grow
         />
-        <FormField {...field('endPeriod')} as={SelectField} options={periodsBy('end')} grow />
+        <FormField
+          {...field('endPeriod')}
+          as={SelectField}
+          options={periodsBy('end')}
+          onChanged={() => (hasChosenEnd.current = true)}
+          grow
+        />
       </Row>
       <FormField form={form} name="weeks" as={WeeksField} weekCount={weekCount} />
       <OverlapWarning form={form} sessions={semester.sessions} />

@@ -40,7 +40,7 @@ export const instant = v.pipe(
 
 export const termKey = v.pipe(v.string(), v.regex(/^\d{4}-\d{4}-[1-3]$/, say('Choose a term')));
 
-/** A rule over several fields that reports at the last one named, even while other fields are still wrong. */
+/** A rule over several fields that reports at the last one named. */
 export const across = (fields, holds, sentence) =>
   v.forward(
     v.partialCheck(
