@@ -21,6 +21,8 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
+  // jest-expo looks only for babel.config.js, and would pass over our .cjs one.
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }] },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   testTimeout: 30_000,
 };

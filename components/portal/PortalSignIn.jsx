@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { campusPortal, typedPortal } from '@/portal/webview/hosts';
 import { backendUrl } from '@/services/campus/backendUrl';
 import { useCampus } from '@/services/campus/campusStore';
-import { saveTypedAddress, usePortalStore } from '@/services/portal/portalStore';
+import { askAddressAgain, saveTypedAddress, usePortalStore } from '@/services/portal/portalStore';
 import { AddressPrompt } from './AddressPrompt';
 import { PortalVisit } from './PortalVisit';
 
@@ -15,20 +15,14 @@ export function PortalSignIn({ onRead, onFail }) {
   const { t } = useTranslation();
   const campus = useCampus();
   const typed = usePortalStore((state) => state.typed);
-  const [changingAddress, setChangingAddress] = useState(false);
+  const asksAgain = usePortalStore((state) => state.asksAgain);
   const [attempt, setAttempt] = useState(0);
   const [isOver, setOver] = useState(false);
 
   // The sign-in ends with the reading, even if this stays mounted behind the preview.
   if (isOver) return null;
 
-  if (!campus.portal && (!typed || changingAddress)) {
-    const open = (url) => {
-      saveTypedAddress(url);
-      setChangingAddress(false);
-    };
-    return <AddressPrompt address={typed?.url} onOpen={open} />;
-  }
+  if (!campus.portal && (!typed || asksAgain)) return <AddressPrompt address={typed?.url} onOpen={saveTypedAddress} />;
 
   function read(result, { labsMissing }) {
     setOver(true);
@@ -37,6 +31,8 @@ export function PortalSignIn({ onRead, onFail }) {
 
   function fail(code) {
     setOver(true);
+    // A mistyped address would otherwise fail again before it could be changed.
+    if (!campus.portal) askAddressAgain();
     onFail(t(`portal.problem.${code}`));
   }
 
@@ -47,7 +43,7 @@ export function PortalSignIn({ onRead, onFail }) {
       onRead={read}
       onFail={fail}
       onRestart={() => setAttempt(attempt + 1)}
-      onChangeAddress={campus.portal ? undefined : () => setChangingAddress(true)}
+      onChangeAddress={campus.portal ? undefined : askAddressAgain}
     />
   );
 }

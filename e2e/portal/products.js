@@ -1,5 +1,6 @@
 // One stand-in per product, in markup of our own. Each refuses a request that lacks what the product is documented
 // to need, and each holds one class: 高等数学 on Tuesday, periods 3-4, weeks 1-8.
+import { plusDays } from '../../domain/time/dates.js';
 import { bellsAnswer, weeksAnswer } from '../../sample/portal/timetable.js';
 import { gbk } from './standIn.js';
 
@@ -60,7 +61,7 @@ function zhengfang({ root, menu, timetable }) {
 
 function eams(semesterSetUp) {
   const activity = `<table id="manualArrangeCourseTable"></table><script>var unitCount = 12;
-    activity = new TaskActivity("7","陈维","11(MA1)","高等数学(MA1)","5","一教201","0111111110000000000000");
+    activity = new TaskActivity("7","陈维","11(MA1001.01)","高等数学(MA1001.01)","5","一教201","0111111110000000000000");
     index = 1*unitCount+2; index = 1*unitCount+3;</script>`;
   return {
     home: '/eams/homeExt.action',
@@ -210,7 +211,7 @@ export const PRODUCTS = {
       'GET /jwweb/MAINFRM.aspx': WELCOME,
       'GET /jwweb/wsxk/stu_zxjg_rpt.aspx': () =>
         gbk(`<div id="pageRpt"><p>正选结果</p><table>${row(['课程', '学分', '任课教师', '上课时间/上课地点'])}
-          ${row(['[MA1]高等数学', '4', '陈维[讲师]', '[1-8周]星期二[3-4节]/一教201'])}</table></div>`),
+          ${row(['[010101]高等数学', '4', '陈维[讲师]', '[1-8周]星期二[3-4节]/一教201'])}</table></div>`),
     },
   },
   'URP, old': {
@@ -252,7 +253,8 @@ export const PRODUCTS = {
       'GET /xsgrkbcx!xsAllKbList.action': ({ xnxqdm }) =>
         xnxqdm === '202601' &&
         '<script>var kbxx = [{"kcmc":"高等数学","xq":"2","jcdm2":"03,04","zcs":"8,1,2,3,4,5,6,7"}];</script>',
-      'GET /xsgrkbcx!getKbRq.action': ({ zc }) => zc === '1' && [[], [{ xqmc: '1', rq: FIRST_MONDAY }]],
+      'GET /xsgrkbcx!getKbRq.action': ({ zc }) =>
+        zc === '1' && [[], DAYS.map((_, day) => ({ xqmc: String(day + 1), rq: plusDays(FIRST_MONDAY, day) }))],
     },
   },
   'Chengfang, newer': {
@@ -262,7 +264,10 @@ export const PRODUCTS = {
       'GET /new/student/xsgrkb/week.page': select('xnxqdm', '202601'),
       'POST /new/student/xsgrkb/getCalendarWeekDatas': ({ xnxqdm, zc }) =>
         xnxqdm === '202601' &&
-        zc === '' && { code: 0, data: [{ kcmc: '高等数学', xq: '2', ps: '03', pe: '04', zc: '1,2,3,4,5,6,7,8' }] },
+        zc === '' && {
+          code: 0,
+          data: [{ kcmc: '高等数学', teaxms: '陈维', xq: '2', ps: '03', pe: '04', zc: '1,2,3,4,5,6,7,8' }],
+        },
     },
   },
   Chaoxing: {

@@ -30,7 +30,8 @@ async function attach(page, standIn, bundle, requestMs) {
   // Through the browser's own protocol, since Playwright's helpers lean on built-ins that portals replace.
   const browser = await page.context().newCDPSession(page);
   // A page may have gone by the time that the script gets there, as on a phone.
-  const inject = (entry) => browser.send('Runtime.evaluate', { expression: injection(bundle, entry, settings) }).catch(() => {});
+  const inject = (entry) =>
+    browser.send('Runtime.evaluate', { expression: injection(bundle, entry, settings) }).catch(() => {});
 
   await browser.send('Runtime.enable');
   await browser.send('Runtime.addBinding', { name: 'postToApp' });

@@ -22,6 +22,8 @@ const openingState = (portal) => ({
   gate: null,
 });
 
+const isOneWeek = ({ sessions }) => new Set(sessions.flatMap(({ weeks }) => weeks)).size === 1;
+
 /** `onRead(result, {labsMissing})` or `onFail(code)` is called once at most, and nothing after it. */
 export function createImportSession({ portal: startingPortal, runId, onChange, onRead, onFail }) {
   const batch = pageBatch();
@@ -69,6 +71,8 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
 
   function finishBatch({ source, labsMissing }) {
     const { result, refusal } = batch.read();
+    // Many home pages show this week's classes, which must not pass for the term's.
+    if (source === 'seen' && result && isOneWeek(result)) return update({ notice: 'oneWeek' });
     // An empty table that was not asked for may be the wrong term, or not filled in yet.
     if (result?.kind === 'timetable' || (result?.kind === 'empty' && source === 'asked')) {
       close();

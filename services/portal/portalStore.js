@@ -8,13 +8,18 @@ import { createStore } from '@/services/storage/createStore';
  */
 export const usePortalStore = createStore({
   name: 'portal',
-  initial: { typed: null, needsClearing: false },
-  schema: v.object({ typed: v.nullable(portalSchema), needsClearing: v.boolean() }),
+  initial: { typed: null, asksAgain: false, needsClearing: false },
+  schema: v.object({ typed: v.nullable(portalSchema), asksAgain: v.boolean(), needsClearing: v.boolean() }),
 });
 
 /** Hosts confirmed for one portal say nothing about another. */
 export const saveTypedAddress = (url) =>
-  usePortalStore.setState(({ typed }) => ({ typed: typed?.url === url ? typed : { url, hosts: [] } }));
+  usePortalStore.setState(({ typed }) => ({
+    asksAgain: false,
+    typed: typed?.url === url ? typed : { url, hosts: [] },
+  }));
+
+export const askAddressAgain = () => usePortalStore.setState({ asksAgain: true });
 
 export const rememberHost = (host) =>
   usePortalStore.setState(({ typed }) => ({ typed: { ...typed, hosts: [...typed.hosts, host] } }));

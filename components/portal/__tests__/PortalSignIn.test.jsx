@@ -1,6 +1,7 @@
 // The library's own JavaScript runs here. Only its native view is replaced, and events are shaped as its source does.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import iconv from 'iconv-lite';
 import { Linking } from 'react-native';
 import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
 import campus from '@/campus.json';
@@ -57,7 +58,8 @@ function post(message, url = 'https://jw.example.edu') {
 }
 
 function postTimetable({ url, labsMissing = false } = {}) {
-  post({ type: 'html', html: JSON.stringify(timetableAnswer({ key: '2026-2027-1' })) }, url);
+  const inGbk = iconv.encode(JSON.stringify(timetableAnswer({ key: '2026-2027-1' })), 'gbk');
+  post({ type: 'bytes', base64: inGbk.toString('base64') }, url);
   post({ type: 'end', source: 'route', labsMissing }, url);
 }
 
@@ -108,7 +110,7 @@ test('progress is shown, then the timetable is handed on and the view closes', a
   expect(onRead).not.toHaveBeenCalled();
   postTimetable({ labsMissing: true });
   expect(onRead.mock.lastCall[0]).toMatchObject({
-    kind: 'timetable',
+    sessions: expect.arrayContaining([expect.objectContaining({ name: '线性代数' })]),
     unread: [{ text: expect.stringMatching(/lab list/) }],
   });
   expect(screen.queryByTestId('web-view')).toBeNull();
@@ -225,4 +227,19 @@ test('with no portal named, the address and confirmed hosts are all that is stor
   expect(usePortalStore.getState().typed).toEqual({ url: 'https://jw.example.edu/', hosts: ['cas.example.edu'] });
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify([stored, logs.map((log) => log.mock.calls)])).not.toMatch(/hunter2|kbList/);
+});
+
+test('a typed address is asked for once, and again after it fails', async () => {
+  mount(null);
+  await typeAddress('jw.exmaple.edu');
+  screen.unmount();
+  await open(null);
+  emit('onLoadingError', { code: -1003, description: 'No such host' });
+  screen.unmount();
+
+  mount(null);
+  expect(screen.getByLabelText('Portal address').props.value).toBe('https://jw.exmaple.edu/');
+  await typeAddress('jw.example.edu');
+  await screen.findByTestId('web-view');
+  expect(webView().source.uri).toBe('https://jw.example.edu/');
 });

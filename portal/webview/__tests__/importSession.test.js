@@ -101,6 +101,15 @@ test('an empty term keeps the portal open, until the student asks for that page'
   assert.equal(seen.outcomes[0].kind, 'empty');
 });
 
+test('a home page’s view of one week is not taken for the term', () => {
+  const { seen, handOver } = visit();
+  const thisWeek = JSON.stringify({ ...answer, kbList: answer.kbList.map((row) => ({ ...row, zcd: '4周' })) });
+  handOver('seen', [thisWeek]);
+  assert.deepEqual([seen.state.notice, seen.outcomes], ['oneWeek', []]);
+  handOver('asked', [thisWeek]);
+  assert.equal(seen.outcomes[0].kind, 'timetable');
+});
+
 test('oversized and absurd pages are refused by name', () => {
   const refusals = [
     ['tooLarge', ['x'.repeat(MAX_PAGE_BYTES + 1)]],
@@ -116,7 +125,7 @@ test('oversized and absurd pages are refused by name', () => {
   }
 });
 
-test('markup in a course name stays text', () => {
+test('code in a course name stays text', () => {
   const { seen, handOver } = visit();
   const kcmc = '"; drop table x; {{name}} ${1}';
   handOver('route', [JSON.stringify({ ...answer, kbList: [{ ...answer.kbList[0], kcmc }] })]);

@@ -1,5 +1,5 @@
 // The script that runs inside the portal's pages. The build bundles this folder into one string.
-// Portals replace built-ins with their own (Zhengfang's `filter`, `some` and `every` swap their arguments, others
+// Portals replace built-ins with their own (Zhengfang its arrays' `filter`, `some` and `every`, and old libraries
 // redefine `Map` or give arrays a `toJSON`), so this folder keeps to plain loops and flat messages.
 import { openChannel } from './channel.js';
 import { frameDocuments, isSignInPage, snapshot } from './documents.js';

@@ -7,11 +7,11 @@ export const qiangzhi = {
   async fetch(portal) {
     portal.step('timetable');
     let timetable = await portal.get('xskb/xskb_list.do');
-    const xnxq01id = preset(timetable, '[name="xnxq01id"]') ?? '';
 
     // Newer versions answer with a frame around the table, and some open on this week alone.
     const frame = timetable.doc?.querySelector('iframe[src*="xskb"]');
     if (frame) timetable = await portal.get(new URL(frame.getAttribute('src'), timetable.url).href);
+    const xnxq01id = preset(timetable, '[name="xnxq01id"]') ?? '';
     if (preset(timetable, '[name="zc"]')) {
       const kbjcmsid = preset(timetable, '[name="kbjcmsid"]') ?? '';
       timetable = await portal.post(timetable.url.replace(/([?&]zc=)\d+/, '$1'), { xnxq01id, zc: '', kbjcmsid });
