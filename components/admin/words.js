@@ -1,0 +1,25 @@
+// Each takes i18next's `t`.
+import { campusMoment } from '@/domain/time/campusTime';
+import { range } from '@/domain/timetable/numbers';
+import { formatDate, formatTerm } from '@/helpers/format';
+import { getCampus } from '@/services/campus/campusStore';
+import { getToday } from '@/services/campus/now';
+
+/** The campus date of a server's timestamp. */
+export const formatInstant = (t, instant) => formatDate(t, campusMoment(Date.parse(instant), getCampus().timeZone));
+
+/** Choices for a ChipGroup, named by the strings under `prefix`. */
+export const optionsOf = (t, prefix, values) => values.map((value) => ({ value, label: t(`${prefix}.${value}`) }));
+
+export const termName = (t, term) => (term ? formatTerm(t, term) : t('admin.everyTerm'));
+
+/** The terms around today, latest first, with `current` among them. */
+export function termOptions(t, current) {
+  const year = Number(getToday().slice(0, 4));
+  const terms = range(year - 2, year).flatMap((start) => range(1, 3).map((term) => `${start}-${start + 1}-${term}`));
+  const choices = [...new Set([...terms, current].filter(Boolean))].sort().reverse();
+  return [...choices, null].map((value) => ({ value, label: termName(t, value) }));
+}
+
+export const fieldName = (t, { field, term }) =>
+  field === 'offerings' ? t('admin.offeringsOf', { term: termName(t, term) }) : t(`admin.fields.${field}`);
