@@ -6,10 +6,21 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 
 /** One bordered card for one setting: a link (`onPress`), a switch (`value`, `onValueChange`) or a holder of children. */
-export function SettingCard({ icon, title, text, color = 'text', onPress, value, onValueChange, disabled, children }) {
+export function SettingCard({
+  icon,
+  title,
+  text,
+  color = 'text',
+  onPress,
+  value,
+  onValueChange,
+  disabled,
+  selected,
+  children,
+}) {
   const styles = useStyles();
   return (
-    <Card flat onPress={onPress} style={styles.card}>
+    <Card flat selected={selected} onPress={onPress} style={styles.card}>
       <Row gap="md">
         {icon && <Icon name={icon} size="iconLarge" color={color === 'text' ? 'primary' : color} />}
         <Column gap="xxs" grow>

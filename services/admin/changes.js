@@ -2,16 +2,17 @@
 import { backend } from '@/services/backend/client';
 import { refreshReads } from '@/services/backend/queryClient';
 import { catalogueKeys } from '@/services/catalogue/useCatalogue';
-import { reviewKeys } from '@/services/reviews/reviewReads';
 import { syncShifts } from '@/services/shifts/syncShifts';
 import { adminKey, adminPath } from './reads';
 
 const UPLOAD = { headers: { 'Content-Type': 'application/octet-stream' }, timeout: 120_000 };
 
+const refreshElectives = () => refreshReads(catalogueKeys.all, ['elective']);
+
 const STUDENT_VIEWS = {
   news: () => refreshReads(['news']),
-  electives: () => refreshReads(catalogueKeys.all, reviewKeys.all),
-  reviews: () => refreshReads(catalogueKeys.all, reviewKeys.all),
+  electives: refreshElectives,
+  reviews: refreshElectives,
   shifts: syncShifts,
 };
 
