@@ -1,8 +1,8 @@
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import { readPicked } from './readPicked';
+import { takeBytes } from './takeBytes';
 
-/** Gives `[{ size, read() }]`. The system's picker needs no permission. A browser ignores `limit`. */
-export async function pickImages(limit) {
+/** Gives each chosen image's bytes, or null for one over `maxBytes`. A browser ignores `limit`. */
+export async function pickImages(limit, maxBytes) {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: true,
@@ -10,5 +10,5 @@ export async function pickImages(limit) {
     // An iPhone then hands over JPEG in place of HEIC, which the server cannot decode.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  return (assets ?? []).map((asset) => ({ size: asset.fileSize, read: () => readPicked(asset) }));
+  return Promise.all((assets ?? []).map((asset) => takeBytes(asset, maxBytes)));
 }

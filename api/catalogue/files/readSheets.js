@@ -3,7 +3,6 @@ import { say } from '../../../domain/schemas/validate.js';
 import { decodeText } from '../../../domain/text/decodeText.js';
 import { readDelimited } from './readDelimited.js';
 import { readJson } from './readJson.js';
-import { readWorkbook } from './readWorkbook.js';
 
 const STRAY_NULS = 3;
 const NOT_A_TABLE = say('This is not a CSV, TSV, .xlsx or JSON file');
@@ -21,7 +20,8 @@ export async function readSheets(bytes) {
   checkFileSize(bytes.length);
   if (bytes.length === 0) throw new ImportRefused(say('The file is empty'));
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === '504b0304') return readWorkbook(bytes);
+  // Loading the workbook libraries takes as long as parsing a usual CSV.
+  if (signature === '504b0304') return (await import('./readWorkbook.js')).readWorkbook(bytes);
   if (signature === 'd0cf11e0') {
     throw new ImportRefused(say('This is an old .xls workbook, or one with a password. Save it as .xlsx or CSV'));
   }

@@ -12,11 +12,16 @@ import { goBack } from '@/helpers/goBack';
 import { useIsWide } from '@/helpers/useIsWide';
 import { importCatalogue } from '@/services/admin/changes';
 import { useImportPreview } from '@/services/admin/useImportPreview';
-import { describeFailure } from './describeRefusal';
+import { explainError, translateSentence } from '@/services/backend/explainError';
 import { ImportChoices } from './ImportChoices';
 import { ImportPreview } from './ImportPreview';
 
 const NO_CHOICES = { map: {}, only: { column: null, values: [] }, term: null, archiveMissing: false };
+
+const describeFailure = (t, error) =>
+  error.code === 'importRefused'
+    ? [translateSentence(t, error.fields.file), error.fields.detail].filter(Boolean).join(': ')
+    : explainError(error, t);
 
 export function FileImport({ file, onChooseAnother }) {
   const { t } = useTranslation();
@@ -58,18 +63,14 @@ export function FileImport({ file, onChooseAnother }) {
       {report ? <ImportPreview report={report} /> : !error && <Loading />}
     </>
   );
-  const changeCount = report && report.added.count + report.changed.count + report.archived.count;
+  const changeCount = report?.courseCount && report.added.count + report.changed.count + report.archived.count;
   const footer = report && (
     <>
       {importing.error && <Banner tone="danger" icon="alert-circle" text={describeFailure(t, importing.error)} />}
       <Button
-        label={
-          isFetching
-            ? t('admin.import.checking')
-            : t('admin.import.confirm', { count: report.courseCount && changeCount })
-        }
+        label={isFetching ? t('admin.import.checking') : t('admin.import.confirm', { count: changeCount })}
         busy={isFetching || importing.isPending}
-        disabled={Boolean(error) || report.courseCount === 0 || changeCount === 0}
+        disabled={Boolean(error) || changeCount === 0}
         onPress={() => importing.mutate()}
       />
     </>

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
-import { checkFileSize } from '@/domain/catalogue/ImportRefused';
-import { MAX_FILE_MEGABYTES } from '@/domain/catalogue/limits';
+import { bytesIn, MAX_FILE_MEGABYTES } from '@/domain/catalogue/limits';
 import { pickFile } from '@/services/files/pickFile';
 import { newId } from '@/services/newId';
 import { AdminGate } from '../AdminGate';
-import { describeRefusal } from './describeRefusal';
 import { FileImport } from './FileImport';
 
 export function ImportScreen() {
@@ -17,12 +15,11 @@ export function ImportScreen() {
 
   async function choose() {
     try {
-      const picked = await pickFile();
-      if (!picked) return;
-      checkFileSize(picked.size);
-      setFile({ id: newId(), name: picked.name, bytes: await picked.read() });
-    } catch (error) {
-      toast.error(error.sentence ? describeRefusal(t, error) : t('admin.unreadableFile'));
+      const picked = await pickFile(bytesIn(MAX_FILE_MEGABYTES));
+      if (picked?.bytes) setFile({ id: newId(), ...picked });
+      else if (picked) toast.error(t('admin.import.tooLarge', { megabytes: MAX_FILE_MEGABYTES }));
+    } catch {
+      toast.error(t('admin.unreadableFile'));
     }
   }
 

@@ -25,13 +25,13 @@ export function ImagesField({ value: keys, onChange, error, busy, onBusy }) {
     setFailure('');
     const added = new Set(keys);
     try {
-      const images = await pickImages(MAX_IMAGES - keys.length);
+      const images = await pickImages(MAX_IMAGES - keys.length, MAX_IMAGE_BYTES);
       onBusy(true);
-      for (const image of images) {
-        if (added.size === MAX_IMAGES || image.size > MAX_IMAGE_BYTES) {
+      for (const bytes of images) {
+        if (added.size === MAX_IMAGES || !bytes) {
           setFailure(t('admin.news.imagesLeftOut', LIMITS));
         } else {
-          onChange([...added.add(await uploadImage(await image.read()))]);
+          onChange([...added.add(await uploadImage(bytes))]);
         }
       }
     } catch (cause) {
