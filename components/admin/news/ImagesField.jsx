@@ -45,7 +45,11 @@ export function ImagesField({ value: keys, onChange, error, busy, onBusy }) {
       <Row wrap>
         {keys.map((key, index) => (
           <View key={key}>
-            <Image source={imageUrl(key)} alt={t('admin.news.image', { number: index + 1 })} style={styles.image} />
+            <Image
+              source={imageUrl(key)}
+              accessibilityLabel={t('admin.news.image', { number: index + 1 })}
+              style={styles.image}
+            />
             <IconButton
               icon="close"
               label={t('admin.news.removeImage', { number: index + 1 })}
