@@ -9,6 +9,7 @@ export function Toasts() {
       position="bottom-center"
       offset={size.emblem + space.lg}
       toastOptions={{
+        toastContainerStyle: { width: '100%', maxWidth: size.sheet, alignSelf: 'center' },
         style: { backgroundColor: colors.card, borderWidth: space.hair, borderColor: colors.border },
         titleStyle: { ...type.label, color: colors.text },
         descriptionStyle: { ...type.caption, color: colors.muted },

@@ -16,9 +16,9 @@ const NO_OVERLAYS = [];
 // An overlay may use periods that this semester has no bells for.
 const bellText = (bell) => bell && `${bell.start}\n${bell.end}`;
 
-// Empty days give their width to the others, so that four Chinese characters fit on a line at 360 points.
+// An empty weekend gives up width, so that four Chinese characters fit on a line at 360 points.
 function widthShare({ weekday, blocks }) {
-  if (blocks.length === 0) return weekday > 5 ? 0.58 : 0.85;
+  if (blocks.length === 0 && weekday > 5) return 0.58;
   return blocks.some(({ laneCount }) => laneCount > 1) ? 1.45 : 1;
 }
 

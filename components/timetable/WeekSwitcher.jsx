@@ -10,7 +10,7 @@ export function WeekSwitcher({ semester, week, onChange }) {
   const thisWeek = weekIndex(semester, useToday());
   const pills = range(1, semester.weekCount).map((value) => ({
     value,
-    text: value,
+    text: t('timetable.weekPill', { week: value }),
     caption: t(value === thisWeek ? 'timetable.nowCaption' : 'timetable.weekCaption'),
     label: formatWeeks(t, [value]),
     current: value === thisWeek,
