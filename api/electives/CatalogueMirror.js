@@ -67,7 +67,7 @@ export class CatalogueMirror {
   }
 
   #takeRatings(changed) {
-    for (const { electiveId, revision, ...summary } of changed) {
+    for (const { electiveId, revision, votesRevision: _votes, ...summary } of changed) {
       this.ratings.set(electiveId, { summary, revision });
       setSummary(this.index, electiveId, summary);
     }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { adminElectiveRoutes } from './adminRoutes.js';
 import { CatalogueMirror } from './CatalogueMirror.js';
 import { detailReader } from './detail.js';
-import { sendCatalogue, sendRatings } from './feeds.js';
+import { catalogueOf, ratingsSince } from './feeds.js';
 import { listElectives, listQuery } from './listing.js';
 
 export function electiveRoutes({ db, campus }) {
@@ -26,18 +26,18 @@ export function electiveRoutes({ db, campus }) {
     reading({
       path: '/electives/:id',
       summary: 'An elective, with its offerings and what its reviews add up to',
-      handle: ({ params }) => detailOf(params.id),
+      handle: async ({ params }, req, res) => (await detailOf(params.id)).send(req, res),
     }),
     reading({
       path: '/catalogue',
       summary: 'Every elective with its search keys, for searching on the device',
-      handle: (_input, req, res) => sendCatalogue(mirror, req, res),
+      handle: (_input, req, res) => catalogueOf(mirror.index).send(req, res),
     }),
     reading({
       path: '/ratings',
       summary: 'The rating summaries that changed since a version',
       query: v.object({ since: v.optional(v.string()) }),
-      handle: ({ query }, req, res) => sendRatings(mirror, query.since, req, res),
+      handle: ({ query }, req, res) => ratingsSince(mirror, query.since).send(req, res),
     }),
     ...adminElectiveRoutes(db, mirror),
   ];

@@ -5,24 +5,25 @@ import { changeReviews } from './changes.js';
 import { requeueByReports } from './moderation.js';
 
 const reactTo = (db, reader, reviewId, react) =>
-  changeReviews(db, reader, async (trx) => {
+  changeReviews(db, reader, async (trx, revision) => {
     const review = await trx('reviews').where({ id: reviewId, hiddenReason: null }).first('authorId');
     if (!review) throw notFound('review');
     if (review.authorId === reader.id) throw new ApiError(409, 'ownReview', say('This is your own review'));
-    return react(trx);
+    return react(trx, revision);
   });
 
-export async function recountVotes(trx, reviewId) {
+export async function recountVotes(trx, reviewId, revision) {
   const { helpfulCount } = await trx('votes').where({ reviewId }).count({ helpfulCount: '*' }).first();
-  await trx('reviews').where({ id: reviewId }).update({ helpfulCount });
+  const [course] = await trx('reviews').where({ id: reviewId }).update({ helpfulCount }, ['electiveId']);
+  await trx('ratings').where(course).update({ votesRevision: revision });
   return helpfulCount;
 }
 
 export const setVote = (db, reader, reviewId, voted) =>
-  reactTo(db, reader, reviewId, async (trx) => {
+  reactTo(db, reader, reviewId, async (trx, revision) => {
     const vote = { reviewId, voterId: reader.id };
     await (voted ? trx('votes').insert(vote).onConflict().ignore() : trx('votes').where(vote).delete());
-    return { helpfulCount: await recountVotes(trx, reviewId), voted };
+    return { helpfulCount: await recountVotes(trx, reviewId, revision), voted };
   });
 
 /** A reader has one report on a review. Sending it again changes its reason, but does not reopen a closed one. */

@@ -3,6 +3,7 @@ import { hidingSchema, MODERATION_VIEWS, reportSchema, reviewSchema } from '../.
 import { moderationQueue, settleReview } from './moderation.js';
 import { reportReview, setVote } from './reactions.js';
 import { listReviews, numberedPage, ownReview, ownReviews, reviewsQuery } from './reading.js';
+import { sharedPages } from './sharedPages.js';
 import { deleteReview, saveReview } from './writing.js';
 
 const authorRoutes = (db) => [
@@ -38,14 +39,17 @@ const authorRoutes = (db) => [
   },
 ];
 
-const readerRoutes = (db) => [
+const readerRoutes = (db, sharedPage) => [
   {
     method: 'get',
     path: '/electives/:id/reviews',
     summary: "An elective's reviews",
     access: 'optional',
     query: reviewsQuery,
-    handle: ({ params, query, user }) => listReviews(db, params.id, user, query),
+    async handle({ params, query, user }, req, res) {
+      const shared = await sharedPage(params.id, user, query);
+      return shared ? shared.send(req, res) : listReviews(db, params.id, user, query);
+    },
   },
   {
     method: 'put',
@@ -104,4 +108,8 @@ const moderatorRoutes = (db) => [
   },
 ];
 
-export const reviewRoutes = ({ db }) => [...readerRoutes(db), ...authorRoutes(db), ...moderatorRoutes(db)];
+export const reviewRoutes = ({ db }) => [
+  ...readerRoutes(db, sharedPages(db)),
+  ...authorRoutes(db),
+  ...moderatorRoutes(db),
+];

@@ -26,7 +26,7 @@ test('the catalogue keeps its ETag through reviews and across servers, and loses
 });
 
 test('the catalogue comes in the encoding that the caller takes', async (t) => {
-  const { api } = await campusWith(t);
+  const { api } = await campusWith(t, Array(10).fill({}));
   for (const [accepted, sent] of [
     ['gzip', 'gzip'],
     ['gzip, deflate, br', 'br'],

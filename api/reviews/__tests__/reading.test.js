@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { campusWith, everyPage, ok, refusal, reviewedBy } from '../../electives/__tests__/support.js';
+import { standInFor } from '../../__tests__/support/standIn.js';
+import { campusWith, everyPage, ok, refusal, reviewedBy, write } from '../../electives/__tests__/support.js';
 
 test('reviews are ordered by helpfulness or date, and filtered by teacher or term', async (t) => {
   const { api, id } = await campusWith(t);
@@ -68,4 +69,24 @@ test('each reader sees only their own marks', async (t) => {
   };
   const seen = await Promise.all([api, review.author, voter, reporter].map(marksSeenBy));
   assert.deepEqual(seen, [[], ['mine'], ['voted'], ['reported']]);
+});
+
+test('a page that another server has already sent follows every kind of change', async (t) => {
+  const { api, id } = await campusWith(t);
+  const other = await standInFor(t, { db: api.db });
+  const [review] = await reviewedBy(api, id, [{ advice: 'The first version.' }]);
+  const [voter, admin] = [await api.signedIn(), await api.signedIn('admin')];
+  const moderate = (verdict) => admin.post(`/admin/reviews/${review.id}/${verdict}`, { reason: 'Off topic' });
+  async function shownAfter(change) {
+    await change;
+    const { items } = await ok(other.get(`/electives/${id}/reviews`));
+    return items.map(({ advice, helpfulCount }) => `${advice} ${helpfulCount}`).join();
+  }
+  assert.equal(await shownAfter(), 'The first version. 0');
+  assert.equal(await shownAfter(voter.put(`/reviews/${review.id}/vote`)), 'The first version. 1');
+  assert.equal(await shownAfter(write(review.author, id, { advice: 'A second version.' })), 'A second version. 1');
+  assert.equal(await shownAfter(moderate('hide')), '');
+  assert.equal(await shownAfter(moderate('restore')), 'A second version. 1');
+  assert.equal(await shownAfter(voter.delete('/account')), 'A second version. 0');
+  assert.equal(await shownAfter(review.author.delete(`/electives/${id}/review`)), '');
 });
