@@ -39,7 +39,11 @@ const parityOf = (token) => (/单|odd/.test(token) ? 1 : 0);
 
 /** The weeks that text such as `1-8,10`, `第5-17周|单周` or `2-14 even` names, ascending. Empty if unreadable. */
 export function parseWeeks(text) {
-  const tokens = plainNotation(text)
+  const plain = plainNotation(text);
+  // 后八周 counts back from an end that the text does not give.
+  if (/后\d+周/.test(plain)) return [];
+  const tokens = plain
+    .replace(/前(?=\d+周)/g, '1-')
     .replace(NOT_WEEKS, ' ')
     .replace(/ (?=[单双]周?\d)/g, ',')
     .match(TOKEN);

@@ -13,7 +13,7 @@ function entryOf(row) {
     teacher,
     location,
     weekday: Number(field(row.xingqi)),
-    periods: parsePeriods(field(row.djc)),
+    periods: parsePeriods(field(row.djc, row.xjc)),
     weeks: parseWeeks(field(row.zcstr, row.zc)),
     text: fieldsInLine(name, row.zcstr, row.xingqi, row.djc, location),
   };
@@ -21,8 +21,8 @@ function entryOf(row) {
 
 function readJson(json) {
   const data = json.data ?? json;
-  const rows = recordsIn(data);
-  if (rows.some((row) => 'xingqi' in row && 'djc' in row))
+  const rows = recordsIn(data.kckbData ?? data);
+  if (rows.some((row) => 'xingqi' in row && 'kcmc' in row))
     return { entries: rows.map(entryOf), term: termOf(field(rows[0].xnxq)) };
   if (json.ret === 0 && Array.isArray(data) && data.length === 0) return { entries: [] };
   if (!data.jcsjszList && !data.zclist) return null;

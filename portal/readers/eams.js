@@ -1,34 +1,39 @@
 // 树维 EAMS, classic: a script that builds the grid from `new TaskActivity(…)` calls, or the grid that it built.
 import { parseWeeks, weeksOfBits } from '../../domain/notation/weeks.js';
-import { linesOf } from '../html/text.js';
+import { linesOf, withoutMarkup } from '../html/text.js';
 import { MAX_FIELD_LENGTH } from '../limits.js';
 import { bracketAt, stringsIn } from '../source/script.js';
-import { courseLists } from '../tables/courseList.js';
+import { otherCourses } from '../tables/courseList.js';
 import { entriesOfCell } from '../tables/freeCell.js';
 import { weekGrids } from '../tables/weekGrid.js';
-import { tidyName } from '../timetable/tidy.js';
+import { unlistedIn } from '../timetable/tidy.js';
 
-const STATEMENT =
-  /\bactTeachers\s{0,9}=\s{0,9}(?=\[)|new TaskActivity\s?(?=\()|\bindex\s{0,9}=\s{0,9}(\d+)\s{0,9}\*\s{0,9}unitCount\s{0,9}\+\s{0,9}(\d+)|\b(\w{1,30})\s{0,9}(\+?)=\s{0,9}("[^"\n]{0,200}")\s?;/g;
-const LESSON_CODE = /\s?[(（](?=[\w.-]{0,40}\d{3})[\w.-]{5,40}[)）].*$/;
+const EQUALS = '\\s{0,9}=\\s{0,9}';
+const STATEMENT = [
+  `\\bactTeachers${EQUALS}(?=\\[)|new TaskActivity\\s?(?=\\()`,
+  `\\bindex${EQUALS}(?:(\\d+)\\s{0,9}\\*\\s{0,9}unitCount\\s{0,9}\\+\\s{0,9}(\\d+)|(\\d+)(?=;\\s{0,40}table))`,
+  '\\b(\\w{1,30})\\s{0,9}(\\+?)=\\s{0,9}("[^"\\n]{0,200}")\\s?;',
+].join('|');
+// A lesson's code, and any summary of hours after it. A year or a span of years is part of the name.
+const LESSON_CODE = /\s?[(（](?!\d{4}(?:-\d{4})?[)）])(?=[\w.()-]{0,40}\d{3})(?:\([\d-]+\))?[\w.-]{5,40}[)）].*$/;
 const CANCELLED = '停课';
 
-const courseName = (name) => name.replace(LESSON_CODE, '');
+const courseName = (name) => name.slice(0, MAX_FIELD_LENGTH).replace(LESSON_CODE, '');
 
 function activityOf(call, { teachers, variables, firstWeek }) {
-  const values = call.map((code) => (/^["']/.test(code) ? stringsIn(code).join('') : variables.get(code)));
-  const bitsAt = values.findIndex((value, index) => index > 5 && /^[01]{16,}$/.test(value));
-  const [, teacher, , name = '', , room] = values;
-  // A class that was moved may have its room in a later argument.
-  const laterRoom = values
-    .slice(bitsAt + 1)
-    .findLast((value, index) => value && /^["']/.test(call[bitsAt + 1 + index]) && /\D/.test(value));
+  const literals = call.map((code) => (/^["']/.test(code) ? stringsIn(code).join('') : undefined));
+  const values = call.map((code, index) => literals[index] ?? variables.get(code));
+  const [, teacher = teachers, , name = ''] = values;
+  // The room is the argument before the week bits. A class that was moved may have it in a later one.
+  const bitsAt = values.findIndex((value, index) => index > 5 && /^[01]{8,}$/.test(value));
+  const room =
+    values[bitsAt - 1] || literals.slice(bitsAt + 1).findLast((value = '') => /\D/.test(value) && !/[:：]/.test(value));
   return {
-    name: courseName(name),
-    teacher: teacher ?? teachers,
-    location: room || laterRoom,
+    name: courseName(withoutMarkup(name)),
+    teacher,
+    location: room,
     weeks: weeksOfBits(values[bitsAt] ?? '', firstWeek),
-    text: [name, teacher ?? teachers, room].join(' '),
+    text: [name, teacher, room].join(' '),
   };
 }
 
@@ -37,10 +42,13 @@ function scriptEntries(script) {
   const firstWeek = 2 - Number(/marshalTable\(\s?(\d+)/.exec(script)?.[1] ?? 2);
   const scope = { teachers: '', variables: new Map(), firstWeek };
   const activities = [];
-  const statement = new RegExp(STATEMENT);
+  const unitCount = Number(/unitCount\s{0,9}=\s{0,9}(\d+)/.exec(script)?.[1]);
+ const addSlot = (day, unit) => activities.at(-1)?.slots.push({ weekday: day + 1, periods: [unit + 1] });
+ const statement = new RegExp(STATEMENT, 'g');
   for (let match; (match = statement.exec(script));) {
-    const [code, day, unit, variable, appends, literal] = match;
-    if (day) activities.at(-1)?.slots.push({ weekday: +day + 1, periods: [+unit + 1] });
+    const [code, day, unit, index, variable, appends, literal] = match;
+ if (day) addSlot(Number(day), Number(unit));
+ else if (index) addSlot(Math.floor(index / unitCount), index % unitCount);
     else if (variable) {
       const before = appends ? (scope.variables.get(variable) ?? '') : '';
       scope.variables.set(variable, (before + stringsIn(literal)[0]).slice(0, MAX_FIELD_LENGTH));
@@ -56,7 +64,8 @@ function scriptEntries(script) {
     .flatMap(({ entry, slots }) => (slots.length > 0 ? slots.map((slot) => ({ ...entry, ...slot })) : [entry]));
 }
 
-const RENDERED_TIME = /^\(((?:[连单双第]?\d[\d-]*(?:周|[单双]|\([单双]\))?[ ,]?)+)(?:[, ] ?(.*))?\)$/;
+const RENDERED_TIME =
+  /^\(([连单双第]?\d(?:[\d周单双-]|\([单双]\)|[ ,](?=[连单双第]?\d{1,2}(?:[ ,周单双-]|\)$)))*)(?:[, ] ?(.*))?\)$/;
 
 /** `name(code) (teacher)`, then `(单1-15,room)`. Other universities label each line. */
 function renderedEntries(cell) {
@@ -84,9 +93,9 @@ function readHtml(page) {
   const [grid] = weekGrids(page);
   if (!script && !grid) return null;
   const timed = script ? scriptEntries(script) : grid.cells.flatMap(renderedEntries);
-  const names = new Set(timed.map((entry) => tidyName(entry.name)));
-  const listed = courseLists(page).flatMap((list) => list.entries);
-  const others = listed.filter((entry) => entry.name && !names.has(tidyName(entry.name)));
+  const others = unlistedIn(timed, otherCourses(page));
+  // Courses but neither script nor filled grid: the page was saved before the grid was drawn.
+  if (!script && timed.length === 0 && others.length > 0) return {};
   return { entries: [...timed, ...others], bells: grid?.bells };
 }
 

@@ -5,6 +5,7 @@ import { field, fieldsInLine, isRecord, recordsIn } from '../source/json.js';
 import { bellOf, clockOf } from '../timetable/bells.js';
 import { firstMondayFrom, termOf } from '../timetable/calendar.js';
 import { periodsFrom } from '../timetable/entries.js';
+import { unlistedIn } from '../timetable/tidy.js';
 import { typeOfWord } from '../timetable/types.js';
 
 const LESSON_TYPES = {
@@ -32,7 +33,7 @@ const bellsOf = (layout) =>
 function courseOf(lesson) {
   const name = field(lesson.courseName, lesson.course?.nameZh);
   const isPractice = typeOfWord(field(lesson.courseTypeName, lesson.courseType?.nameZh)) === 'practice';
-  const teacher = namesOf(lesson.teacherAssignmentList ?? lesson.teachers);
+  const teacher = namesOf(lesson.teacherAssignmentList ?? lesson.teachers ?? lesson.teacherNames);
   return { name, type: isPractice && !/实验|上机/.test(name) ? 'practice' : null, teacher, text: name };
 }
 
@@ -46,16 +47,15 @@ const activityOf = (row) => ({
   ...(typeOfCode(row.lessonType) && { type: typeOfCode(row.lessonType) }),
   weekday: Number(field(row.weekday)),
   periods: periodsFrom(field(row.startUnit), field(row.endUnit)),
-  weeks: weeksOf(row.weekIndexes ?? row.weeksArray),
+  weeks: weeksOf(row.weekIndexes ?? row.weeksStr),
   location: field(nameOf(row.room), row.customPlace),
   text: fieldsInLine(row.courseName, row.weekday, row.startUnit, row.endUnit, row.weeksStr, row.room),
 });
 
 function printData(table) {
   const activities = recordsIn(table.activities).map(activityOf);
-  const names = new Set(activities.map((activity) => activity.name));
-  const lessons = recordsIn(table.arrangedLessonSearchVms).concat(recordsIn(table.lessonSearchVms));
-  const others = lessons.map(unscheduledOf).filter((lesson) => !names.has(lesson.name));
+  const lessons = [table.arrangedLessonSearchVms, table.lessonSearchVms].flatMap(recordsIn);
+  const others = unlistedIn(activities, lessons.map(unscheduledOf));
   return { entries: [...activities, ...others], bells: bellsOf(table.timeTableLayout) };
 }
 

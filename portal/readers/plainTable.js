@@ -2,6 +2,7 @@
 import { courseLists, timedEntries } from '../tables/courseList.js';
 import { entriesOfCell } from '../tables/freeCell.js';
 import { weekGrids } from '../tables/weekGrid.js';
+import { footnoteEntries } from '../timetable/remarks.js';
 
 function readHtml(page) {
   // A calendar has weekday columns too, but no periods.
@@ -10,7 +11,7 @@ function readHtml(page) {
   // A list beside a grid says all that the grid does, in clearer columns.
   if (grid && !listed.some((entry) => entry.weekday)) {
     const entries = grid.cells.flatMap((cell) => entriesOfCell(cell));
-    if (entries.length > 0) return { entries: [...entries, ...listed], bells: grid.bells };
+    if (entries.length > 0) return { entries: [...entries, ...footnoteEntries(page), ...listed], bells: grid.bells };
   }
   return courseLists(page).some((list) => list.isTimed) && { entries: listed, bells: grid?.bells };
 }

@@ -1,14 +1,13 @@
 // 强智: one week grid in three skins, a row of remarks, a grid of labs by week, and the term's calendar.
 import { findAll, findOne, hasClass } from '../html/query.js';
 import { linesOf } from '../html/text.js';
+import { otherCourses } from '../tables/courseList.js';
 import { entriesOfCell } from '../tables/freeCell.js';
 import { cellText } from '../tables/layOut.js';
 import { gridsHolding, weekGrids } from '../tables/weekGrid.js';
 import { firstMondayFrom } from '../timetable/calendar.js';
-import { remarkEntries } from '../timetable/remarks.js';
+import { footnoteEntries, remarkEntries } from '../timetable/remarks.js';
 import { SKINS } from './qiangzhiSkins.js';
-
-const REMARK = /^\s*备注\s*[:：].*周/;
 
 /** The calendar has a row for each week, and each day's date in its cell's title. */
 function firstMondayOf(page) {
@@ -18,15 +17,12 @@ function firstMondayOf(page) {
   }
 }
 
-/** The single-page skin puts its remarks under the table. */
-const remarksBelow = (page) =>
-  findAll(page.root, ({ children }) => typeof children[0] === 'string' && REMARK.test(children[0].slice(0, 200)));
-
-function readSkin(page, { marker, holdsEntries, entriesOf }) {
-  const [grid] = marker.test(page.text) ? gridsHolding(page, holdsEntries) : [];
+function readSkin(page, { isUsedBy, holdsEntries, entriesOf }) {
+  const [grid] = isUsedBy(page.text) ? gridsHolding(page, holdsEntries) : [];
   if (!grid) return null;
-  const remarks = grid.notes.length > 0 ? grid.notes : remarksBelow(page);
-  return { entries: [...grid.cells.flatMap(entriesOf), ...remarkEntries(remarks.flatMap(linesOf))], bells: grid.bells };
+  // The single-page skin puts its remarks under the table.
+  const remarks = grid.notes.length > 0 ? remarkEntries(grid.notes.flatMap(linesOf)) : footnoteEntries(page);
+  return { entries: [...grid.cells.flatMap(entriesOf), ...remarks, ...otherCourses(page)], bells: grid.bells };
 }
 
 function readLabs(page) {

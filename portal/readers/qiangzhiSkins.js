@@ -27,14 +27,26 @@ function namedCourse(title = '') {
   return { name, type };
 }
 
-/** A run of dashes stands between entries. */
-function splitAtDashes({ children }) {
+const isWeeks = (child) => child.attributes?.title?.includes('周次');
+
+/** A run of dashes stands between entries. Where it is missing, a name after a time starts the next one. */
+function splitEntries({ children }) {
+  const lastWeeks = children.findLastIndex(isWeeks);
   const parts = [{ children: [] }];
-  for (const child of children) {
+  let hasWeeks = false;
+  const startPart = (child) => {
+    parts.push({ children: [child] });
+    hasWeeks = false;
+  };
+  children.forEach((child, index) => {
     const [first, ...others] = typeof child === 'string' ? child.split(/-{5,}/) : [child];
-    parts.at(-1).children.push(first);
-    for (const text of others) parts.push({ children: [text] });
-  }
+    const followsGap = children[index - 1]?.tag === 'br' && children[index - 2]?.tag === 'br';
+    if (hasWeeks && followsGap && index < lastWeeks && /^\s*[\w\u4e00-\u9fa5]/.test(first.tag ? '' : first))
+      startPart(first);
+    else parts.at(-1).children.push(first);
+    hasWeeks ||= isWeeks(child);
+    others.forEach(startPart);
+  });
   return parts;
 }
 
@@ -47,49 +59,50 @@ function classicEntries(part, { weekday, periods }) {
   if (lines.length === 0) return [];
   const fields = findAll(part, isField);
   const values = (title) => fields.filter((field) => title.test(field.attributes.title)).map(textOf);
-  const times = values(/周次/);
+  const times = values(/周次/).map((time) => time.slice(0, MAX_FIELD_LENGTH));
   if (times.length === 0) return entriesOfCell({ element: part, weekday, periods });
-  const firstField = part.children.findIndex((child) => fields.includes(child));
+  const firstField = part.children.findIndex((child) => child.attributes && isField(child));
   const head = part.children
     .slice(0, firstField < 0 ? undefined : firstField)
     .filter((child) => !isRescheduledMark(child));
   const titles = linesOf({ children: head });
   const { name, type } = namedCourse(titles.find((line) => !COURSE_CODE.test(line)) ?? titles[0]);
-  const note = lines.slice(1).findLast((line) => TYPE_NOTE.test(line));
+  const notedType = typeOfWord(TYPE_NOTE.exec(lines.slice(1).findLast((line) => TYPE_NOTE.test(line)))?.[1]);
   const text = lines.join(' ');
-  const [rooms, teachers] = [values(/教室/), values(/老师|教师/)];
+  const [rooms, teachers, ownPeriods] = [/教室/, /老师|教师/, /^节次/].map(values);
+  const [allTeachers, periodsInText] = [teachers.join(), statedPeriods(text)];
   return times.map((time, index) => ({
     name,
-    type: typeOfWord(TYPE_NOTE.exec(note)?.[1]) ?? type,
+    type: notedType ?? type,
     weekday,
-    periods: statedPeriods(time, values(/^节次/)[index], text) ?? periods,
-    weeks: parseWeeks(time.replace(STATED_PERIODS, '')),
+    periods: statedPeriods(time) ?? statedPeriods(ownPeriods[index]) ?? periodsInText ?? periods,
+    weeks: parseWeeks(time.replace(STATED_PERIODS, '').replace(/^.*班/, '')),
     location: rooms[index] ?? rooms[0],
-    teacher: teachers.length === times.length ? teachers[index] : teachers.join(),
+    teacher: teachers.length === times.length ? teachers[index] : allTeachers,
     text,
   }));
 }
 
-function statedPeriods(...texts) {
-  const stated = texts.map((text = '') => STATED_PERIODS.exec(text) ?? /\[[\d,-]{1,50}\]$/.exec(text)).find(Boolean);
+function statedPeriods(text = '') {
+  const stated = STATED_PERIODS.exec(text) ?? /\[[\d,-]{1,50}\]$/.exec(text);
   return stated && parsePeriods(stated[0]);
 }
 
 const isContent = (element) => /\bkbcontent1?\b/.test(element.attributes.class);
 
 const classic = {
-  marker: /kbcontent/,
+  isUsedBy: (html) => html.includes('kbcontent'),
   holdsEntries: (cell) => findOne(cell, isContent),
   entriesOf(cell) {
     // The full copy may be hidden. The short one names no teacher.
     const full = findAll(cell.element, hasClass('kbcontent')).filter(textOf);
     const copies = full.length > 0 ? full : findAll(cell.element, isContent);
-    return copies.flatMap(splitAtDashes).flatMap((part) => classicEntries(part, cell));
+    return copies.flatMap(splitEntries).flatMap((part) => classicEntries(part, cell));
   },
 };
 
 const weekly = {
-  marker: /qz-weeklyTable|courselists/,
+  isUsedBy: (html) => /qz-weeklyTable|courselists/.test(html),
   holdsEntries: (cell) => hasClass('qz-weeklyTable-td')(cell) || findOne(cell, hasClass('courselists')),
   entriesOf: ({ element, weekday, periods }) =>
     findAll(element, hasClass('courselists-item')).flatMap((item) => {
@@ -103,7 +116,7 @@ const weekly = {
 const isSinglePageItem = (element) => childElements(element).some(hasTag('hr'));
 
 const singlePage = {
-  marker: /^(?=[^]*?el-table)[^]*?(?:all-timetable|qz-workspace|Njw2017|节次\/星期)/,
+  isUsedBy: (html) => html.includes('el-table') && /all-timetable|qz-workspace|Njw2017/.test(html),
   holdsEntries: (cell) => cell.attributes.class?.includes('el-table_'),
   entriesOf: ({ element, weekday, periods }) =>
     findAll(element, isSinglePageItem).flatMap((item) => {
@@ -115,4 +128,14 @@ const singlePage = {
     }),
 };
 
-export const SKINS = [classic, weekly, singlePage];
+// Before the classes had names, a cell held a short and a full copy of its entries, and only the full one had times.
+const oldest = {
+  isUsedBy: (html) => /id=["']?kbtable\b/.test(html) || (html.includes('jsxsd') && /id=["']?timetable\b/.test(html)),
+  holdsEntries: (cell) => findOne(cell, hasTag('div')),
+  entriesOf(cell) {
+    const copies = findAll(cell.element, hasTag('div')).map((element) => entriesOfCell({ ...cell, element }));
+    return copies.findLast((entries) => entries.some((entry) => entry.weeks)) ?? entriesOfCell(cell);
+  },
+};
+
+export const SKINS = [classic, weekly, singlePage, oldest];

@@ -1,17 +1,24 @@
 // 金智 jwapp, as rendered: boxes that each give `1-14周,星期2,第3节-第4节,room`.
 import { scanTimes } from '../../domain/notation/meetings.js';
-import { parseWeeks } from '../../domain/notation/weeks.js';
-import { childElements, findAll, findOne, hasClass } from '../html/query.js';
+import { findAll, hasClass } from '../html/query.js';
 import { linesOf, textOf } from '../html/text.js';
-import { courseLists } from '../tables/courseList.js';
+import { MAX_FIELD_LENGTH } from '../limits.js';
+import { otherCourses } from '../tables/courseList.js';
 import { labelledFields } from '../tables/labelledFields.js';
 import { weekGrids } from '../tables/weekGrid.js';
-import { entriesAt, periodsFrom } from '../timetable/entries.js';
+import { entriesAt, periodsFrom, statesNothing } from '../timetable/entries.js';
+import { unlistedIn } from '../timetable/tidy.js';
+
+const CARD_LABEL = /^(.{0,2}(?:教师|周次|学分|学时|课程号|课序号|班级))\s?[:：]?/;
 
 const isItem = hasClass('mtt_arrange_item');
 
 /** Without the class number after it or the course code before it. */
-const courseName = (title = '') => title.replace(/\s?\[\w{1,12}\]$/, '').replace(/^(?=\w*\d{4})[A-Za-z\d]{6,20}\s/, '');
+const courseName = (title = '') =>
+  title
+    .slice(0, MAX_FIELD_LENGTH)
+    .replace(/\s?\[\w{1,12}\]$/, '')
+    .replace(/^(?=\w*\d{4})[A-Za-z\d]{6,20}\s/, '');
 
 function entriesOfItem(item, place) {
   const part = (name) => findAll(item, hasClass(`mtt_item_${name}`));
@@ -27,15 +34,11 @@ function placeOf({ attributes }) {
   return { weekday: Number(attributes['data-week']) || undefined, periods };
 }
 
-/** A card under 上课时间暂未确定的课程: a name, then rows of a label and a value. */
+/** A card under 上课时间暂未确定的课程: a name, then a line for each label and its value. */
 function cardEntry(card) {
-  const rows = findAll(card, (element) => element.tag === 'div' && !findOne(element, ({ tag }) => tag === 'div'));
-  const [[name] = [], ...others] = rows.map((row) =>
-    (childElements(row).length > 0 ? childElements(row) : [row]).map(textOf),
-  );
-  const { teacher, time } = labelledFields(others.map((texts) => texts.join(':').replace(/[:：]:/, ':')).join(' '));
-  const weeks = time ? parseWeeks(time) : scanTimes(textOf(card).slice(0, 200))[0]?.weeks;
-  return { name: courseName(name), teacher, weeks, text: textOf(card) };
+  const [name, ...lines] = linesOf(card).map((line) => line.slice(0, MAX_FIELD_LENGTH));
+  const { teacher, time = '' } = labelledFields(lines.map((line) => line.replace(CARD_LABEL, '$1:')).join(' '));
+  return { name: courseName(name), teacher, weeks: scanTimes(time)[0]?.weeks, text: textOf(card) };
 }
 
 function readHtml(page) {
@@ -46,10 +49,11 @@ function readHtml(page) {
   );
   const [grid] = weekGrids(page);
   if (entries.length === 0 && !grid) return null;
-  const cards = findAll(page.root, hasClass('kbck-card-unset')).map(cardEntry);
-  const names = new Set(entries.map((entry) => entry.name));
-  const listed = courseLists(page).flatMap((list) => list.entries);
-  return { entries: [...entries, ...cards, ...listed.filter((entry) => !names.has(entry.name))], bells: grid?.bells };
+  const cards = findAll(page.root, hasClass('wpk-container')).flatMap((box) =>
+    findAll(box, hasClass('kbck-card-unset')),
+  );
+  const others = [...cards.map(cardEntry), ...unlistedIn(entries, otherCourses(page))];
+  return { entries: [...entries, ...others.filter((entry) => !statesNothing(entry.text))], bells: grid?.bells };
 }
 
 export const wisedu = { family: 'wisedu', readHtml };

@@ -1,13 +1,18 @@
 // 正方's ASP.NET portal: a grid whose cells list name, time, teacher and room, and tables of courses with no time.
-import { courseLists } from '../tables/courseList.js';
+import { otherCourses } from '../tables/courseList.js';
 import { entriesOfCell, rolesByLook } from '../tables/freeCell.js';
-import { weekGrids } from '../tables/weekGrid.js';
+import { gridsHolding, weekGrids } from '../tables/weekGrid.js';
 import { findOne, isNamed, selectedOption } from '../html/query.js';
-import { textOf } from '../html/text.js';
+import { linesOf, textOf } from '../html/text.js';
 import { termOfYear } from '../timetable/calendar.js';
 
 const EXAM = /^20\d\d[年-]\d|^第\d+周.{0,6}[(（]20\d\d/;
 const BRACED_WEEKS = /\{第\d+(?:-\d+)?周/;
+
+const holdsEntry = (cell) => {
+  const [name, ...others] = linesOf(cell);
+  return !BRACED_WEEKS.test(name) && others.some((line) => BRACED_WEEKS.test(line));
+};
 
 /** An exam's date and room may follow the class's own room. */
 function rolesOf(above, below) {
@@ -17,15 +22,9 @@ function rolesOf(above, below) {
   return above.length === 0 && /[/,]|^外教/.test(lines[0]) ? { teacher: lines[0] } : rolesByLook(above, lines);
 }
 
-// The table of rescheduled classes only explains what the grid already shows.
-const otherCourses = (page) =>
-  courseLists(page)
-    .filter((list) => !list.headings.some((heading) => heading.startsWith('原上课')))
-    .flatMap((list) => list.entries.map((entry) => ({ ...entry, mayRepeat: !list.isTimed })));
-
 function readHtml(page) {
   const isMarked = /blacktab|xskb_form|现代教学管理信息系统/.test(page.text) || BRACED_WEEKS.test(page.text);
-  const [grid] = isMarked ? weekGrids(page) : [];
+  const grid = isMarked && (weekGrids(page)[0] ?? gridsHolding(page, holdsEntry)[0]);
   if (!grid) return null;
   const [years, number] = ['xnd', 'xqd'].map((name) => textOf(selectedOption(findOne(page.root, isNamed(name)))));
   return {

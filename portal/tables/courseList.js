@@ -1,4 +1,5 @@
 // A table with a row for each course or meeting.
+import { scanTimes } from '../../domain/notation/meetings.js';
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeekday } from '../../domain/notation/weekday.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
@@ -19,11 +20,13 @@ function periodsOfRow(row) {
 
 function entriesOfRow(row, text, tableType) {
   const weeksText = row.weeks || (row.startWeek ? `${row.startWeek}-${row.endWeek || row.startWeek}` : '');
+  const inPeriods = scanTimes(row.periods ?? '').find((time) => time.weekday);
   const entry = {
     name: row.name,
     type: typeOfWord(row.type) ?? tableType,
-    weekday: parseWeekday(row.weekday),
-    periods: periodsOfRow(row),
+    // 青果 writes the weekday before the periods: `一[1-2节]`.
+    weekday: parseWeekday(row.weekday) ?? inPeriods?.weekday,
+    periods: inPeriods?.periods ?? periodsOfRow(row),
     weeks: parseWeeks(`${weeksText.replaceAll('\n', ',')} ${row.parity ?? ''}`),
     location: row.location?.includes(row.building) ? row.location : `${row.building ?? ''} ${row.location ?? ''}`,
     teacher: row.teacher?.replaceAll('\n', ','),
@@ -35,7 +38,11 @@ function entriesOfRow(row, text, tableType) {
     (entry.periods.length === 0 && !statesNothing(row.periods));
   if (isMisread) return [{ text }];
   const isComplete = entry.weekday && entry.periods.length > 0 && entry.weeks.length > 0;
-  return isComplete || statesNothing(row.time) ? [entry] : withOwnRooms(entriesAt(row.time, entry), row);
+  // A practice course's time may be only dates or words, and the course is still worth keeping.
+  const isUntimed =
+    (entry.type === 'practice' || entry.weeks.length > 0) && !/[节周:]|星期/.test(row.time) && !parseWeekday(row.time);
+  if (isComplete || statesNothing(row.time) || (isUntimed && !entry.weekday)) return [entry];
+  return withOwnRooms(entriesAt(row.time, entry), row);
 }
 
 /** A row that lists as many rooms as meetings gives each meeting its own. */
@@ -57,7 +64,7 @@ function readList({ header: { columns, headings }, slots, firstRow, heading }, c
     if (nameCell?.columnSpan > 2 || (nameHeading && cellText(nameCell) === nameHeading)) continue;
     const row = Object.fromEntries(fields.map(([field, column]) => [field, cellText(cells[column])]));
     const text = squeeze(Object.values(row).join(' '));
-    if (!text || /^(合计|总计|小计|total)/i.test(text)) continue;
+    if (statesNothing(text) || /^(合计|总计|小计|total)/i.test(text)) continue;
     // A row with no name goes on with the course above it.
     if (row.name) course = row;
     else
@@ -81,3 +88,9 @@ export function courseLists(page) {
 }
 
 export const timedEntries = (page) => courseLists(page).flatMap((list) => (list.isTimed ? list.entries : []));
+
+/** The courses listed beside a product's grid. A table of rescheduled classes only explains what the grid shows. */
+export const otherCourses = (page) =>
+  courseLists(page)
+    .filter((list) => !list.headings.some((heading) => /^(?:原上课|调[前后]|成绩)/.test(heading)))
+    .flatMap((list) => list.entries.map((entry) => ({ ...entry, mayRepeat: !entry.weeks?.length })));

@@ -3,6 +3,7 @@ import { scanTimes } from '../../domain/notation/meetings.js';
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { halfWidth } from '../../domain/notation/spelling.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
+import { childElements, hasTag } from '../html/query.js';
 import { spacedLinesOf } from '../html/text.js';
 import { MAX_ENTRIES, MAX_FIELD_LENGTH, PageRefused } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
@@ -10,7 +11,9 @@ import { typeOfWord } from '../timetable/types.js';
 import { labelledFields } from './labelledFields.js';
 
 // Weeks, then periods in brackets, with no unit on either: `1-16 单 [1-2]`, `1-16(3,4)`.
-const COMPACT_TIME = /^(\d[\d,\- ]{0,80}(?:\(?[单双]\)? ?)?)[[(](\d[\d,-]{0,30})[\])]$/;
+const COMPACT_TIME = /^([单双]?\d[\d,\- ]{0,80}(?:\(?[单双]\)? ?)?)[[(](\d[\d,-]{0,30})[\])]$/;
+// Weeks with their unit in front: `周次：1-8`, `2节/单周(3-17)`.
+const ONLY_WEEKS = /^(?:周[次数][:：]|\d节\/[单双]?周(?=\())[\d,，\-单双()（） ]+$/;
 const SEPARATOR = /^[-—_=]{3,}$/;
 const COURSE_NATURE = /^(?:.{0,6}(?:[必选辅重]修|[任限公通必]选)课?|课外|[(（][调换停补]\d*[)）])$/;
 const TYPE_LINE = /^[(（[【]?(?:理论|讲课|实验|上机|实践)课?(?:学时)?[)）\]】]?$/;
@@ -20,8 +23,7 @@ const CLASS_GROUP = /\d班|班$|\d人[)）]?$|^[\w.-]{9,}$/;
 function timesOf(line) {
   const [, weeks, periods] = COMPACT_TIME.exec(halfWidth(line)) ?? [];
   if (weeks) return [{ weeks: parseWeeks(weeks), periods: parsePeriods(periods), before: '', after: '' }];
-  const labelled = /^(?:周次|周数)[:：]([\d,，\-单双()（） ]+)$/.exec(line);
-  if (labelled) return [{ weeks: parseWeeks(labelled[1]), before: '', after: '' }];
+  if (ONLY_WEEKS.test(line)) return [{ weeks: parseWeeks(line.replace(/^\d节\//, '')), before: '', after: '' }];
   return /周|week/i.test(line) ? scanTimes(line).filter((time) => time.weeks) : [];
 }
 
@@ -37,6 +39,15 @@ function linesWithBreaks(element) {
     }
   }
   return lines;
+}
+
+/** The lines of each of a cell's boxes, where every box holds whole entries. Else all the lines as one box. */
+function boxesOf(element) {
+  const lines = linesWithBreaks(element);
+  const children = childElements(element).filter(hasTag('div'));
+  const boxes = children.length > 1 ? children.map(linesWithBreaks).filter((box) => box.length > 0) : [];
+  const areWhole = boxes.every((box) => box.length > 1 && box.some((line) => line.times.length > 0));
+  return areWhole && boxes.flat().length === lines.length ? boxes : [lines];
 }
 
 /** An entry starts after a break, or else as many lines before its time as the cell's first entry does. */
@@ -63,7 +74,7 @@ export function rolesByLook(above, below = []) {
   const labelled = labelledFields(lines.join(' '));
   const rest = lines.filter((line) => !/[:：]/.test(line) && !CLASS_GROUP.test(line));
   return {
-    teacher: labelled.teacher ?? rest.find((line) => !ROOM.test(line)),
+    teacher: labelled.teacher ?? rest.find((line) => !ROOM.test(line) && !/^考[试查]$/.test(line)),
     location: labelled.location ?? rest.findLast((line) => ROOM.test(line)),
   };
 }
@@ -79,7 +90,10 @@ const wordsOf = (text = '') =>
  * time, the name apart. Text with no time in it comes back as one entry that cannot be read.
  */
 export function entriesOfCell({ element, ...place }, rolesOf = rolesByLook) {
-  const lines = linesWithBreaks(element);
+  return boxesOf(element).flatMap((lines) => entriesOfLines(lines, place, rolesOf));
+}
+
+function entriesOfLines(lines, place, rolesOf) {
   const blocks = blocksOf(lines);
   if (blocks.length === 0) {
     const [name, ...others] = lines.map((line) => line.text);
@@ -87,7 +101,8 @@ export function entriesOfCell({ element, ...place }, rolesOf = rolesByLook) {
   }
   let course;
   return blocks.flatMap(({ times, above, below, text }) => {
-    const [name, ...others] = [...above, ...wordsOf(times[0].before)];
+    const beside = wordsOf(times[0].before);
+    const [name, ...others] = above.length > 0 ? [...above, beside.join(' ')].filter(Boolean) : beside;
     const typeLine = [...others, ...below].find((line) => TYPE_LINE.test(line));
     const isDetail = (line) => line !== typeLine;
     // A time with no name above it is a further meeting of the course before.

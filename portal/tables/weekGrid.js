@@ -2,12 +2,15 @@
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeekday } from '../../domain/notation/weekday.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
+import { WEEKDAYS } from '../../domain/time/dates.js';
 import { ascending } from '../../domain/timetable/numbers.js';
 import { bellsOfLabel } from '../timetable/bells.js';
 import { cellText, headedTables, ownCells } from './layOut.js';
 
 const LONGEST_DAY_HEADER = 24;
 const FEWEST_DAYS = 5;
+const MOST_LABELS = 3;
+const LONGEST_LABEL = 80;
 
 function weekdayColumns(cells) {
   if (cells.length < FEWEST_DAYS) return null;
@@ -23,7 +26,9 @@ function weekdayColumns(cells) {
 
 /** The label nearest to the days says the most: 上午 is followed by 第1节. A time may have a column of its own. */
 function labelOfRow(cells, firstDayColumn) {
-  const texts = cells.slice(0, firstDayColumn).map(cellText);
+  const texts = Array.from(cells.slice(0, firstDayColumn).slice(-MOST_LABELS), (cell) =>
+    cellText(cell).slice(0, LONGEST_LABEL),
+  );
   const periods = texts.map(parsePeriods).findLast((found) => found.length > 0) ?? [];
   return { periods, text: texts.join(' ') };
 }
@@ -55,29 +60,36 @@ export function weekGrids(page) {
   return page.grids;
 }
 
-/** The grids whose cells hold a product's markup. If only the rows were saved, the days count from Monday. */
-export function gridsHolding(page, holdsMarkup) {
-  const headed = weekGrids(page).filter((grid) => grid.cells.some((cell) => holdsMarkup(cell.element)));
-  if (headed.length > 0) return headed;
-  return page.tables.flatMap((table) => {
-    const marked = table.slots.flat().filter(({ element }) => !element.holdsTable && holdsMarkup(element));
-    if (marked.length === 0) return [];
-    const width = table.slots.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-    const firstMarked = marked.reduce((first, cell) => Math.min(first, cell.column), width);
-    const monday = Math.min(firstMarked, Math.max(width - 7, labelColumns(table.slots)));
-    const weekdays = Array.from({ length: Math.min(width, monday + 7) }, (_, i) =>
-      i < monday ? null : i - monday + 1,
-    );
-    return [readGrid({ ...table, header: { weekdays }, firstRow: 0 })];
-  });
+const LABEL = /^(?:[上中下]\s?午|晚\s?上|早\s?晨|第?[\d一二三四五六七八九十,、.-]{1,8}[大小]?节?(?:[\s(（]|$))/;
+
+function labelCount(cells) {
+  const firstOther = cells.findIndex((cell) => !LABEL.test(cellText(cell)));
+  return cells.length < FEWEST_DAYS ? 0 : Math.max(firstOther, 0);
 }
 
-const LABEL = /^(?:[上中下]\s?午|晚\s?上|早\s?晨|第?[\d一二三四五六七八九十,、-]{1,8}[大小]?节?(?:[\s(（]|$))/;
+const largest = (numbers) => numbers.reduce((most, number) => Math.max(most, number), 0);
 
-function labelColumns(slots) {
-  const firstRow = slots.find((cells) => cells.length >= FEWEST_DAYS) ?? [];
-  return Math.max(
-    firstRow.findIndex((cell) => !LABEL.test(cellText(cell))),
-    0,
-  );
+/** With no header, Monday is the first column after the labels. */
+function readHeadless(table, firstMarked) {
+  const width = largest(table.slots.map((cells) => cells.length));
+  const monday = largest(table.slots.map(labelCount)) || Math.min(firstMarked, Math.max(width - 7, 0));
+  const weekdays = [...Array(monday).fill(null), ...WEEKDAYS];
+  return readGrid({ ...table, header: { weekdays }, firstRow: 0 });
+}
+
+/** The grids whose cells hold a product's markup, even where only the rows were saved. */
+export function gridsHolding(page, holdsMarkup) {
+  const isMarked = ({ element }) => !element.holdsTable && holdsMarkup(element);
+  const headed = weekGrids(page).filter((grid) => grid.cells.some(isMarked));
+  if (headed.length > 0) return headed;
+  return page.tables.flatMap((table) => {
+    const marked = table.slots.flatMap((_, row) => ownCells(table.slots, row)).filter(isMarked);
+    if (marked.length === 0) return [];
+    return [
+      readHeadless(
+        table,
+        marked.reduce((first, cell) => Math.min(first, cell.column), Infinity),
+      ),
+    ];
+  });
 }

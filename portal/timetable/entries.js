@@ -8,7 +8,7 @@ import { MAX_FIELD_LENGTH } from '../limits.js';
 import { clockSpanIn } from './bells.js';
 
 const NOTHING =
-  /^(?:[\s\-—/\\.]*|无|暂无|待定|未[排定](?:地点|教室|时间)?|(?:时间)?未安排|不排课|null|none|n\/a|tb[ad])$/i;
+  /^(?:[\s\-—/\\.]*|无|待定|未[排定](?:地点|教室|时间)?|(?:时间)?未安排|不排课|.{0,6}(?:暂无|未查询到|没有符合).{0,8}|null|none|n\/a|tb[ad])$/i;
 const HIGHEST_PERIOD = 99;
 
 export const statesNothing = (text) => NOTHING.test(text ?? '');

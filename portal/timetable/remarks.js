@@ -1,5 +1,6 @@
 // The footnote under a grid: `name teacher 15-18周;` or `name 第20周 teacher;`, once for each course.
 import { scanTimes } from '../../domain/notation/meetings.js';
+import { linesOf } from '../html/text.js';
 import { MAX_ENTRIES, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from './entries.js';
 
@@ -9,18 +10,26 @@ const PEOPLE =
 
 function entryOf(text) {
   const [time] = scanTimes(text.slice(0, MAX_FIELD_LENGTH));
-  if (!time?.weeks || !time.before) return { text };
+  if (!time?.weeks || !time.before) return null;
   const words = time.before.split(' ');
+  // A teacher's own timetable names the class here.
+  if (words.length > 1 && /\d班$/.test(words.at(-1))) words.pop();
   const named = words.length > 1 && PEOPLE.test(words.at(-1)) ? words.pop() : '';
   const teacher = named || time.after.split(' ').find((word) => PEOPLE.test(word));
   const { weekday, periods, weeks } = time;
   return { name: words.join(' '), teacher, weekday, periods, weeks, mayRepeat: true, text };
 }
 
-export function remarkEntries(lines) {
-  const items = lines.flatMap((line) => line.split(/[;；]/, MAX_ENTRIES + 1));
+function entriesOfLine(line) {
+  const namesCourses = /^(?:备注[:：]\s?)?(?:未安排时间|无课表)课程/.test(line);
+  const items = line.split(/[;；]/, MAX_ENTRIES + 1).map((item) => item.trim().replace(TITLE, ''));
   return items
-    .map((item) => item.trim().replace(TITLE, ''))
     .filter((item) => !statesNothing(item))
-    .map(entryOf);
+    .map((text) => entryOf(text) ?? { text, ...(namesCourses && { name: text, mayRepeat: true }) });
 }
+
+export const remarkEntries = (lines) => lines.flatMap(entriesOfLine);
+
+/** The same from the lines of a page that start with 注 or 备注 and name some week. */
+export const footnoteEntries = ({ root }) =>
+  remarkEntries(linesOf(root).filter((line) => /^备?注\s?\d?\s?[:：]/.test(line) && /\d\)?[单双]?周/.test(line)));

@@ -37,10 +37,16 @@ export function tidyTeachers(teacher) {
   const names = text
     .replace(NOTE, withoutRole)
     .replace(NOTE, withoutRole)
-    .replace(/\*/g, '')
+    .replace(/\*|\b\d{4,12}\|/g, '')
     .split(/[,，、;；/]|(?<=[\u4e00-\u9fa5]{2}) (?=[\u4e00-\u9fa5]{2})/)
     .map((name) => withoutJobTitle(name.trim()))
     .filter((name) => !statesNothing(name));
   const people = names.filter((name) => !OFFICE.test(name) && !offices.includes(name));
   return people.length > 0 ? people : names;
+}
+
+/** The entries for courses that `timed` does not have. */
+export function unlistedIn(timed, entries) {
+  const names = new Set(timed.map((entry) => tidyName(entry.name)));
+  return entries.filter((entry) => !names.has(tidyName(entry.name)));
 }
