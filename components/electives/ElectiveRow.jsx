@@ -25,15 +25,15 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
     <View testID="elective-row">
       <Card edge={edgeFor(fit)} selected={selected} style={styles.card} onPress={() => onOpen(elective.id)}>
         <Column gap="xxs">
-          <AppText variant="subheading" numberOfLines={2} style={styles.name}>
-            {elective.name}
-            {Boolean(elective.altName) && (
-              <AppText variant="caption" color="muted">
-                {`  ${elective.altName}`}
-              </AppText>
-            )}
-          </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.name}>
+          <Row align="baseline" style={styles.besideBookmark}>
+            <AppText variant="subheading" numberOfLines={2} style={styles.name}>
+              {elective.name}
+            </AppText>
+            <AppText variant="caption" color="muted" numberOfLines={1} grow>
+              {elective.altName}
+            </AppText>
+          </Row>
+          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.besideBookmark}>
             {joinFacts(formatCredit(t, elective), formatAssessment(t, elective, summary), formatList(t, teachers))}
           </AppText>
         </Column>
@@ -70,7 +70,8 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
 
 const useStyles = themedStyles(({ space }) => ({
   card: { paddingVertical: space.md },
-  name: { marginRight: space.xl + space.xs },
+  name: { flexShrink: 1 },
+  besideBookmark: { marginRight: space.xl + space.xs },
   badges: { marginTop: space.xs },
   count: { marginLeft: 'auto' },
   corner: { position: 'absolute', top: space.xxs, right: space.xxs },

@@ -84,7 +84,8 @@ export function Offerings({ elective }) {
   const cards = inTermOrder(elective.offerings, semester?.termKey)
     .map((offering) => ({ offering, fit: offering.id === addedId ? 'taking' : checker?.fitOfOffering(offering) }))
     .sort((a, b) => FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit));
-  const shown = Math.min(currentOfferings(elective, semester?.termKey).length, FIRST_SHOWN) + extra;
+  const currentCount = currentOfferings(elective, semester?.termKey).length;
+  const shown = Math.min(currentCount, FIRST_SHOWN) + extra;
 
   return (
     <Section title={t('electives.offerings.title')}>
@@ -97,7 +98,9 @@ export function Offerings({ elective }) {
           kind="text"
           compact
           icon="chevron-down"
-          label={t('electives.offerings.more', { count: Math.min(cards.length - shown, MORE_SHOWN) })}
+          label={t(`electives.offerings.${shown === currentCount ? 'otherTerms' : 'more'}`, {
+            count: Math.min(cards.length - shown, MORE_SHOWN),
+          })}
           onPress={() => setExtra(extra + MORE_SHOWN)}
         />
       )}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Row } from '@/components/common/Stack';
@@ -14,8 +13,9 @@ import { NoResults } from './NoResults';
 import { SortButton } from './SortButton';
 import { TakenPrompt } from './TakenPrompt';
 
-// Left on, the list would chase the rows that were in view through each new result.
-const STAY_PUT = { disabled: true };
+// Rows are keyed by place, so a keystroke refills those on screen and mounts none. A recycling list would do the
+// same, but it shuffles the order in which a keyboard or a screen reader meets the rows.
+const placeKey = (_item, place) => String(place);
 
 /** The rows of `search`, which is useSearch's answer. Only those in view are drawn. */
 export const ResultList = memo(function ResultList({ search, selectedId, onOpen, onRefresh, onClearSearch }) {
@@ -40,17 +40,17 @@ export const ResultList = memo(function ResultList({ search, selectedId, onOpen,
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={found.items}
-      keyExtractor={({ elective }) => elective.id}
+      keyExtractor={placeKey}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <ElectiveRow {...item} termKey={termKey} selected={item.elective.id === selectedId} onOpen={onOpen} />
         </View>
       )}
       ListHeaderComponent={
-        found.total > 0 && (
+        found.total === 0 ? null : (
           <View style={styles.head}>
             {isBrowsing && <TakenPrompt courses={toReview} style={styles.prompt} />}
             <Row spread>
@@ -78,7 +78,8 @@ export const ResultList = memo(function ResultList({ search, selectedId, onOpen,
           )}
         </View>
       }
-      maintainVisibleContentPosition={STAY_PUT}
+      initialNumToRender={6}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
       refreshing={isRefreshing}

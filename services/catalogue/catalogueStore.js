@@ -30,8 +30,15 @@ async function read(name) {
   return stored?.format === FORMAT ? stored.value : undefined;
 }
 
-const save = (name, value) =>
-  writeLarge(name, { format: FORMAT, value }).catch(() => useCatalogueStore.setState({ unsaved: true }));
+const unsavedNames = new Set();
+
+async function save(name, value) {
+  await writeLarge(name, { format: FORMAT, value }).then(
+    () => unsavedNames.delete(name),
+    () => unsavedNames.add(name),
+  );
+  useCatalogueStore.setState({ unsaved: unsavedNames.size > 0 });
+}
 
 async function openStored() {
   const [storedCourses, storedRatings] = await Promise.all([read('catalogue'), read('ratings')]);

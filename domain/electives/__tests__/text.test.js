@@ -37,6 +37,7 @@ const FINDS = {
   'a code without its space': ['psyc201', ['Social Psychology']],
   'a second teacher': ['李娜', ['音乐鉴赏']],
   'a surname by its own reading': ['zengxiaoyu', ['音乐鉴赏']],
+  'a surname with initials': ['zengxy', ['音乐鉴赏']],
   'a teacher without the accent': ['MULLER', ['Social Psychology']],
   'a name without the accent': ['cafe', ['Café Culture']],
   'a department': ['艺术学院', ['音乐鉴赏']],
@@ -63,6 +64,11 @@ test('finds a long word through every single typo', () => {
       assert.deepEqual(namesFound(index, { q }), ['Social Psychology'], q);
     }
   }
+});
+
+test('real pinyin comes before a chance mixture of initials', () => {
+  const courses = indexOf([course('社会学', { summary: rated(30, 5) }), course('高等数学')]);
+  assert.deepEqual(namesFound(courses, { q: 'shuxue' }), ['高等数学', '社会学']);
 });
 
 test('a blank text lists everything but the archived', () => {

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { conflict } from '../../timetable/conflicts.js';
 import { ascending, range } from '../../timetable/numbers.js';
 import { createFitChecker } from '../fit.js';
-import { semesterToFit, sessionsFor } from '../offerings.js';
+import { semesterToFit, sessionsFor, tellingWeek } from '../offerings.js';
 import { searchElectives } from '../search.js';
 import { coursesTaken } from '../taken.js';
 import { course, indexOf, meeting, namesFound, offering, rated, semester } from './catalogue.js';
@@ -76,6 +76,11 @@ test('an offering becomes sessions, or says why it cannot', () => {
   assert.deepEqual(convert(byClock('12:00', '13:00')), { obstacle: 'periods' });
   assert.deepEqual(convert(offering([meeting(1, 12, 13)])), { obstacle: 'periods' });
   assert.deepEqual(convert(offering([meeting(1, 1, 2, [19])])), { obstacle: 'weeks' });
+});
+
+test('a preview opens on a week that shows the clash, else on the next in which the class meets', () => {
+  assert.equal(tellingWeek([meeting(1, 3, 4)], mine.sessions, 8), 1);
+  assert.equal(tellingWeek([meeting(1, 3, 4, EVEN)], [], 3), 4);
 });
 
 const spring = semester([{ ...meeting(1, 1, 2), name: 'Tea' }], { termKey: '2025-2026-2', startMonday: '2026-03-02' });

@@ -73,15 +73,27 @@ function spell(typed, from, key, at) {
   return key.charCodeAt(next) === letter - CAPITAL_OFFSET ? spell(typed, from + 1, key, next + 1) : -1;
 }
 
-/** Full pinyin (`yinyue`), initials (`yyjs`) or a mixture (`yinyjs`), from the start of any syllable. */
+function countSyllables(key, from, to) {
+  let count = 0;
+  for (let at = from; at < to; at = nextSyllable(key, at + 1)) count++;
+  return count;
+}
+
+/**
+ * Full pinyin (`yinyue`) or initials (`yyjs`), from the start of any syllable. A mixture (`yinyjs`) is only a guess,
+ * because mixtures also arise by chance: `shuxue` spells S-Hu-Xue in 社会学.
+ */
 export function pinyinCloseness(typed, initial, key) {
+  let guess = NONE;
   for (let at = key.indexOf(initial); at >= 0; at = key.indexOf(initial, at + 1)) {
     const end = spell(typed, 1, key, at + 1);
     if (end < 0) continue;
-    if (at > 0) return typed.length > 1 ? INSIDE : NONE;
-    return nextSyllable(key, end) === key.length ? WHOLE : START;
+    const isMixture = end - at > typed.length && countSyllables(key, at, end) < typed.length;
+    if (isMixture) guess ||= at === 0 ? GOOD_GUESS : GUESS;
+    else if (at > 0) return typed.length > 1 ? INSIDE : NONE;
+    else return nextSyllable(key, end) === key.length ? WHOLE : START;
   }
-  return NONE;
+  return guess;
 }
 
 /** `gaoshu` for `GaoDengShuXue`. It must start with the name's first syllable, or too much would match. */

@@ -27,7 +27,7 @@ const SCORES = {
   namePinyin: [0, 2, 3, 6, 8, 10],
   code: [0, 0, 0, 5, 7, 9],
   teacher: [0, 1, 1, 5, 6, 9],
-  teacherPinyin: [0, 0, 0, 0, 5, 7],
+  teacherPinyin: [0, 0, 2, 0, 5, 7],
   department: [0, 1, 1, 4, 4, 4],
   departmentPinyin: [0, 0, 0, 0, 4, 4],
 };
