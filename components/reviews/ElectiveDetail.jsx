@@ -7,6 +7,7 @@ import { Body } from '@/components/common/Body';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Offerings } from '@/components/electives/Offerings';
+import { size } from '@/constants/tokens';
 import { useAccount } from '@/context/AccountProvider';
 import { refreshReads } from '@/services/backend/queryClient';
 import { reviewKeys, useElective } from '@/services/reviews/reviewReads';
@@ -19,7 +20,9 @@ import { WriteReviewButton } from './detail/WriteReviewButton';
 import { YourReview } from './mine/YourReview';
 import { useAnchors } from './useAnchors';
 
-function Detail({ electiveId, action }) {
+const SCROLL_REPORT_MS = 100;
+
+function Detail({ electiveId, action, onScroll }) {
   const { t } = useTranslation();
   const { user } = useAccount();
   const read = useElective(electiveId);
@@ -32,7 +35,7 @@ function Detail({ electiveId, action }) {
   }
 
   return (
-    <Body ref={scrollRef}>
+    <Body ref={scrollRef} onScroll={onScroll} scrollEventThrottle={SCROLL_REPORT_MS}>
       <ReadState read={{ ...read, refetch: () => refreshReads(reviewKeys.elective(electiveId)) }}>
         {(elective) => (
           <>
@@ -76,13 +79,16 @@ export function ElectiveDetail({ electiveId }) {
 export function ElectiveScreen({ electiveId }) {
   const { t } = useTranslation();
   const { data } = useElective(electiveId);
+  // The header takes over the course's name once its heading has scrolled away.
+  const [isScrolled, setScrolled] = useState(false);
+  const followScroll = ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > size.touch);
   return (
     <Screen
-      title={t('reviews.detail.title')}
+      title={isScrolled && data ? data.name : t('reviews.detail.title')}
       scroll={false}
       footer={data && <WriteReviewButton electiveId={electiveId} />}
     >
-      <Detail key={electiveId} electiveId={electiveId} />
+      <Detail key={electiveId} electiveId={electiveId} onScroll={followScroll} />
     </Screen>
   );
 }

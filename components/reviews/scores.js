@@ -1,9 +1,6 @@
-import { hasFewReviews, standingOf } from '@/domain/electives/ratings';
+import { hasFewReviews, standingOfAverage } from '@/domain/electives/ratings';
 import { MAX_SCORE } from '@/domain/schemas/review';
 import { range } from '@/domain/timetable/numbers';
-
-const standingOfAverage = (name, value) =>
-  standingOf(name, { reviewCount: 10, [name.replace('avg', 'sum')]: value * 10 });
 
 export const POINTS = range(1, MAX_SCORE);
 

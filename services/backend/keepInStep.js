@@ -5,7 +5,7 @@ import { onBackOnline } from './connection';
 import { useDraftStore } from './drafts';
 import { forgetOtherAccounts, queryClient } from './queryClient';
 import { readCacheOptions } from './readCache';
-import { flushQueue, useQueueStore } from './sendQueue';
+import { flushQueue, stopRetrying, useQueueStore } from './sendQueue';
 
 function followSession(session, before) {
   if (session.token === before.token && before.ready) return;
@@ -31,6 +31,7 @@ export function keepInStep() {
     useSession.subscribe(followSession),
     onBackOnline(tryBackendAgain),
     useStorageHealth.subscribe(makeRoom),
+    stopRetrying,
   ];
   Promise.all([useDraftStore.ready, useQueueStore.ready]).then(restoreSession);
   return () => stops.forEach((stop) => stop());

@@ -95,6 +95,8 @@ export async function send({ key, title, request, draft, refresh = [] }) {
 /** Tries everything that the signed-in account has waiting, whatever its backoff says. */
 export const flushQueue = () => Promise.all(stored().map(tryAgain));
 
+export const stopRetrying = () => retries.forEach(({ timer }) => clearTimeout(timer));
+
 /** Takes back a waiting send. Resolves once a try that is already under way has ended. */
 export function withdraw(key) {
   remove(ownUnder(key));

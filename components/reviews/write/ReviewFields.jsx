@@ -20,7 +20,8 @@ export function ReviewFields({ form, elective, anchor }) {
   const term = useWatch({ control: form.control, name: 'term' });
   const field = (name, as, props) => (
     <View key={name} ref={anchor(name)}>
-      <FormField form={form} name={name} as={as} {...props} />
+      {/* With a ref, a failed check would focus the advice and scroll away from an earlier error. */}
+      <FormField form={form} name={name} as={as} ref={null} {...props} />
     </View>
   );
   const assessments = ASSESSMENTS.map((value) => ({ value, label: assessmentName(t, value) }));

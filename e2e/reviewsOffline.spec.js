@@ -1,0 +1,111 @@
+import { field, fillSignIn, revokeSession, signIn } from './support/account.js';
+import { seedSemester } from './support/device.js';
+import { electiveNamed, fillReview, reviewsOf, TWO_REVIEWS } from './support/reviews.js';
+import { button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
+
+const ADVICE = 'Written on the train, with no signal.';
+const isApi = (url) => !url.pathname.startsWith('/app/');
+
+// On a phone the app's own files are always there, so only the API is cut off.
+const goOffline = (page) => page.route(isApi, (route) => route.abort('internetdisconnected'));
+const goOnline = (page) => page.unroute(isApi);
+
+async function writeOffline(page, campus) {
+  const elective = await electiveNamed(campus, TWO_REVIEWS);
+  await signIn(page, campus.student);
+  await page.goto(`elective/${elective.id}`);
+  await button(page, 'Write review').click();
+  await fillReview(page, ADVICE);
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('campus.reads'))).toContain('histograms');
+  await goOffline(page);
+  await button(page, 'Post review').click();
+  await expect(shown(page, 'Waiting to send')).toBeVisible();
+  return elective;
+}
+
+test.beforeEach(({ page }) => seedSemester(page));
+
+test('a review written offline arrives exactly once after a reload and a new sign-in', async ({ page, campus }) => {
+  const accepted = [];
+  page.on('response', (response) => response.request().method() === 'PUT' && response.ok() && accepted.push(response));
+  const elective = await writeOffline(page, campus);
+  await page.reload();
+  await expect(shown(page, /^Offline$/)).toBeVisible();
+  await expect(page.getByRole('article').filter({ hasText: ADVICE })).toContainText('Waiting to send');
+  await expectAccessible(page);
+
+  await revokeSession(page, campus);
+  await goOnline(page);
+  await page.reload();
+  await expect(shown(page, '1 item is waiting')).toBeVisible();
+  expect(await reviewsOf(campus, elective)).toHaveLength(2);
+  await fillSignIn(page, campus.student);
+
+  await expect(page.getByRole('heading', { name: '3 reviews' })).toBeVisible();
+  await expect(shown(page, 'Waiting to send')).toHaveCount(0);
+  await page.reload();
+  await expect(button(page, 'Edit your review')).toBeVisible();
+  expect((await reviewsOf(campus, elective)).filter(({ advice }) => advice === ADVICE)).toHaveLength(1);
+  expect(accepted).toHaveLength(1);
+});
+
+test('a queued review that is refused comes back as a draft, with the reason', async ({ page, campus }) => {
+  await writeOffline(page, campus);
+  await goOnline(page);
+  const error = { code: 'notFound', message: 'There is no such elective' };
+  await page.route('**/review', (route) => route.fulfill({ status: 404, json: { error } }), { times: 1 });
+  await button(page, 'Send now').click();
+  await expect(shown(page, /^Not sent/)).toBeVisible();
+  await expect(page.getByRole('article').first()).toContainText('It no longer exists. Your text is kept as a draft.');
+  await button(page, 'Continue').click();
+  await expect(field(page, 'Advice')).toHaveValue(ADVICE);
+});
+
+test('a waiting review that is taken back is never sent', async ({ page, campus }) => {
+  const elective = await writeOffline(page, campus);
+  await button(page, 'Keep as draft').click();
+  await expect(button(page, 'Continue your draft')).toBeVisible();
+  await goOnline(page);
+  await page.reload({ waitUntil: 'networkidle' });
+  await expect(button(page, 'Continue your draft')).toBeVisible();
+  expect(await reviewsOf(campus, elective)).toHaveLength(2);
+});
+
+test('a 401 while posting opens sign-in, and the review follows', async ({ page, campus }) => {
+  const elective = await electiveNamed(campus, TWO_REVIEWS);
+  await signIn(page, campus.student);
+  await page.goto(`elective/${elective.id}`);
+  await button(page, 'Write review').click();
+  await fillReview(page, ADVICE);
+  await revokeSession(page, campus);
+  await button(page, 'Post review').click();
+  await fillSignIn(page, campus.student);
+  await expect(page.getByRole('heading', { name: '3 reviews' })).toBeVisible();
+});
+
+test('a course that was never opened shows its scores offline, from the device’s catalogue', async ({
+  page,
+  campus,
+}) => {
+  const elective = await electiveNamed(campus, 'Music Appreciation');
+  await page.goto('');
+  await openTab(page, 'Electives');
+  await field(page, 'Search electives').fill('Music Appreciation');
+  await expect(shown(page, `${elective.reviewCount} reviews`)).toBeVisible();
+  await goOffline(page);
+  await shown(page, elective.name).first().click();
+  await expect(shown(page, /^Offline$/)).toBeVisible();
+  await expect(page.getByTestId('average-grading')).toHaveText(elective.avgGrading.toFixed(1));
+
+  await goOnline(page);
+  await button(page.getByRole('status'), 'Try again').click();
+  await expect(page.getByRole('article').first()).toBeAttached();
+  await expect(shown(page, /^Offline$/)).toHaveCount(0);
+});
+
+test('a cache that cannot be read is dropped, and reading goes on', async ({ page, campus }) => {
+  const elective = await electiveNamed(campus, TWO_REVIEWS);
+  await page.addInitScript(() => localStorage.setItem('campus.reads', '{"clientState":'));
+  await page.goto(`elective/${elective.id}`);
+  await expect(page.getByRole('article')).toHaveCount(2);
+});
