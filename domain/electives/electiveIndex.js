@@ -5,6 +5,8 @@ import { createTextIndex } from './text/textIndex.js';
 
 const TOTALLED = ['reviewCount', 'sumOverall', 'sumGrading'];
 
+const inTenths = (average) => Math.round((average ?? 0) * 10);
+
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 // Ties fall back on this order, so every process and phone lists the same catalogue alike.
@@ -21,9 +23,9 @@ const unratedRow = (elective) => ({
   mostCredit: elective.creditMax ?? elective.credit ?? NaN,
   assessment: assessmentOf(elective, NO_REVIEWS),
   reviewCount: 0,
-  avgOverall: 0,
-  avgGrading: 0,
-  avgWorkload: 0,
+  overallTenths: 0,
+  gradingTenths: 0,
+  workloadTenths: 0,
   merit: 0,
 });
 
@@ -53,9 +55,9 @@ export function setSummary(index, electiveId, summary) {
   row.summary = summary;
   row.assessment = assessmentOf(row.elective, summary);
   row.reviewCount = summary.reviewCount;
-  row.avgOverall = averages.avgOverall ?? 0;
-  row.avgGrading = averages.avgGrading ?? 0;
-  row.avgWorkload = averages.avgWorkload ?? 0;
+  row.overallTenths = inTenths(averages.avgOverall);
+  row.gradingTenths = inTenths(averages.avgGrading);
+  row.workloadTenths = inTenths(averages.avgWorkload);
   row.merit = meritOf(summary);
 }
 

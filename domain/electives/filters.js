@@ -36,26 +36,6 @@ export function isQuickFilterOn(query, { name, value }) {
   return chosen.length === wanted.length && wanted.every((item) => chosen.includes(item));
 }
 
-const oneOf = (value, read) => {
-  const choices = listOf(value);
-  return (row) => choices.includes(read(row));
-};
-
-// Thresholds compare the averages shown, so a course that shows 4.0 passes "4.0 or more".
-const ROW_TESTS = {
-  minGrading: (least) => (row) => row.reviewCount > 0 && row.avgGrading >= least,
-  minOverall: (least) => (row) => row.reviewCount > 0 && row.avgOverall >= least,
-  maxWorkload: (most) => (row) => row.reviewCount > 0 && row.avgWorkload <= most,
-  enoughReviews: () => (row) => row.reviewCount >= ENOUGH_REVIEWS,
-  assessment: (value) => oneOf(value, (row) => row.assessment),
-  department: (value) => oneOf(value, (row) => row.department),
-  category: (value) => oneOf(value, (row) => row.category),
-  credit(value) {
-    const credits = listOf(value);
-    return (row) => credits.some((credit) => row.leastCredit <= credit && credit <= row.mostCredit);
-  },
-};
-
 /** Tests whether an offering meets on a chosen weekday at a chosen time of day; undefined if neither is chosen. */
 export function offeringTest(query, bells, termKey) {
   const [weekdays, times] = [listOf(query.weekday), listOf(query.timeOfDay)];
@@ -66,10 +46,36 @@ export function offeringTest(query, bells, termKey) {
   return (offering) => (!termKey || isInTerm(offering, termKey)) && offering.meetings.some(isChosen);
 }
 
-/** The tests that a row must pass, cheapest first. "Fits" is the search's own, since it also counts the unknown. */
-export function rowTests(query, isWantedOffering) {
-  const tests = activeFilters(query)
-    .filter((name) => ROW_TESTS[name])
-    .map((name) => ROW_TESTS[name](query[name]));
-  return isWantedOffering ? [...tests, (row) => row.elective.offerings.some(isWantedOffering)] : tests;
+/** What `passes` compares a row with. A filter that is off gets a limit that every row meets. */
+export function limitsOf(query) {
+  const choices = (name) => (isSet(query[name]) ? listOf(query[name]) : null);
+  const needsRating = [query.minGrading, query.minOverall, query.maxWorkload].some(isSet);
+  return {
+    reviews: query.enoughReviews ? ENOUGH_REVIEWS : Number(needsRating),
+    // Rows hold the averages shown, in tenths, so a course that shows 4.0 passes "4.0 or more".
+    grading: (query.minGrading ?? 0) * 10,
+    overall: (query.minOverall ?? 0) * 10,
+    workload: (query.maxWorkload ?? Infinity) * 10,
+    assessments: choices('assessment'),
+    departments: choices('department'),
+    categories: choices('category'),
+    credits: choices('credit'),
+  };
 }
+
+function offersCredit(row, credits) {
+  for (let i = 0; i < credits.length; i++)
+    if (row.leastCredit <= credits[i] && credits[i] <= row.mostCredit) return true;
+  return false;
+}
+
+/** Every filter that needs no offering, in one expression, because it runs for each row of each search. */
+export const passes = (row, limits) =>
+  row.reviewCount >= limits.reviews &&
+  row.gradingTenths >= limits.grading &&
+  row.overallTenths >= limits.overall &&
+  row.workloadTenths <= limits.workload &&
+  (!limits.credits || offersCredit(row, limits.credits)) &&
+  (!limits.assessments || limits.assessments.includes(row.assessment)) &&
+  (!limits.departments || limits.departments.includes(row.department)) &&
+  (!limits.categories || limits.categories.includes(row.category));

@@ -7,14 +7,13 @@ const VALUES = 2 ** 26;
 const COUNTS = 2 ** 20;
 const TENTHS = 2 ** 6;
 
-const tenths = (average) => Math.round(average * 10);
 const countOf = (row) => Math.min(row.reviewCount, COUNTS - 1);
 
 const SORT_VALUES = {
-  recommended: (row, campusMean) => Math.round(recommendedScore(row.merit, row.reviewCount, campusMean) * 1e6),
-  rating: (row) => tenths(row.avgOverall) * COUNTS + countOf(row),
-  grading: (row) => tenths(row.avgGrading) * COUNTS + countOf(row),
-  reviews: (row) => countOf(row) * TENTHS + tenths(row.avgOverall),
+  recommended: (row, campusMean) => Math.floor(recommendedScore(row.merit, row.reviewCount, campusMean) * 1e6),
+  rating: (row) => row.overallTenths * COUNTS + countOf(row),
+  grading: (row) => row.gradingTenths * COUNTS + countOf(row),
+  reviews: (row) => countOf(row) * TENTHS + row.overallTenths,
 };
 
 export const SORTS = Object.keys(SORT_VALUES);

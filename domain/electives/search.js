@@ -1,6 +1,6 @@
 // The one search, filter and ranking function. The backend answers `GET /electives` with it; the app runs it offline.
 import { textIndexOf } from './electiveIndex.js';
-import { activeFilters, offeringTest, rowTests } from './filters.js';
+import { activeFilters, limitsOf, offeringTest, passes } from './filters.js';
 import { firstInOrder } from './order.js';
 import { campusMeanOf } from './ranking.js';
 import { BEST_GUESS, scoreText } from './text/textIndex.js';
@@ -12,17 +12,18 @@ const scoresFor = (index, query) => (query.q?.trim() ? scoreText(textIndexOf(ind
 function select(index, query, scores, checker) {
   const isWanted = offeringTest(query, index.bells, checker?.termKey);
   const placeOf = (row) => checker?.placeOf(row.elective, isWanted);
-  let rows = scores ? index.listed.filter((row) => scores[row.position] > 0) : index.listed;
-  for (const test of rowTests(query, isWanted)) rows = rows.filter(test);
-  if (!query.fits || !checker) return { rows, placeOf, timeUnknown: new Set() };
-
+  const limits = limitsOf(query);
+  const mustFit = Boolean(query.fits && checker);
+  const rows = [];
   const timeUnknown = new Set();
-  rows = rows.filter((row) => {
-    const { fit } = placeOf(row);
-    if (fit !== 'unknown') return fit !== 'clashes';
-    timeUnknown.add(row);
-    return query.includeTimeUnknown;
-  });
+  for (let position = 0; position < index.listed.length; position++) {
+    if (scores && scores[position] === 0) continue;
+    const row = index.listed[position];
+    if (!passes(row, limits) || (isWanted && !row.elective.offerings.some(isWanted))) continue;
+    const fit = mustFit ? placeOf(row).fit : 'fits';
+    if (fit === 'unknown') timeUnknown.add(row);
+    if (fit === 'unknown' ? query.includeTimeUnknown : fit !== 'clashes') rows.push(row);
+  }
   return { rows, placeOf, timeUnknown };
 }
 

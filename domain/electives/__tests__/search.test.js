@@ -88,6 +88,15 @@ for (const [query, names] of FILTERS) {
   test(`filters by ${JSON.stringify(query)}`, () => assert.deepEqual(namesFound(index, query).sort(), names));
 }
 
+test('a threshold lets through exactly the average that it names', () => {
+  for (let tenths = 10; tenths <= 50; tenths++) {
+    const value = tenths / 10;
+    const one = indexOf([course('Film', { summary: rated(10, value, value, value) })]);
+    assert.equal(searchElectives(one, { minGrading: value, minOverall: value, maxWorkload: value }).total, 1);
+    assert.equal(searchElectives(one, { minGrading: value + 0.05 }).total, 0);
+  }
+});
+
 test('an empty result names the filters that would each bring courses back', () => {
   assert.deepEqual(waysToLoosen(index, { minGrading: 4, assessment: 'exam', credit: 2 }), {
     filters: [

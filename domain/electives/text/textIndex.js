@@ -18,6 +18,8 @@ const MAX_QUERY_WORDS = 12;
 const MIN_TYPO_LENGTH = 5;
 /** A word found in this many courses is taken as meant, and no typo or abbreviation is tried. */
 const COMMON_WORD_ROWS = 10;
+const SHORT_TEXT = 3;
+const SHORT_TEXTS_KEPT = 256;
 const EXACT_TITLE = 12;
 const TITLE_START = 11;
 
@@ -54,6 +56,7 @@ export function createTextIndex(electives) {
     prose: [name, teacher, department],
     pinyin: ['name', 'teacher', 'department'].map(pinyinField),
     titles: ['name', 'altName', 'code'].map(titlesOf),
+    shortTexts: new Map(),
   };
 }
 
@@ -103,10 +106,9 @@ function scoreWord(index, typed, { mayGuess }) {
  * Gives each row's score. Every word must match, and a row is as good as its
  * weakest word, unless the words run together spell its name, its pinyin or its code.
  */
-export function scoreText(index, text) {
-  const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
-  if (words.length === 0) return new Uint8Array(index.rowCount);
+function scoreWords(index, words) {
   const joined = words.join('');
+  const firstLetter = joined.charCodeAt(0);
   const [scores, ...others] = [...new Set(words)].map((word) => scoreWord(index, word, { mayGuess: true }));
   const isPhrase = words.length > 1 && (isLatin(joined) || words.every(isHan));
   const asPhrase = isPhrase ? scoreWord(index, joined, { mayGuess: false }) : null;
@@ -117,9 +119,25 @@ export function scoreText(index, text) {
     if (asPhrase && asPhrase[row] > score) score = asPhrase[row];
     for (let i = 0; score > 0 && i < index.titles.length; i++) {
       const title = index.titles[i][row];
-      if (title.startsWith(joined)) score = Math.max(score, title === joined ? EXACT_TITLE : TITLE_START);
+      if (title.charCodeAt(0) === firstLetter && title.startsWith(joined))
+        score = Math.max(score, title === joined ? EXACT_TITLE : TITLE_START);
     }
     scores[row] = score;
   }
+  return scores;
+}
+
+/** Each row's score for a search text. The caller must not change the answer, which may be shared. */
+export function scoreText(index, text) {
+  const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
+  if (words.length === 0) return new Uint8Array(index.rowCount);
+  if (words.length > 1 || words[0].length > SHORT_TEXT) return scoreWords(index, words);
+
+  // The first letters of a search match the most rows and recur the most, so the latest of them are remembered.
+  const { shortTexts } = index;
+  const scores = shortTexts.get(words[0]) ?? scoreWords(index, words);
+  shortTexts.delete(words[0]);
+  shortTexts.set(words[0], scores);
+  if (shortTexts.size > SHORT_TEXTS_KEPT) shortTexts.delete(shortTexts.keys().next().value);
   return scores;
 }
