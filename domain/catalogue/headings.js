@@ -22,7 +22,7 @@ const HEADINGS = {
     assessmenttype`,
   term: `学年学期 开课学年学期 学年度学期 學年學期 xnxq xnxqmc xnxqdm 学期 开课学期 學期 term semester termname termdescription yearterm`,
   section: `选课课号 教学班号 教学班编号 教学班代码 课序号 课程序号 班号 教学班 教学班名称 课堂号 jxbid jxbmc kxh crn classnbr classnumber
-    section sectionnumber sectionnum sectionno classno sec classsection`,
+    section sectionnumber sectionnum sectionno sectionnr classno sect sec classsection`,
   teacher: `任课教师 任课老师 授课教师 上课教师 主讲教师 授课老师 教师姓名 教师名称 开课教师 教师 老师 授課教師 任課教師 教師 skjs jsxm rkjs
     teaxms instructors instructor instructorname primaryinstructor teacher teachers teachername lecturer lecturers professor`,
   location: `上课地点 教学地点 授课地点 上课教室 教室名称 教室 地点 场地名称 上課地點 上課教室 skdd jxdd cdmc jsmc location venue classroom
@@ -41,7 +41,7 @@ const HEADINGS = {
 // Halves of a value that some files spread over two columns.
 const PART_HEADINGS = {
   subject: 'subjectcode subject subj subjectarea prefix courseprefix departmentcode deptcode department dept',
-  number: 'catalognumber catalognbr catalog catalogueno number num crse course no',
+  number: 'catalognumber catalognbr catalog catalogueno catno cat number num crse course no',
   year: '学年 学年度 开课学年 學年 學年度 xnmc xn academicyear year',
   building: '教学楼 教学楼名称 jxlmc building bldg',
   firstPeriod: '开始节次 起始节次 开始节 起始节 ksjc startperiod',
@@ -52,6 +52,20 @@ const PART_HEADINGS = {
   // These say which course a row is when the file has nothing better.
   looseCode: 'course 课程 课程序号 编号 id',
 };
+
+// For a heading that is in neither list, its telling words.
+const KEYWORDS = {
+  code: /(course|module|unit|act)\w*(code|cd)$|课程.{0,2}(代码|编号|编码)$/,
+  name: /title1?$|课程.{0,3}名称$/,
+  credit: /^(course)?cre?di?t|^chs?$|学分$/,
+  department: /department|(院系|学院|单位)(名称)?$/,
+  teacher: /instructor|teacher|lecturer|(教师|老师)(姓名)?$/,
+  weekday: /^(meet|mtg|class)\w*days?$/,
+  start: /(start|begin)(time|tm)$/,
+  end: /end(time|tm)$/,
+};
+const ABOUT_SOMETHING_ELSE =
+  /prereq|exam|final|job|section|mail|rating|gpa|type|english|id$|先修|考|教师所|英文|类|性质|助教/;
 
 /** What a column can be mapped to. `days` takes one column per weekday. */
 export const IMPORT_FIELDS = [...Object.keys(HEADINGS), 'days'];
@@ -77,11 +91,10 @@ function spellingsOf(heading) {
   const bare = heading.normalize('NFKC').replace(/[([].*?[)\]]/g, '');
   const path = bare.replace(/\.(name|zh|cn|nameZh|text)$/, '');
   const languages = /\p{Script=Han}/u.test(bare) ? [bare.replace(/[a-z]/gi, ''), bare.replace(/[^a-z]/gi, '')] : [];
-  return [heading, bare, ...languages, path.split('.').at(-1)].map(squeeze);
+  return [heading, bare, ...languages, path.replace(/^\S*\.(?=\S+$)/, '')].map(squeeze);
 }
 
-/** Gives a function from a role to the index of the heading that fits it best, or undefined. */
-export function headingFinder(headings) {
+function knownHeadingFinder(headings) {
   const spellings = headings.map(spellingsOf);
   return (role) => {
     let best = { cost: Infinity };
@@ -95,7 +108,18 @@ export function headingFinder(headings) {
   };
 }
 
+/** Gives a function from a role to the index of the heading that fits it best, or undefined. */
+export function headingFinder(headings) {
+  const findKnown = knownHeadingFinder(headings);
+  const known = new Set([...RANKS.keys()].map(findKnown));
+  const others = headings.map((heading, index) => (known.has(index) ? '' : (spellingsOf(heading)[1] ?? '')));
+  return (role) => {
+    const hinted = others.findIndex((words) => KEYWORDS[role]?.test(words) && !ABOUT_SOMETHING_ELSE.test(words));
+    return findKnown(role) ?? (hinted < 0 ? undefined : hinted);
+  };
+}
+
 /** How many of a row's cells are known headings. */
 export function countHeadings(cells) {
-  return new Set([...RANKS.keys()].map(headingFinder(cells)).filter((index) => index !== undefined)).size;
+  return new Set([...RANKS.keys()].map(knownHeadingFinder(cells)).filter((index) => index !== undefined)).size;
 }

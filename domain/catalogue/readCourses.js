@@ -1,6 +1,7 @@
 import { parseTermKey } from '../notation/term.js';
 import { say } from '../schemas/validate.js';
 import { foldSections } from './foldSections.js';
+import { checkTextSize } from './ImportRefused.js';
 import { mapColumns } from './mapping.js';
 import { rowReader } from './rowReader.js';
 import { describeColumns, rowFilter, tableOf } from './table.js';
@@ -49,6 +50,7 @@ function readRows(table, mapping, { only, term, fileName }) {
   const readRow = rowReader(table.columns, mapping, statedTerm);
   const isWanted = rowFilter(table, only);
   const wanted = fillMergedCells(table.rows, mapping).filter(({ cells }) => isWanted(cells));
+  checkTextSize(wanted.map(({ cells }) => cells));
   const [sections, refused, warnings] = [[], [], []];
   for (const { place, cells, firstRow } of wanted) {
     const read = readRow(cells);

@@ -113,7 +113,7 @@ export function rowReader(columns, mapping, defaultTerm) {
       term,
       teacher: fitted('teacher'),
       location: hasRoomsInTime ? fitted('location', roomsOf(timeText)) : fitted('location'),
-      timeText: fitted('timeText', oneLine(timeText.replace(/;?\s*\n/g, '; '))),
+      timeText: fitted('timeText', oneLine(timeText.replace(/;?\n+/g, '; '))),
       meetings,
     };
     return { course, offering, section: lineOf('section'), warnings };

@@ -1,9 +1,9 @@
 // A sheet is `{ name, rows }`, each row a list of texts. A table is what lies under a sheet's header.
 import { say } from '../schemas/validate.js';
 import { countHeadings, squeeze } from './headings.js';
-import { ImportRefused } from './ImportRefused.js';
+import { checkTextSize, ImportRefused } from './ImportRefused.js';
 
-export const HEADER_SEARCH_ROWS = 30;
+const HEADER_SEARCH_ROWS = 30;
 
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|[\p{Cs}\u200b\ufeff]/gu;
 const KEPT_AS_TEXT = /^="(.*)"$|^'(?=[\d=+\-@])(.*)$/s;
@@ -52,6 +52,7 @@ function splitAtHeader({ name, rows }) {
 
 /** Joins the sheets that share the best header. `skippedSheets` names the others. */
 export function tableOf(sheets) {
+  checkTextSize(sheets.flatMap(({ rows }) => rows));
   const parts = sheets.flatMap(splitAtHeader).filter(({ body }) => body.length > 0);
   if (parts.length === 0) throw new ImportRefused(say('The file has no rows under a header'));
   const best = parts.reduce((a, b) => (b.score > a.score ? b : a));

@@ -91,6 +91,11 @@ const REFUSED = {
   'too many bytes': [Buffer.alloc(limits.bytesIn(limits.MAX_FILE_MEGABYTES) + 1), /larger than the limit: 20 MB/],
   'too many rows': ['a,b\n'.repeat(limits.MAX_ROWS + 1), /more rows/],
   'too many columns': ['a,'.repeat(limits.MAX_COLUMNS + 1), /more columns/],
+  'a long cell merged down many rows': [
+    `code,name,teacher\nA1,${'a'.repeat(60_000)},x\n${',,x\n'.repeat(1000)}`,
+    /more characters/,
+  ],
+  'unclosed tags': [workbookOf({ a: '<c '.repeat(1_000_000) }), /not a readable/],
   'deep records': [`[${'{"a":'.repeat(5000)}1${'}'.repeat(5000)}]`, /nested deeper/],
   'too many objects': [`[${'{},'.repeat(limits.MAX_JSON_CONTAINERS)}{}]`, /more objects/],
   'a far-off cell': [workbookOf({ a: '<row r="40000"><c r="XFD40000"><v>1</v></c></row>' }), /more columns/],

@@ -35,7 +35,7 @@ export function readDelimited(text) {
     if (width > 0) filledRows += 1;
     // Spreadsheets pad a file with empty rows, so those count for a twentieth.
     checkTableSize(Math.max(filledRows, rows.length / 20), width);
-    rows.push(width > 0 ? cells : []);
+    rows.push(cells.slice(0, width));
   };
   try {
     parse(text, { ...LENIENT, delimiter: delimiterOf(text), on_record: keep });

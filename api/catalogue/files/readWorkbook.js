@@ -9,6 +9,8 @@ const STEP_BYTES = 8 * 1024;
 const EXCEL_LAST_ROW = 1_048_576;
 const ROW_NUMBER = /<(?:[^\s<>:]+:)?row\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<]*)/g;
 const FILLED_CELL = /<(?:[^\s<>:]+:)?c\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<]*)["'][^<>]*(?<!\/)>(?!<\/)/g;
+// The reader takes quadratic time over these.
+const UNCLOSED_TAG = /<(?!!)[^<>]*</;
 const DAMAGED = say('This is not a readable .xlsx workbook. Open it in a spreadsheet and save it as .xlsx or CSV');
 
 /** The workbook's XML parts, counted as they inflate, because an archive can lie about their sizes. */
@@ -43,6 +45,7 @@ function checkExtent(parts) {
   let [rowCount, columnCount] = [0, 0];
   for (const part of Object.values(parts).filter((bytes) => bytes.includes('sheetData'))) {
     const xml = part.toString('latin1');
+    if (UNCLOSED_TAG.test(xml)) throw new ImportRefused(DAMAGED);
     let lastRow = 0;
     for (const [, number] of xml.matchAll(ROW_NUMBER)) {
       if (!(number <= EXCEL_LAST_ROW)) throw new ImportRefused(DAMAGED);

@@ -26,7 +26,8 @@ function ElectiveCard({ elective }) {
         {elective.archived && <Badge label={t('admin.fields.archived')} />}
       </Row>
       <AppText variant="caption" color="muted">
-        {joinFacts(elective.code, elective.department, formatCredit(t, elective), offerings, reviews)}
+        {joinFacts(elective.code, elective.department, formatCredit(t, elective))}
+        {`\n${joinFacts(offerings, reviews)}`}
       </AppText>
     </Card>
   );

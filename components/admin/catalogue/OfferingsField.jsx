@@ -39,7 +39,8 @@ function OfferingCard({ offering, onEdit, onRemove }) {
 export function OfferingsField({ value: offerings, onChange, error }) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(null);
-  const blank = { term: offerings[0]?.term ?? null, teacher: '', location: '', timeText: '', meetings: [] };
+  const latestFirst = [...offerings.entries()].sort(([, a], [, b]) => String(b.term).localeCompare(a.term));
+  const blank = { term: latestFirst[0]?.[1].term ?? null, teacher: '', location: '', timeText: '', meetings: [] };
   const save = (saved) =>
     onChange(editing.isNew ? [saved, ...offerings] : offerings.map((one, at) => (at === editing.index ? saved : one)));
 
@@ -57,8 +58,8 @@ export function OfferingsField({ value: offerings, onChange, error }) {
         />
       }
     >
-      <ShortList items={offerings}>
-        {(offering, index) => (
+      <ShortList items={latestFirst}>
+        {([index, offering]) => (
           <OfferingCard
             key={index}
             offering={offering}

@@ -16,7 +16,7 @@ const TONES = {
   archived: 'warning',
   warnings: 'warning',
   added: 'success',
-  changed: 'theory',
+  changed: 'primary',
   kept: 'neutral',
   missing: 'neutral',
 };
@@ -91,7 +91,10 @@ export function ImportPreview({ report }) {
         <AppText variant="title">{t('electives.courseCount', { count: courseCount })}</AppText>
         <AppText color="muted">
           {joinFacts(
-            t('admin.import.rowsTaken', { taken: wantedRowCount, count: rowCount }),
+            t(`admin.import.${wantedRowCount < rowCount ? 'rowsTaken' : 'rowsRead'}`, {
+              taken: wantedRowCount,
+              count: rowCount,
+            }),
             ...terms.map((term) => termName(t, term)),
             unchanged.count > 0 && t('admin.import.unchanged', { count: unchanged.count }),
           )}

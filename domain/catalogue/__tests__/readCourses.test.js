@@ -145,3 +145,11 @@ test('a code in two columns needs both, and loses the point that a data frame ad
   assert.deepEqual([courses[0].code, courses[0].name, courses.length], ['GEO 100', 'Rocks', 1]);
   assert.deepEqual([refused[0].row, refused[0].sentence], [3, 'The course code is missing']);
 });
+
+test('an unlisted heading is known by its words, unless they speak of something else', () => {
+  const { mapping } = read([
+    'Prereq Course Code|ACT_CD|ACT_TITLE|Crdt|Instructor Email|Lead Instructor|Exam Start Time|Tut. Room',
+    'GEO1|GEO200|Caves|3|ida@example.edu|Ida|09:00|12',
+  ]);
+  assert.deepEqual(mapping, { code: ['ACT_CD'], name: ['ACT_TITLE'], credit: ['Crdt'], teacher: ['Lead Instructor'] });
+});
