@@ -1,5 +1,6 @@
 import { hash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import { CODE_ALPHABET } from '../../domain/schemas/codes.js';
 
 // One of OWASP's settings for scrypt. A hash records its own cost, so this can rise later.
@@ -7,8 +8,11 @@ const COST = { N: 2 ** 15, r: 8, p: 3 };
 const MAX_MEMORY = 256 * 1024 * 1024;
 const KEY_BYTES = 32;
 
+// Hashing shares Node's four worker threads with compression. A rush of sign-ins must leave one free.
+const inTurn = pLimit(3);
+
 const derive = (password, salt, cost) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY });
+  inTurn(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY });
 
 const written = (salt, key) => ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$');
 

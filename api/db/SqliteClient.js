@@ -33,6 +33,8 @@ export class SqliteClient extends BetterSqliteClient {
     connection.pragma('synchronous = FULL');
     connection.pragma('secure_delete = ON');
     connection.pragma('foreign_keys = ON');
+    // A course's reviews are scattered over the file, and mapping it spares a system call for each page.
+    connection.pragma('mmap_size = 268435456');
     reuseStatements(connection);
     return connection;
   }

@@ -18,8 +18,8 @@ export const notFound = (what) => new ApiError(404, 'notFound', `There is no suc
 const MAX_FIELDS_REPORTED = 20;
 
 /** The input as its schema outputs it, or a 400 that names the fields. */
-export function checked(schema, input) {
-  const { value, problems } = validate(schema, input);
+export function checked(schema, input, options) {
+  const { value, problems } = validate(schema, input, options);
   if (!problems) return value;
   const sentences = Object.entries(problems)
     .slice(0, MAX_FIELDS_REPORTED)

@@ -18,16 +18,27 @@ import { checked, notFound } from './errors.js';
 
 const USUAL_MAX_BYTES = 32 * 1024;
 const JSON_TYPE = 'application/json; charset=utf-8';
+// Listing every problem of a body costs hundreds of times its size, so a larger one is refused at its first.
+const FULLY_EXPLAINED_BYTES = 8 * 1024;
 const anyType = () => true;
 
+function noteSize(req, res, bytes) {
+  req.isLarge = bytes.length > FULLY_EXPLAINED_BYTES;
+}
+
 function bodyReader({ body, maxBytes = USUAL_MAX_BYTES }) {
-  const options = { limit: maxBytes, type: anyType, inflate: false };
+  const options = { limit: maxBytes, type: anyType, inflate: false, verify: noteSize };
   return body === 'bytes' ? express.raw(options) : express.json(options);
 }
 
 function filledIn(query) {
   for (const name in query) if (query[name] === '') delete query[name];
   return query;
+}
+
+function checkedBody({ body }, req) {
+  if (body === 'bytes') return req.body ?? Buffer.alloc(0);
+  return body && checked(body, req.body ?? {}, { firstOnly: req.isLarge });
 }
 
 const checkInput = (route) => (req, res, next) => {
@@ -37,7 +48,7 @@ const checkInput = (route) => (req, res, next) => {
     params: req.params,
     user: req.user,
     query: route.query && checked(route.query, filledIn(req.query)),
-    body: route.body === 'bytes' ? (req.body ?? Buffer.alloc(0)) : route.body && checked(route.body, req.body ?? {}),
+    body: checkedBody(route, req),
   };
   next();
 };

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { SplitView } from '@/components/common/SplitView';
 import { Row } from '@/components/common/Stack';
 import { TabScreen } from '@/components/common/TabScreen';
+import { ShiftNotes } from '@/components/timetable/ShiftNotes';
 import { suggestTimes } from '@/domain/planner/suggestTimes';
 import { isCalendarDate } from '@/domain/time/dates';
 import { useIsWide } from '@/helpers/useIsWide';
@@ -35,7 +36,12 @@ export function Planner({ chosen, onChoose }) {
     onChoose(day === today ? undefined : day);
   }
 
-  const day = <DayRows date={date} onAdd={add} onOpen={setOpened} />;
+  const day = (
+    <>
+      <ShiftNotes dates={[date]} />
+      <DayRows date={date} onAdd={add} onOpen={setOpened} />
+    </>
+  );
   const month = <MonthCalendar key={date.slice(0, 7)} value={date} onChange={choose} />;
   return (
     <TabScreen

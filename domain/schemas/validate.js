@@ -23,10 +23,10 @@ function sentenceFor(issue) {
 
 /**
  * Gives `{ value }`, or `{ problems }`, which maps a field's dotted path to `{ sentence, limit }`.
- * A rule's own message wins over the stock sentence for its kind.
+ * A rule's own message wins over the stock sentence for its kind. With `firstOnly` it stops at the first problem.
  */
-export function validate(schema, input) {
-  const result = v.safeParse(schema, input, { message: sentenceFor, abortPipeEarly: true });
+export function validate(schema, input, { firstOnly = false } = {}) {
+  const result = v.safeParse(schema, input, { message: sentenceFor, abortPipeEarly: true, abortEarly: firstOnly });
   if (result.success) return { value: result.output };
   const problems = {};
   for (const issue of result.issues) {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { storedSemester } from '@/domain/schemas/timetable';
@@ -28,11 +29,5 @@ export const amend = (list, code, fields) =>
 export const drop = (list, isGone) =>
   useSharing.setState((state) => ({ [list]: state[list].filter((entry) => !isGone(entry)) }));
 
-let lastTurn = Promise.resolve();
-
 /** Runs sharing's calls one after another, so that a slow sync cannot undo what the user did meanwhile. */
-export function inTurn(job) {
-  const turn = lastTurn.then(job);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+export const inTurn = pLimit(1);
