@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/catalogue/foldSections.js';
+import { groupBy } from '../../domain/catalogue/groupBy.js';
 import { offeringKey } from '../../domain/catalogue/offeringKey.js';
 import { offeringsMark } from '../electives/entered.js';
 

@@ -1,17 +1,9 @@
 import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
+import { groupBy } from './groupBy.js';
 import { meetingKey, offeringKey } from './offeringKey.js';
 import { codeKey } from './values.js';
 
 const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'description', 'assessment'];
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
 
 const distinct = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first);
 
