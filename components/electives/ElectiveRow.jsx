@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
 import { currentOfferings, teachersOf } from '@/domain/electives/offerings';
-import { hasFewReviews } from '@/domain/electives/ratings';
+import { cautionsOf, hasFewReviews } from '@/domain/electives/ratings';
 import { joinFacts } from '@/helpers/format';
 import { Cautions } from './Cautions';
 import { edgeFor, FitBadge } from './FitBadge';
@@ -23,7 +23,12 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
   const isRated = summary.reviewCount > 0;
   return (
     <View testID="elective-row">
-      <Card edge={edgeFor(fit)} selected={selected} style={styles.card} onPress={() => onOpen(elective.id)}>
+      <Card
+        edge={cautionsOf(summary).length > 0 ? 'danger' : edgeFor(fit)}
+        selected={selected}
+        style={styles.card}
+        onPress={() => onOpen(elective.id)}
+      >
         <Column gap="xxs">
           <Row align="baseline" style={styles.besideBookmark}>
             <AppText variant="subheading" numberOfLines={2} style={styles.name}>

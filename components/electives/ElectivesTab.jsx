@@ -2,9 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OfflineBanner } from '@/components/backend/OfflineBanner';
 import { ReadState } from '@/components/backend/ReadState';
-import { Banner } from '@/components/common/Banner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Loading } from '@/components/common/Loading';
 import { SplitView } from '@/components/common/SplitView';
@@ -31,7 +29,7 @@ export function ElectivesTab() {
   const isWide = useIsWide();
   const sync = useCatalogueSync();
   useFocusEffect(refreshStaleCatalogue);
-  const { opened, unsaved } = useCatalogueStore();
+  const opened = useCatalogueStore((state) => state.opened);
   const shortlisted = useCatalogueElectives(useChoices((choices) => choices.shortlist)).length;
 
   const [text, setText] = useState('');
@@ -43,23 +41,16 @@ export function ElectivesTab() {
   const filterCount = activeFilters(search.query).length;
 
   const list = search.found ? (
-    <>
-      {(sync.error?.transient || unsaved) && (
-        <View style={styles.notices}>
-          <OfflineBanner error={sync.error} onRetry={sync.refetch} />
-          {unsaved && <Banner text={t('electives.unsaved')} />}
-        </View>
-      )}
-      <ResultList
-        search={search}
-        selectedId={isWide ? selectedId : null}
-        onOpen={isWide ? setSelectedId : openElective}
-        onRefresh={sync.refetch}
-        onClearSearch={clearSearch}
-      />
-    </>
+    <ResultList
+      search={search}
+      syncError={sync.error}
+      selectedId={isWide ? selectedId : null}
+      onOpen={isWide ? setSelectedId : openElective}
+      onRefresh={sync.refetch}
+      onClearSearch={clearSearch}
+    />
   ) : (
-    <View style={styles.notices}>{opened ? <ReadState read={sync}>{() => null}</ReadState> : <Loading />}</View>
+    <View style={styles.centred}>{opened ? <ReadState read={sync}>{() => null}</ReadState> : <Loading />}</View>
   );
   const detail = selectedId ? (
     <ElectiveDetail key={selectedId} electiveId={selectedId} />
@@ -110,6 +101,5 @@ export function ElectivesTab() {
 
 const useStyles = themedStyles(({ space }) => ({
   searchRow: { paddingLeft: space.lg, paddingRight: space.sm },
-  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
   centred: { flex: 1, justifyContent: 'center' },
 }));

@@ -8,13 +8,14 @@ import { wordsOf } from '@/domain/electives/text/words';
 import { SearchBox } from './SearchBox';
 
 const FOLDED = 6;
+const FOLDED_FROM = 10;
 const SEARCHABLE_FROM = 20;
 const MOST_SHOWN = 60;
 
 /** A choice among a catalogue's departments or categories, of which there may be hundreds. */
 export function FacetField({ label, facets, value, onChange }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(facets.length < FOLDED_FROM);
   const [text, setText] = useState('');
   if (facets.length < 2 && value.length === 0) return null;
 
@@ -34,7 +35,7 @@ export function FacetField({ label, facets, value, onChange }) {
         </Row>
       )}
       <ChipGroup multiple label={label} options={options} value={value} onChange={onChange} />
-      {!isOpen && facets.length > FOLDED && (
+      {!isOpen && (
         <Row>
           <Button
             kind="text"

@@ -1,11 +1,13 @@
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { OfflineBanner } from '@/components/backend/OfflineBanner';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
 import { activeFilters } from '@/domain/electives/filters';
+import { useCatalogueStore } from '@/services/catalogue/catalogueStore';
 import { setFilter } from '@/services/catalogue/choices';
 import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
 import { ElectiveRow } from './ElectiveRow';
@@ -18,11 +20,19 @@ import { TakenPrompt } from './TakenPrompt';
 const placeKey = (_item, place) => String(place);
 
 /** The rows of `search`, which is useSearch's answer. Only those in view are drawn. */
-export const ResultList = memo(function ResultList({ search, selectedId, onOpen, onRefresh, onClearSearch }) {
+export const ResultList = memo(function ResultList({
+  search,
+  syncError,
+  selectedId,
+  onOpen,
+  onRefresh,
+  onClearSearch,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { query, found, showMore, termKey } = search;
   const toReview = useCoursesToReview();
+  const unsaved = useCatalogueStore((state) => state.unsaved);
   const list = useRef(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isBrowsing = query.q.trim() === '' && activeFilters(query).length === 0;
@@ -50,17 +60,19 @@ export const ResultList = memo(function ResultList({ search, selectedId, onOpen,
         </View>
       )}
       ListHeaderComponent={
-        found.total === 0 ? null : (
-          <View style={styles.head}>
-            {isBrowsing && <TakenPrompt courses={toReview} style={styles.prompt} />}
+        <View style={styles.head}>
+          <OfflineBanner error={syncError} onRetry={onRefresh} style={styles.notice} />
+          {unsaved && <Banner text={t('electives.unsaved')} style={styles.notice} />}
+          {isBrowsing && <TakenPrompt courses={toReview} style={styles.notice} />}
+          {found.total > 0 && (
             <Row spread>
               <AppText variant="label" color="muted" role="status">
                 {t('electives.courseCount', { count: found.total })}
               </AppText>
               <SortButton />
             </Row>
-          </View>
-        )
+          )}
+        </View>
       }
       ListEmptyComponent={
         found.loosen && <NoResults query={query} loosen={found.loosen} onClearSearch={onClearSearch} />
@@ -80,6 +92,7 @@ export const ResultList = memo(function ResultList({ search, selectedId, onOpen,
       }
       initialNumToRender={6}
       windowSize={5}
+      updateCellsBatchingPeriod={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
       refreshing={isRefreshing}
@@ -92,6 +105,6 @@ export const ResultList = memo(function ResultList({ search, selectedId, onOpen,
 
 const useStyles = themedStyles(({ space }) => ({
   head: { paddingLeft: space.lg, paddingRight: space.sm },
-  prompt: { marginTop: space.md, marginRight: space.sm },
+  notice: { marginTop: space.sm, marginRight: space.sm },
   item: { paddingHorizontal: space.lg, paddingTop: space.xxs, paddingBottom: space.md - space.xxs },
 }));

@@ -6,6 +6,7 @@ import { formatRun } from '@/domain/timetable/numbers';
 import { shortWeekday } from '@/helpers/format';
 
 const MEETINGS_SHOWN = 2;
+const LONGEST_FILTER = 36;
 
 export const formatAverage = (average) => average?.toFixed(1) ?? '–';
 
@@ -59,10 +60,11 @@ export function formatFilter(t, filters, name) {
   const quick = quickFilterFor(filters, name);
   if (quick) return t(`electives.quick.${quick}`);
   if (!CHOICE_LABELS[name]) return t(`electives.active.${name}`, { value: filters[name] });
-  return formatList(
+  const text = formatList(
     t,
     filters[name].map((choice) => CHOICE_LABELS[name](t, choice)),
   );
+  return text.length > LONGEST_FILTER ? `${text.slice(0, LONGEST_FILTER)}…` : text;
 }
 
 /** "Clashes with Calculus, Physics" */

@@ -1,4 +1,4 @@
-import { byStart } from '../timetable/semester.js';
+import { byStart, lastDayOf } from '../timetable/semester.js';
 import { compactNameOf, wordsOf } from './text/words.js';
 
 function isTaughtBy(elective, teacher) {
@@ -21,6 +21,8 @@ export function coursesTaken(index, semesters, today) {
   for (const semester of byStart(semesters).reverse()) {
     if (semester.startMonday > today) continue;
     for (const course of [...semester.sessions, ...semester.unscheduled]) {
+      // One just added from the catalogue is a plan, not yet an experience.
+      if (course.electiveId && today <= lastDayOf(semester)) continue;
       if (!courses.has(compactNameOf(course))) courses.set(compactNameOf(course), { course, semester, rows: [] });
     }
   }

@@ -102,3 +102,10 @@ test('courses taken are matched by name, then teacher, in semesters that have be
   assert.deepEqual(takenBy('2025-12-20'), ['theirs']);
   assert.deepEqual(takenBy('2026-03-02'), ['Tea', 'theirs']);
 });
+
+test('a course added from the catalogue counts as taken once its semester is over', () => {
+  const index = indexOf([course('Tea')]);
+  const semesters = [semester([{ ...meeting(1, 1, 2), name: 'Tea', electiveId: 'Tea' }])];
+  assert.equal(coursesTaken(index, semesters, '2026-01-04').length, 0);
+  assert.equal(coursesTaken(index, semesters, '2026-01-05').length, 1);
+});
