@@ -20,6 +20,8 @@ async function writeOffline(page, campus) {
   await goOffline(page);
   await button(page, 'Post review').click();
   await expect(shown(page, 'Waiting to send')).toBeVisible();
+  // The address follows the screen a moment later, and a reload goes by the address.
+  await expect(page).not.toHaveURL(/review$/);
   return elective;
 }
 
@@ -43,6 +45,7 @@ test('a review written offline arrives exactly once after a reload and a new sig
 
   await expect(page.getByRole('heading', { name: '3 reviews' })).toBeVisible();
   await expect(shown(page, 'Waiting to send')).toHaveCount(0);
+  await expect(page).not.toHaveURL(/sign-in/);
   await page.reload();
   await expect(button(page, 'Edit your review')).toBeVisible();
   expect((await reviewsOf(campus, elective)).filter(({ advice }) => advice === ADVICE)).toHaveLength(1);
@@ -108,4 +111,18 @@ test('a cache that cannot be read is dropped, and reading goes on', async ({ pag
   await page.addInitScript(() => localStorage.setItem('campus.reads', '{"clientState":'));
   await page.goto(`elective/${elective.id}`);
   await expect(page.getByRole('article')).toHaveCount(2);
+});
+
+test('a 401 while reporting keeps the note for after sign-in', async ({ page, campus }) => {
+  const elective = await electiveNamed(campus, TWO_REVIEWS);
+  await signIn(page, campus.student);
+  await page.goto(`elective/${elective.id}`);
+  await button(page, 'Report this review').first().click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await field(page, 'Details (optional)').fill('It advertises a tutor.');
+  await revokeSession(page, campus);
+  await button(page, 'Send report').click();
+  await fillSignIn(page, campus.student);
+  await button(page, 'Report this review').first().click();
+  await expect(field(page, 'Details (optional)')).toHaveValue('It advertises a tutor.');
 });

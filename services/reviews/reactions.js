@@ -1,6 +1,7 @@
 // Votes and reports need the network. They are not queued: a failure is shown at once and loses no writing.
 import { useMutation } from '@tanstack/react-query';
 import { backend } from '@/services/backend/client';
+import { discardDraft, readDraft, saveDraft } from '@/services/backend/drafts';
 import { queryClient } from '@/services/backend/queryClient';
 import { reviewKeys } from './reviewReads';
 
@@ -28,7 +29,16 @@ export function useVote(review, { onError }) {
   return { voted, helpfulCount: review.helpfulCount + (voted - review.voted), toggle: () => mutate(!voted) };
 }
 
+const reportKey = (review) => `report/${review.id}`;
+
+/** A report that could not be sent. A 401 closes its sheet, so its words are kept for the next try. */
+export const unsentReport = (review) => readDraft(reportKey(review))?.values;
+
+export const discardReport = (review) => discardDraft(reportKey(review));
+
 export async function reportReview(review, report) {
+  saveDraft(reportKey(review), report);
   await backend.put(`/reviews/${review.id}/report`, report);
+  discardReport(review);
   changeCached(review, { reported: true });
 }

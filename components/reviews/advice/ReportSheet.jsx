@@ -10,21 +10,28 @@ import { Sheet } from '@/components/common/Sheet';
 import { useDiscardQuestion } from '@/components/common/useDiscardGuard';
 import { REPORT_REASONS, reportSchema } from '@/domain/schemas/review';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
-import { reportReview } from '@/services/reviews/reactions';
+import { discardReport, reportReview, unsentReport } from '@/services/reviews/reactions';
 
 export function ReportSheet({ review, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(reportSchema, { reason: null, note: '' });
-  const { mayDiscard, question } = useDiscardQuestion(Boolean(form.formState.dirtyFields.note));
+  const form = useSchemaForm(reportSchema, unsentReport(review) ?? { reason: null, note: '' });
+  const { mayDiscard, question } = useDiscardQuestion(form.watch('note') !== '');
   const submit = useSubmit(form, async (report) => {
     await reportReview(review, report);
     onClose();
     toast.success(t('reviews.report.done'));
   });
+
+  async function giveUp() {
+    if (!(await mayDiscard())) return;
+    discardReport(review);
+    onClose();
+  }
+
   return (
     <Sheet
       title={t('reviews.report.title')}
-      onClose={async () => (await mayDiscard()) && onClose()}
+      onClose={giveUp}
       footer={<Button label={t('reviews.report.action')} {...submit} />}
     >
       <AppText color="muted">{t('reviews.report.text')}</AppText>

@@ -68,7 +68,7 @@ function ReviewForm({ elective, own, taken }) {
         <RefusalNotice refusal={own.draft?.refusal} />
         <HiddenNotice review={own.published} />
         {own.published?.status === 'visible' && <Banner tone="neutral" text={t('reviews.write.replaces')} />}
-        {own.published === undefined && !own.waiting && own.error?.transient && (
+        {own.error?.transient && (
           <Banner icon="cloud-offline-outline" title={t('account.offline')} text={t('reviews.write.offline')} />
         )}
         <ReviewFields form={form} elective={elective} anchor={anchor} />

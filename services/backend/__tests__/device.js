@@ -40,11 +40,7 @@ const keychain = {
 let running;
 
 async function quit() {
-  if (!running) return;
-  running.stop();
-  running.testing.cleanup();
-
-  await running.saveAllStores();
+  await running?.stop();
   running = undefined;
 }
 
@@ -52,7 +48,10 @@ async function quit() {
 export async function launch() {
   await quit();
   jest.resetModules();
-  jest.doMock('@react-native-async-storage/async-storage', () => storage);
+  // The cache is written on a timer, which must not reach the device once the app has quit.
+  let isAlive = true;
+  const setItem = async (key, value) => isAlive && storage.setItem(key, value);
+  jest.doMock('@react-native-async-storage/async-storage', () => ({ ...storage, setItem }));
   jest.doMock('expo-secure-store/build/ExpoSecureStore', () => keychain);
   jest.doMock('@/services/campus/backendUrl', () => ({ backendUrl: standIn.url }));
 
@@ -89,9 +88,12 @@ export async function launch() {
     ...app,
     render: (hook) => app.testing.renderHook(hook, { wrapper }).result,
     changeNetwork: () => reportNetwork({ type: 'wifi', isConnected: true }),
-    stop() {
+    async stop() {
       stopCaching();
       stopKeepingInStep();
+      app.testing.cleanup();
+      await app.saveAllStores();
+      isAlive = false;
     },
   };
   return running;
