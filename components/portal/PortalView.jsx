@@ -20,11 +20,16 @@ export function PortalView({ ref, session, address, script, desktop, onCanGoBack
   const run = (source) => view.current?.injectJavaScript(source);
   useImperativeHandle(ref, () => ({ run, goBack: () => view.current?.goBack() }));
 
-  // Only iOS asks about frames and says so. There a pop-up has no frame yet, and will fill the view.
-  function mayLoad({ url, isTopFrame, hasTargetFrame }) {
-    const inFrame = isTopFrame === false && hasTargetFrame !== false;
+  // Only iOS asks about frames, and says so.
+  function mayLoad({ url, isTopFrame }) {
+    const inFrame = isTopFrame === false;
     if (!inFrame) heading.current = url;
     return session.mayLoad(url, { inFrame });
+  }
+
+  // Turning Android's multiple windows off would do this too, but lets a frame into the page around it (CVE-2020-6506).
+  function openHere(url) {
+    if (url !== 'about:blank' && mayLoad({ url })) run(`location.assign(${JSON.stringify(url)});true;`);
   }
 
   function fail(event) {
@@ -42,8 +47,7 @@ export function PortalView({ ref, session, address, script, desktop, onCanGoBack
       saveFormDataDisabled
       allowsLinkPreview={false}
       mediaCapturePermissionGrantType="deny"
-      // With this and no onOpenWindow, both platforms open pop-ups in this view, under the same rules.
-      setSupportMultipleWindows={false}
+      onOpenWindow={({ nativeEvent }) => openHere(nativeEvent.targetUrl)}
       {...(desktop && { userAgent: DESKTOP_AGENT, contentMode: 'desktop' })}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={mayLoad}

@@ -85,10 +85,9 @@ beforeEach(async () => {
   clearWebData.mockResolvedValue();
 });
 
-test('the view is private, keeps pop-ups to itself and gets the whole script as text', async () => {
+test('the view is private and gets the whole script as text', async () => {
   await open();
-  expect(webView()).toMatchObject({ incognito: true, cacheEnabled: false, setSupportMultipleWindows: false });
-  expect(webView().onOpenWindow).toBeUndefined();
+  expect(webView()).toMatchObject({ incognito: true, cacheEnabled: false });
   expect(webView().injectedJavaScript).toMatch(/xskbcx_cxXsgrkb.*PortalScript\.start\(.*true;$/s);
 
   emit('onLoadingProgress', { progress: 0.7 });
@@ -132,17 +131,28 @@ test('the current host is always shown, with a warning when it is not encrypted'
   expect(screen.getByText(/Not encrypted/)).toBeTruthy();
 });
 
-test('other hosts are refused, in a pop-up too, and never handed to the system browser', async () => {
+test('other hosts are refused, and never handed to the system browser', async () => {
   await open();
   post({ type: 'phase', phase: 'signIn' });
   expect(mayLoad('https://cas.example.edu/login')).toBe(true);
-  expect(mayLoad('https://captcha.test/', { isTopFrame: false, hasTargetFrame: true })).toBe(true);
+  expect(mayLoad('https://captcha.test/', { isTopFrame: false })).toBe(true);
   expect(mayLoad('market://details')).toBe(false);
   expect(mayLoad('http://cas.example.edu/login')).toBe(false);
-  expect(mayLoad('https://jw.example.edu.other.test/', { isTopFrame: false, hasTargetFrame: false })).toBe(false);
+  expect(mayLoad('https://jw.example.edu.other.test/')).toBe(false);
   expect(screen.getByText('jw.example.edu.other.test')).toBeTruthy();
   expect(screen.queryByText(/continue/)).toBeNull();
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
+});
+
+test('a pop-up opens in the same view, under the same rules', async () => {
+  await open();
+  for (const targetUrl of ['about:blank', 'javascript:alert(1)', 'https://other.test/', 'https://jw.example.edu/kb?a="']) {
+    emit('onOpenWindow', { targetUrl });
+  }
+  expect(Commands.injectJavaScript.mock.calls.map(([, source]) => source)).toEqual([
+    String.raw`location.assign("https://jw.example.edu/kb?a=\"");true;`,
+  ]);
+  expect(screen.getByText('other.test')).toBeTruthy();
 });
 
 test('a page that Android let through is taken off the screen', async () => {
