@@ -74,7 +74,7 @@ test('from Welcome to a filled grid in one step, and the password goes only to t
     traffic.logs,
   ]);
   expect(kept).toContain('金工实习');
-  for (const secret of [PASSWORD, STUDENT_NUMBER, 'kbList', 'Sample University']) expect(kept).not.toContain(secret);
+  for (const secret of [PASSWORD, STUDENT_NUMBER, 'kbList', 'Academic affairs']) expect(kept).not.toContain(secret);
 });
 
 test.describe('held up while signed in', () => {

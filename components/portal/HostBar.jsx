@@ -24,7 +24,7 @@ export function HostBar({ place, onBack, onRestart, onChangeAddress }) {
       {onChangeAddress && (
         <IconButton icon="create-outline" label={t('portal.changeAddress')} onPress={onChangeAddress} />
       )}
-      <IconButton icon="refresh" label={t('portal.restart')} onPress={onRestart} />
+      <IconButton icon="log-out-outline" label={t('portal.restart')} onPress={onRestart} />
     </Row>
   );
 }

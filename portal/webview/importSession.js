@@ -116,7 +116,7 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
       const verdict = judgeAddress(portal, address);
       if (verdict === 'notWeb') return fail('strayed');
       if (verdict !== 'allowed') return stop(address, verdict, true);
-      if (!state.gate?.strayed) update({ place: placeOf(address) });
+      if (!state.gate?.strayed) update({ place: placeOf(address), notice: null });
     },
 
     /** `from` is the sender's origin on Android and its whole address on iOS. */

@@ -146,7 +146,12 @@ test('other hosts are refused, and never handed to the system browser', async ()
 
 test('a pop-up opens in the same view, under the same rules', async () => {
   await open();
-  for (const targetUrl of ['about:blank', 'javascript:alert(1)', 'https://other.test/', 'https://jw.example.edu/kb?a="']) {
+  for (const targetUrl of [
+    'about:blank',
+    'javascript:alert(1)',
+    'https://other.test/',
+    'https://jw.example.edu/kb?a="',
+  ]) {
     emit('onOpenWindow', { targetUrl });
   }
   expect(Commands.injectJavaScript.mock.calls.map(([, source]) => source)).toEqual([
