@@ -11,6 +11,8 @@ export const mediaRoutes = ({ db }) => [
     async handle({ params }, req, res) {
       const image = await db('media').where('imageKey', params.imageKey).first('bytes');
       if (!image) throw notFound('image');
+      // A key's bytes never change, so the key is their tag and they need no hashing.
+      res.set('ETag', `"${params.imageKey}"`);
       res.type('webp').set('Cache-Control', 'public, max-age=31536000, immutable').send(image.bytes);
     },
   },
