@@ -1,5 +1,6 @@
 // Each limit is far above any real page, and keeps the time and memory of reading in step with the page's size.
 export const MAX_PAGE_BYTES = 5 * 1024 * 1024;
+export const MAX_PASTED_TABLE_LENGTH = 200_000;
 export const MAX_DEPTH = 512;
 export const MAX_TABLE_DEPTH = 24;
 export const MAX_SPAN = 1000;
@@ -32,4 +33,10 @@ export function budget(limit, code) {
     total += amount;
     if (total > limit) throw new PageRefused(code);
   };
+}
+
+/** The same list, unless it is longer than any timetable's entries could be. */
+export function bounded(items) {
+  if (items.length > MAX_ENTRIES) throw new PageRefused('tooMany');
+  return items;
 }

@@ -1,5 +1,5 @@
 import { findOne } from './html/query.js';
-import { MAX_CHANGES, MAX_ENTRIES, PageRefused } from './limits.js';
+import { bounded, MAX_CHANGES, PageRefused } from './limits.js';
 import { READERS } from './readers/index.js';
 import { openSource } from './source/openSource.js';
 import { assemble } from './timetable/assemble.js';
@@ -33,8 +33,8 @@ export function readPages(texts) {
   // The page with the courses knows best which term they belong to.
   const first = (name) => [...timetables, ...findings].find((found) => found[name])?.[name] ?? null;
   const all = (name) => findings.flatMap((found) => found[name] ?? []);
-  if (all(source).length > MAX_ENTRIES || all('changes').length > MAX_CHANGES) throw new PageRefused('tooMany');
-  const timetable = assemble(applyChanges(all(source), all('changes')), all('bells'));
+  if (all('changes').length > MAX_CHANGES) throw new PageRefused('tooMany');
+  const timetable = assemble(applyChanges(bounded(all(source)), all('changes')), all('bells'));
   const kind = kindOf(timetable, timetables.length > 0);
   return {
     kind,

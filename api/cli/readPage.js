@@ -26,7 +26,11 @@ function verdictOf({ kind, family, signIn, unread }) {
   if (kind === 'empty') return `A timetable with no courses (${family}).`;
   if (signIn) return 'Not a timetable: this is a sign-in page. Sign in, open the timetable and save that page.';
   if (unread.length > 0) return 'No entry could be read. Each needs a name, a weekday, periods and weeks.';
-  return 'Not a timetable. Save the page once the timetable is showing; if it is in a frame, save that frame.';
+  return [
+    'Not a timetable: found no known portal page, complete response or table with course headings.',
+    'Save the page once the timetable is showing; if it is in a frame, save that frame.',
+    'A table of your own needs the columns Name, Weekday, Periods and Weeks.',
+  ].join('\n');
 }
 
 function report(result) {

@@ -6,7 +6,9 @@ import { parseWeeks } from './weeks.js';
 
 // Every repetition is bounded, so that matching stays linear in the length of the text.
 const NUMBER = '(?:\\d{1,2}(?![\\d:])|[一二三四五六七八九十]{1,6})';
-const LIST = `(?<![\\w#:.-])${NUMBER}(?: ?(?:[,~至到]|--?) ?${NUMBER}){0,30}`;
+// A number that goes on from a clock time or a room's name starts no list: `茶室1,4周`.
+const LIST_START = '(?<![\\w#.-]|\\d:)(?!(?<=[室楼馆场房厅教区])\\d{1,2},)';
+const LIST = `${LIST_START}${NUMBER}(?: ?(?:[,~至到]|--?) ?${NUMBER}){0,30}`;
 const DIGITS = '\\d{1,2}(?![\\d:])(?:[,~-]\\d{1,2}(?![\\d:])){0,30}';
 const PARITY = '(?:单双|[单双全]|odd|even)周?';
 const PARITY_AFTER = `(?:[ |]?(?:\\(${PARITY}\\)|${PARITY}(?![\\u4e00-\\u9fa5]))|[单双](?=星期|周))`;

@@ -3,7 +3,10 @@ import { parseHtml } from './parseHtml.js';
 const BLOCKS = new Set('div p li ul ol dl dt dd table tr td th hr h1 h2 h3 h4 h5 h6 section'.split(' '));
 const NOT_TEXT = new Set(['script', 'style', 'select', 'button']);
 
-export const squeeze = (text) => text.replace(/[\s\u200b]+/g, ' ').trim();
+// eslint-disable-next-line no-control-regex -- a page may hold control characters, and no field should.
+const BLANKS = /[\s\x00-\x1f\x7f\u200b]+/g;
+
+export const squeeze = (text) => text && text.replace(BLANKS, ' ').trim();
 
 function collectLines(node, lines) {
   const endBlock = () => {

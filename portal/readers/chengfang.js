@@ -1,7 +1,7 @@
 // 乘方: the page's `kbxx` array, the newer version's responses, and the dates of one week.
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
-import { MAX_ELEMENTS } from '../limits.js';
+import { bounded, MAX_ELEMENTS } from '../limits.js';
 import { field, fieldsInLine, parseJson, recordsIn } from '../source/json.js';
 import { bracketAt } from '../source/script.js';
 import { firstMondayFrom, termOf } from '../timetable/calendar.js';
@@ -30,7 +30,7 @@ function readHtml({ scripts }) {
     const start = /\bkbxx\s{0,9}=\s{0,9}(?=\[)/.exec(script);
     if (!start) continue;
     const items = bracketAt(script, start.index + start[0].length, MAX_ELEMENTS).items.filter(Boolean);
-    return { entries: items.map((text) => recordsIn([parseJson(text)]).map(entryOf)[0] ?? { text }) };
+    return { entries: bounded(items).map((text) => recordsIn([parseJson(text)]).map(entryOf)[0] ?? { text }) };
   }
 }
 

@@ -43,12 +43,12 @@ function scriptEntries(script) {
   const scope = { teachers: '', variables: new Map(), firstWeek };
   const activities = [];
   const unitCount = Number(/unitCount\s{0,9}=\s{0,9}(\d+)/.exec(script)?.[1]);
- const addSlot = (day, unit) => activities.at(-1)?.slots.push({ weekday: day + 1, periods: [unit + 1] });
- const statement = new RegExp(STATEMENT, 'g');
+  const addSlot = (day, unit) => activities.at(-1)?.slots.push({ weekday: day + 1, periods: [unit + 1] });
+  const statement = new RegExp(STATEMENT, 'g');
   for (let match; (match = statement.exec(script));) {
     const [code, day, unit, index, variable, appends, literal] = match;
- if (day) addSlot(Number(day), Number(unit));
- else if (index) addSlot(Math.floor(index / unitCount), index % unitCount);
+    if (day) addSlot(Number(day), Number(unit));
+    else if (index) addSlot(Math.floor(index / unitCount), index % unitCount);
     else if (variable) {
       const before = appends ? (scope.variables.get(variable) ?? '') : '';
       scope.variables.set(variable, (before + stringsIn(literal)[0]).slice(0, MAX_FIELD_LENGTH));
@@ -64,17 +64,24 @@ function scriptEntries(script) {
     .flatMap(({ entry, slots }) => (slots.length > 0 ? slots.map((slot) => ({ ...entry, ...slot })) : [entry]));
 }
 
-const RENDERED_TIME =
-  /^\(([连单双第]?\d(?:[\d周单双-]|\([单双]\)|[ ,](?=[连单双第]?\d{1,2}(?:[ ,周单双-]|\)$)))*)(?:[, ] ?(.*))?\)$/;
+const WEEK_LIST = /^(?:[连单双第]?\d{1,2}(?!\d)(?:-\d{1,2}(?!\d))?周?(?:[单双]|\([单双]\))? ?){1,25}$/;
 
-/** `name(code) (teacher)`, then `(单1-15,room)`. Other universities label each line. */
+/** `(单1-15 18,room)`. Weeks and rooms may both have commas of their own. */
+function renderedTime(line) {
+  const parts = /^\((.*)\)$/.exec(line)?.[1].split(',') ?? [];
+  const firstRoom = parts.findIndex((part) => !WEEK_LIST.test(part));
+  const cut = firstRoom < 0 ? parts.length : firstRoom;
+  return { weeks: parts.slice(0, cut).join(), location: parts.slice(cut).join() };
+}
+
+/** `name(code) (teacher)`, then the time. Other universities label each line. */
 function renderedEntries(cell) {
   const lines = linesOf(cell.element).map((line) => line.slice(0, 200));
   const entries = [];
   let title = '';
   let isNewCourse = true;
   for (const line of lines) {
-    const [, weeks, location] = RENDERED_TIME.exec(line) ?? [];
+    const { weeks, location } = renderedTime(line);
     if (!weeks) title = isNewCourse ? line : `${title} ${line}`;
     else if (location !== CANCELLED) {
       const [, name = title, teacher] = /^(.*(?:\) ?| ))\(([^()]*)\)$/.exec(title) ?? [];

@@ -4,7 +4,7 @@ import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { childElements, findAll, findOne, hasClass, hasTag } from '../html/query.js';
 import { linesOf, textOf } from '../html/text.js';
-import { MAX_FIELD_LENGTH } from '../limits.js';
+import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { entriesOfCell } from '../tables/freeCell.js';
 import { labelledFields } from '../tables/labelledFields.js';
 import { entriesAt } from '../timetable/entries.js';
@@ -97,7 +97,7 @@ const classic = {
     // The full copy may be hidden. The short one names no teacher.
     const full = findAll(cell.element, hasClass('kbcontent')).filter(textOf);
     const copies = full.length > 0 ? full : findAll(cell.element, isContent);
-    return copies.flatMap(splitEntries).flatMap((part) => classicEntries(part, cell));
+    return bounded(copies.flatMap(splitEntries)).flatMap((part) => classicEntries(part, cell));
   },
 };
 

@@ -1,6 +1,6 @@
 // 正方 jwglxt puts a mark for its type after a course's name, in the grid and in the last row's practice courses.
 import { parseWeeks } from '../../domain/notation/weeks.js';
-import { MAX_ENTRIES, MAX_FIELD_LENGTH } from '../limits.js';
+import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
 
@@ -63,7 +63,7 @@ export function practiceEntries(text, legend, timed) {
   const parts = text.split(PRACTICE_TITLE);
   return parts.flatMap((list, index) => {
     if (index === 0 || index % 2 === 1) return [];
-    const items = list.split(/[;；]/, MAX_ENTRIES + 1).filter((item) => !statesNothing(item.trim()));
+    const items = bounded(list.split(/[;；]/)).filter((item) => !statesNothing(item.trim()));
     const entries = items.map((item) => practiceEntry(item.trim(), legend, known));
     return entries.map((entry) => ({ ...entry, type: entry.type ?? typeOfWord(parts[index - 1]) }));
   });

@@ -1,10 +1,10 @@
 // A response may have any shape, so readers take its parts through these.
-import { MAX_FIELD_LENGTH } from '../limits.js';
+import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 
 export const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** The objects in a value that should be a list of them. */
-export const recordsIn = (value) => (Array.isArray(value) ? value.filter(isRecord) : []);
+export const recordsIn = (value) => (Array.isArray(value) ? bounded(value).filter(isRecord) : []);
 
 /** The first of the values that is text or a number, as text. */
 export function field(...values) {

@@ -4,11 +4,21 @@ import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeekday } from '../../domain/notation/weekday.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { squeeze } from '../html/text.js';
-import { budget, MAX_ENTRIES } from '../limits.js';
+import { bounded, budget, MAX_ENTRIES } from '../limits.js';
 import { entriesAt, periodsFrom, statesNothing } from '../timetable/entries.js';
 import { typeOfHeading, typeOfWord } from '../timetable/types.js';
 import { readColumns } from './columns.js';
 import { cellText, headedTables } from './layOut.js';
+
+const NUMBER_FIELDS = /period|week/i;
+const OTHER_DATE = /\d-[A-Z][a-z]{2}\b|\b[A-Z][a-z]{2}-\d|\d\/\d+\/\d/;
+
+/** Spreadsheets turn 3 into 3.0 and the range 1-16 into a date. Only the Chinese form of that date can be undone. */
+const asTyped = (text) => text.replace(/^(\d+)\.0+$/, '$1').replace(/^(\d+)月(\d+)日$/, '$1-$2');
+
+function valueOf(field, cell) {
+  return NUMBER_FIELDS.test(field) ? asTyped(cellText(cell)) : cellText(cell);
+}
 
 function periodsOfRow(row) {
   const periods = parsePeriods(row.periods || row.startPeriod);
@@ -33,6 +43,7 @@ function entriesOfRow(row, text, tableType) {
     text,
   };
   const isMisread =
+    OTHER_DATE.test(`${weeksText} ${row.periods}`) ||
     (!entry.weekday && !statesNothing(row.weekday)) ||
     (entry.weeks.length === 0 && !statesNothing(weeksText)) ||
     (entry.periods.length === 0 && !statesNothing(row.periods));
@@ -59,17 +70,17 @@ function readList({ header: { columns, headings }, slots, firstRow, heading }, c
   const fields = Object.entries(columns);
   const entries = [];
   let course = {};
-  for (const cells of slots.slice(firstRow)) {
+  for (const cells of bounded(slots.slice(firstRow))) {
     const nameCell = cells[columns.name];
     if (nameCell?.columnSpan > 2 || (nameHeading && cellText(nameCell) === nameHeading)) continue;
-    const row = Object.fromEntries(fields.map(([field, column]) => [field, cellText(cells[column])]));
+    const row = Object.fromEntries(fields.map(([field, column]) => [field, valueOf(field, cells[column])]));
     const text = squeeze(Object.values(row).join(' '));
     if (statesNothing(text) || /^(合计|总计|小计|total)/i.test(text)) continue;
     // A row with no name goes on with the course above it.
     if (row.name) course = row;
     else
       Object.assign(row, { name: course.name, type: row.type || course.type, teacher: row.teacher || course.teacher });
-    const found = entriesOfRow(row, text, type);
+    const found = cells.length > 1 ? entriesOfRow(row, text, type) : [{ text }];
     countEntries(found.length);
     entries.push(...found);
   }

@@ -5,7 +5,7 @@ import { halfWidth } from '../../domain/notation/spelling.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { childElements, hasTag } from '../html/query.js';
 import { spacedLinesOf } from '../html/text.js';
-import { MAX_ENTRIES, MAX_FIELD_LENGTH, PageRefused } from '../limits.js';
+import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
 import { labelledFields } from './labelledFields.js';
@@ -30,11 +30,11 @@ function timesOf(line) {
 function linesWithBreaks(element) {
   const lines = [];
   let followsBreak = false;
-  for (const whole of spacedLinesOf(element)) {
+  for (const whole of bounded(spacedLinesOf(element))) {
     const text = whole.slice(0, MAX_FIELD_LENGTH);
     if (!text || SEPARATOR.test(text)) followsBreak = true;
     else if (!COURSE_NATURE.test(text) || lines.length === 0) {
-      if (lines.push({ text, followsBreak, times: timesOf(text) }) > MAX_ENTRIES) throw new PageRefused('tooMany');
+      lines.push({ text, followsBreak, times: timesOf(text) });
       followsBreak = false;
     }
   }

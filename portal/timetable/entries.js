@@ -14,8 +14,10 @@ const HIGHEST_PERIOD = 99;
 export const statesNothing = (text) => NOTHING.test(text ?? '');
 
 /** The periods from one number to another, which responses give as numbers or strings. */
-export const periodsFrom = (first, last) =>
-  Number(first) >= 1 && Number(last) <= HIGHEST_PERIOD ? range(Number(first), Number(last)) : [];
+export function periodsFrom(first, last) {
+  const ends = [Number(first), Number(last)];
+  return ends.every((end) => Number.isInteger(end) && end >= 1 && end <= HIGHEST_PERIOD) ? range(...ends) : [];
+}
 
 /** An entry for each meeting in `timeText`, which takes from `entry` whatever the text leaves out. */
 export function entriesAt(timeText, entry) {

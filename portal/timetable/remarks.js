@@ -1,7 +1,7 @@
 // The footnote under a grid: `name teacher 15-18周;` or `name 第20周 teacher;`, once for each course.
 import { scanTimes } from '../../domain/notation/meetings.js';
 import { linesOf } from '../html/text.js';
-import { MAX_ENTRIES, MAX_FIELD_LENGTH } from '../limits.js';
+import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from './entries.js';
 
 const TITLE = /^(?:(?:备\s?注|注\d?|实践环节|未安排时间课程|无课表课程)\s?[:：]\s?)+/;
@@ -22,13 +22,13 @@ function entryOf(text) {
 
 function entriesOfLine(line) {
   const namesCourses = /^(?:备注[:：]\s?)?(?:未安排时间|无课表)课程/.test(line);
-  const items = line.split(/[;；]/, MAX_ENTRIES + 1).map((item) => item.trim().replace(TITLE, ''));
+  const items = bounded(line.split(/[;；]/)).map((item) => item.trim().replace(TITLE, ''));
   return items
     .filter((item) => !statesNothing(item))
     .map((text) => entryOf(text) ?? { text, ...(namesCourses && { name: text, mayRepeat: true }) });
 }
 
-export const remarkEntries = (lines) => lines.flatMap(entriesOfLine);
+export const remarkEntries = (lines) => bounded(lines).flatMap(entriesOfLine);
 
 /** The same from the lines of a page that start with 注 or 备注 and name some week. */
 export const footnoteEntries = ({ root }) =>

@@ -1,0 +1,53 @@
+import { EAMS } from './eams.js';
+import { dayRow, DAYS, list, row, table } from './markup.js';
+import { OTHER_PRODUCTS } from './otherProducts.js';
+import { QIANGZHI } from './qiangzhi.js';
+import { ZHENGFANG } from './zhengfang.js';
+
+const PLAIN_TABLES = [
+  {
+    title: 'English columns in any order',
+    family: 'table',
+    sources: [
+      list(
+        ['Weeks', 'Course name', 'Day', 'Start period', 'End period', 'Type', 'Room', 'Instructor'],
+        ['2-6 even', 'Optics &amp; <b>Light</b>', 'Thu', '5', '6', 'Computer lab', 'Lab 3', 'Ann Lee'],
+        ['9', 'Survey Camp', '', '', '', 'Practice', 'Hill', 'TBA'],
+        ['1', 'Algebra', 'Someday', '1', '2', '', '', ''],
+      ),
+    ],
+    lines: [
+      '4 5-6|Optics & Light|computer|2,4,6|Lab 3|Ann Lee',
+      '-|Survey Camp|practice|9|Hill|',
+      '?|Algebra Someday 1 2 1',
+    ],
+  },
+  {
+    title: 'tables typed by their headings, with a room for each meeting',
+    family: 'table',
+    sources: [
+      `<h3>理论课</h3>${list(['课程', '上课时间', '上课地点'], ['光学', '周一第1-2节{1-2周};周三第3节{3周}', '光1;光2'], ['合计', '', ''])}
+       <h3>上机安排</h3>${list(['课程', '星期', '节次', '起始周', '结束周', '单双周'], ['光学', '五', '7', '1', '4', '双'])}`,
+    ],
+    lines: ['1 1-2|光学|theory|1-2|光1|', '3 3|光学|theory|3|光2|', '5 7|光学|computer|2,4||'],
+  },
+  {
+    title: 'a week grid of no known product',
+    family: 'table',
+    sources: [
+      table(
+        '',
+        row('', ...DAYS),
+        dayRow('1-2节', {
+          1: '制图<br>图楼1<br>甲一<br>1-2周<br><br>测量<br>(实验)<br>第3周<br>乙二',
+          2: '力学 1-4周(双) 丙三 力楼2',
+          3: '班会',
+        }),
+      ),
+    ],
+    lines: ['1 1-2|制图|theory|1-2|图楼1|甲一', '1 1-2|测量|lab|3||乙二', '2 1-2|力学|theory|2,4|力楼2|丙三', '?|班会'],
+  },
+];
+
+/** Made-up pages in each product's manner: `{ title, family, sources, lines, facts? }`. */
+export const CASES = [...ZHENGFANG, ...QIANGZHI, ...EAMS, ...OTHER_PRODUCTS, ...PLAIN_TABLES];
