@@ -188,6 +188,8 @@ test('an offering is previewed, added, switched for another and removed', async 
   await button(page, 'View or remove').click();
   await button(page, 'Remove from timetable').click();
   await expect.poll(musicDays).toEqual([]);
+  await page.getByText('Removed from your timetable').locator('..').getByText('Undo').click();
+  await expect.poll(musicDays).toEqual([4]);
 });
 
 test('a course in the timetable is offered for review until it is passed over', async ({ page }) => {

@@ -35,7 +35,7 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
               {elective.name}
             </AppText>
             <AppText variant="caption" color="muted" numberOfLines={1} grow>
-              {elective.altName}
+              {elective.altName || elective.code}
             </AppText>
           </Row>
           <AppText variant="caption" color="muted" numberOfLines={1} style={styles.besideBookmark}>

@@ -32,13 +32,9 @@ export function FilterSheet({ total, onClose }) {
     value: filters[name] ?? whenOff,
     onChange: (value) => setFilter(name, value),
   });
-  const several = (name, choices) =>
+  const several = (name, choices, labelOf = (value) => CHOICE_LABELS[name](t, value)) =>
     choices.length > 0 && (
-      <ChoiceField
-        multiple
-        {...field(name, [])}
-        options={choices.map((value) => ({ value, label: CHOICE_LABELS[name](t, value) }))}
-      />
+      <ChoiceField multiple {...field(name, [])} options={choices.map((value) => ({ value, label: labelOf(value) }))} />
     );
   const toggle = (name, label) => (
     <Chip label={label} selected={Boolean(filters[name])} onPress={() => setFilter(name, !filters[name])} />
@@ -77,7 +73,7 @@ export function FilterSheet({ total, onClose }) {
       )}
       {several('weekday', WEEKDAYS)}
       {several('timeOfDay', TIMES_OF_DAY)}
-      {several('credit', facets.credit)}
+      {several('credit', facets.credit, String)}
       <FacetField {...field('category', [])} facets={facets.category} />
       <FacetField {...field('department', [])} facets={facets.department} />
     </Sheet>

@@ -91,7 +91,8 @@ export const ResultList = memo(function ResultList({
         </View>
       }
       initialNumToRender={6}
-      windowSize={5}
+      // Fewer rows are kept ready while searching, since every keystroke redraws them.
+      windowSize={query.q ? 3 : 7}
       updateCellsBatchingPeriod={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
