@@ -35,11 +35,16 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
               {elective.name}
             </AppText>
             <AppText variant="caption" color="muted" numberOfLines={1} grow>
-              {elective.altName || elective.code}
+              {elective.altName}
             </AppText>
           </Row>
           <AppText variant="caption" color="muted" numberOfLines={1} style={styles.besideBookmark}>
-            {joinFacts(formatCredit(t, elective), formatAssessment(t, elective, summary), formatList(t, teachers))}
+            {joinFacts(
+              !elective.altName && elective.code,
+              formatCredit(t, elective),
+              formatAssessment(t, elective, summary),
+              formatList(t, teachers),
+            )}
           </AppText>
         </Column>
         {isRated && (

@@ -92,7 +92,7 @@ export const ResultList = memo(function ResultList({
       }
       initialNumToRender={6}
       // Fewer rows are kept ready while searching, since every keystroke redraws them.
-      windowSize={query.q ? 3 : 7}
+      windowSize={query.q ? 3 : 5}
       updateCellsBatchingPeriod={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
