@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import iconv from 'iconv-lite';
 import { KINGOSOFT_TABLE, PRODUCTS, qiangzhiTable, THE_CLASS } from './portal/products.js';
 import { SIGN_IN_FORM } from './portal/standIn.js';
 import { test } from './portal/webView.js';
@@ -72,6 +73,18 @@ for (const signInApart of [false, true]) {
     await expectTheClass(view);
   });
 }
+
+test('a GBK answer that declares no charset is read too', async ({ openPortal }) => {
+  const { home, routes } = PRODUCTS.Qiangzhi;
+  const undeclared = (response) =>
+    response.writeHead(200, { 'Content-Type': 'text/html' }).end(iconv.encode(qiangzhiTable(), 'gbk'));
+  const view = await openPortal({
+    home,
+    routes: { ...routes, 'GET /jsxsd/xskb/xskb_list.do': () => undeclared, 'GET /jsxsd/syjx/toXskb.do': null },
+  });
+  await view.signIn();
+  await expectTheClass(view);
+});
 
 test('a portal that stops answering is named', async ({ openPortal }) => {
   const view = await openPortal(zhengfangWith({ [TIMETABLE]: () => () => {} }), { requestMs: 1500 });

@@ -32,18 +32,24 @@ async function readCapped(response, maxBytes) {
   return new Blob(chunks);
 }
 
-const readBlob = (blob, method) =>
+const readBlob = (blob, method, charset) =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result);
     reader.onerror = reject;
-    reader[method](blob);
+    reader[method](blob, charset);
   });
 
-/** The app decodes `base64`, GBK or not. Routes read only ids from `text`, and those are ASCII in any charset. */
+/**
+ * The browser decodes what declares its charset, as it does for the portal's own pages, and far faster than the app.
+ * The rest goes as `base64`. Routes read only ids from its `text`, and those are ASCII in any charset.
+ */
 async function answerFrom(response, blob) {
-  const text = await readBlob(blob, 'readAsText');
-  const answer = { url: response.url, text, base64: (await readBlob(blob, 'readAsDataURL')).split(',')[1] ?? '' };
+  const type = response.headers.get('Content-Type') ?? '';
+  const charset = /charset="?([\w-]+)/i.exec(type)?.[1] ?? (/json/i.test(type) ? 'utf-8' : undefined);
+  const text = await readBlob(blob, 'readAsText', charset);
+  const page = charset ? { html: text } : { base64: (await readBlob(blob, 'readAsDataURL')).split(',')[1] ?? '' };
+  const answer = { url: response.url, text, ...page };
   try {
     return { ...answer, json: JSON.parse(text) };
   } catch {
