@@ -14,7 +14,9 @@ const PARITY = '(?:单双|[单双全]|odd|even)周?';
 const PARITY_AFTER = `(?:[ |]?(?:\\(${PARITY}\\)|${PARITY}(?![\\u4e00-\\u9fa5]))|[单双](?=星期|周))`;
 const WEEK_UNIT = `(?: ?周(?![一二三四五六日天])(?:\\)(?=[单双]))?上?${PARITY_AFTER}?|\\([单双全]?周\\)| ?[单双]周| ?周(?=周))`;
 const WEEK_RANGE = `(?:[单双]周?)?(?:第 ?)?(?:${NUMBER}周[-~至]第?)?${LIST}(?:\\([单双]\\)(?:,?${LIST}|,${LIST}\\([单双]\\))?){0,12}`;
-const WEEKS = `${WEEK_RANGE}${WEEK_UNIT}(?:,(?=[^;]{1,60}?周)${WEEK_RANGE}${WEEK_UNIT}){0,30}`;
+// `生产实习(2周)` says how long a course lasts, and not when.
+const NOT_A_DURATION = '(?!(?<=[\\u4e00-\\u9fa5]\\(共?)(?<![节一二三四五六日]\\()\\d{1,2}周\\))';
+const WEEKS = `${NOT_A_DURATION}${WEEK_RANGE}${WEEK_UNIT}(?:,(?=[^;]{1,60}?周)${WEEK_RANGE}${WEEK_UNIT}){0,30}`;
 const ENGLISH_WEEKS = `\\b(?:weeks?|wks?)[ :.]{0,2}${DIGITS}${PARITY_AFTER}?`;
 const PERIODS = `(?:第 ?)?(?:${NUMBER}节[-~至]第?)?(?:${LIST}|(?:[01]\\d){2,6}) ?[大小]?节(?!/周)(?:连续\\d节)?`;
 const ENGLISH_PERIODS = `\\b(?:periods?|p)[ :.]{0,2}${DIGITS}`;

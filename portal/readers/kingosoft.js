@@ -25,7 +25,7 @@ function readHtml(page) {
   const grid = gridsHolding(page, isDayCell)[0] ?? weekGrids(page)[0];
   if (!grid) return courseLists(page).some((list) => list.isTimed) && { entries: timedEntries(page) };
   const entries = grid.cells.flatMap((cell) => entriesOfCell(cell, rolesOf)).map(withRoomType);
-  return { entries: [...entries, ...footnoteEntries(page), ...timedEntries(page)], bells: grid.bells };
+  return { entries: [...entries, ...footnoteEntries(page, grid), ...timedEntries(page)], bells: grid.bells };
 }
 
 export const kingosoft = { family: 'kingosoft', readHtml };

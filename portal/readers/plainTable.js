@@ -11,7 +11,8 @@ function readHtml(page) {
   // A list beside a grid says all that the grid does, in clearer columns.
   if (grid && !listed.some((entry) => entry.weekday)) {
     const entries = grid.cells.flatMap((cell) => entriesOfCell(cell));
-    if (entries.length > 0) return { entries: [...entries, ...footnoteEntries(page), ...listed], bells: grid.bells };
+    if (entries.length > 0)
+      return { entries: [...entries, ...footnoteEntries(page, grid), ...listed], bells: grid.bells };
   }
   return courseLists(page).some((list) => list.isTimed) && { entries: listed, bells: grid?.bells };
 }

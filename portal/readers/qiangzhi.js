@@ -21,7 +21,7 @@ function readSkin(page, { isUsedBy, holdsEntries, entriesOf }) {
   const [grid] = isUsedBy(page.text) ? gridsHolding(page, holdsEntries) : [];
   if (!grid) return null;
   // The single-page skin puts its remarks under the table.
-  const remarks = grid.notes.length > 0 ? remarkEntries(grid.notes.flatMap(linesOf)) : footnoteEntries(page);
+  const remarks = grid.notes.length > 0 ? remarkEntries(grid.notes.flatMap(linesOf)) : footnoteEntries(page, grid);
   return { entries: [...grid.cells.flatMap(entriesOf), ...remarks, ...otherCourses(page)], bells: grid.bells };
 }
 

@@ -27,6 +27,8 @@ function namedCourse(title = '') {
   return { name, type };
 }
 
+const startsName = (child) => typeof child === 'string' && /^\s*[\w\u4e00-\u9fa5]/.test(child);
+
 const isWeeks = (child) => child.attributes?.title?.includes('周次');
 
 /** A run of dashes stands between entries. Where it is missing, a name after a time starts the next one. */
@@ -41,8 +43,7 @@ function splitEntries({ children }) {
   children.forEach((child, index) => {
     const [first, ...others] = typeof child === 'string' ? child.split(/-{5,}/) : [child];
     const followsGap = children[index - 1]?.tag === 'br' && children[index - 2]?.tag === 'br';
-    if (hasWeeks && followsGap && index < lastWeeks && /^\s*[\w\u4e00-\u9fa5]/.test(first.tag ? '' : first))
-      startPart(first);
+    if (hasWeeks && followsGap && index < lastWeeks && startsName(first)) startPart(first);
     else parts.at(-1).children.push(first);
     hasWeeks ||= isWeeks(child);
     others.forEach(startPart);
@@ -106,7 +107,8 @@ const weekly = {
   holdsEntries: (cell) => hasClass('qz-weeklyTable-td')(cell) || findOne(cell, hasClass('courselists')),
   entriesOf: ({ element, weekday, periods }) =>
     findAll(element, hasClass('courselists-item')).flatMap((item) => {
-      const details = findAll(item, hasTag('span')).map(textOf).join(';');
+      const spans = findAll(item, hasTag('span'));
+      const details = (spans.length > 0 ? spans.map(textOf) : linesOf(item)).join(';');
       const { time = '', location, teacher } = labelledFields(details);
       const course = namedCourse(textOf(findOne(item, hasClass('qz-hasCourse-title'))));
       return entriesAt(time, { ...course, weekday, periods, location, teacher, text: textOf(item) });

@@ -1,9 +1,9 @@
 // 正方's ASP.NET portal: a grid whose cells list name, time, teacher and room, and tables of courses with no time.
+import { findOne, isNamed, selectedOption } from '../html/query.js';
+import { linesOf, textOf } from '../html/text.js';
 import { otherCourses } from '../tables/courseList.js';
 import { entriesOfCell, rolesByLook } from '../tables/freeCell.js';
 import { gridsHolding, weekGrids } from '../tables/weekGrid.js';
-import { findOne, isNamed, selectedOption } from '../html/query.js';
-import { linesOf, textOf } from '../html/text.js';
 import { termOfYear } from '../timetable/calendar.js';
 
 const EXAM = /^20\d\d[年-]\d|^第\d+周.{0,6}[(（]20\d\d/;

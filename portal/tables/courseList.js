@@ -10,6 +10,7 @@ import { typeOfHeading, typeOfWord } from '../timetable/types.js';
 import { readColumns } from './columns.js';
 import { cellText, headedTables } from './layOut.js';
 
+const COURSE_FIELDS = ['name', 'type', 'teacher'];
 const NUMBER_FIELDS = /period|week/i;
 const OTHER_DATE = /\d-[A-Z][a-z]{2}\b|\b[A-Z][a-z]{2}-\d|\d\/\d+\/\d/;
 
@@ -75,21 +76,20 @@ function readList({ header: { columns, headings }, slots, firstRow, heading }, c
     if (nameCell?.columnSpan > 2 || (nameHeading && cellText(nameCell) === nameHeading)) continue;
     const row = Object.fromEntries(fields.map(([field, column]) => [field, valueOf(field, cells[column])]));
     const text = squeeze(Object.values(row).join(' '));
-    if (statesNothing(text) || /^(合计|总计|小计|total)/i.test(text)) continue;
+    if (statesNothing(text) || /^(?:[合总小]计|total)[:：]?$/i.test(row.name)) continue;
     // A row with no name goes on with the course above it.
     if (row.name) course = row;
-    else
-      Object.assign(row, { name: course.name, type: row.type || course.type, teacher: row.teacher || course.teacher });
+    else for (const field of COURSE_FIELDS) row[field] ||= course[field];
     const found = cells.length > 1 ? entriesOfRow(row, text, type) : [{ text }];
     countEntries(found.length);
     entries.push(...found);
   }
   const isTimed = ['weekday', 'time', 'weeks', 'startWeek'].some((field) => field in columns);
-  return { entries, headings, heading, isTimed };
+  return { entries, headings, isTimed };
 }
 
 /**
- * The page's course lists, as `{ entries, headings, heading, isTimed }`. A list that is not timed has no column for when
+ * The page's course lists, as `{ entries, headings, isTimed }`. A list that is not timed has no column for when
  * a course meets: it may be a list of grades.
  */
 export function courseLists(page) {

@@ -17,6 +17,7 @@ const ONLY_WEEKS = /^(?:周[次数][:：]|\d节\/[单双]?周(?=\())[\d,，\-单
 const SEPARATOR = /^[-—_=]{3,}$/;
 const COURSE_NATURE = /^(?:.{0,6}(?:[必选辅重]修|[任限公通必]选)课?|课外|[(（][调换停补]\d*[)）])$/;
 const TYPE_LINE = /^[(（[【]?(?:理论|讲课|实验|上机|实践)课?(?:学时)?[)）\]】]?$/;
+const PERIODS_LINE = /^[[(（第]{0,2}\d[\d,，-]*节[\])）]?$/;
 const ROOM = /\d|[楼馆场室厅房区]|平台|线上|网[络课]|中心|\b(?:room|lab|hall)\b/i;
 const CLASS_GROUP = /\d班|班$|\d人[)）]?$|^[\w.-]{9,}$/;
 
@@ -85,12 +86,23 @@ const wordsOf = (text = '') =>
     .split(/[\s◇;；]+/)
     .filter(Boolean);
 
-/**
- * The entries of a week grid's cell. `rolesOf(above, below)` gives `{ teacher, location }` from the lines around the
- * time, the name apart. Text with no time in it comes back as one entry that cannot be read.
- */
-export function entriesOfCell({ element, ...place }, rolesOf = rolesByLook) {
-  return boxesOf(element).flatMap((lines) => entriesOfLines(lines, place, rolesOf));
+/** Parts a block's lines into the name, the type, the periods, and the other lines above and below the time. */
+function partsOf({ times, above, below }) {
+  const beside = wordsOf(times[0].before);
+  const [title, ...rest] = above.length > 0 ? [...above, beside.join(' ')].filter(Boolean) : beside;
+  const [typeLine, periodsLine] = [TYPE_LINE, PERIODS_LINE].map((kind) =>
+    [...rest, ...below].find((line) => kind.test(line)),
+  );
+  const isOther = (line) => line !== typeLine && line !== periodsLine;
+  return {
+    course: title && {
+      name: labelledFields(title).name ?? title,
+      type: typeOfWord(typeLine),
+      above: rest.filter(isOther),
+    },
+    ownPeriods: periodsLine && parsePeriods(periodsLine),
+    below: below.filter(isOther),
+  };
 }
 
 function entriesOfLines(lines, place, rolesOf) {
@@ -99,26 +111,26 @@ function entriesOfLines(lines, place, rolesOf) {
     const [name, ...others] = lines.map((line) => line.text);
     return statesNothing(name) ? [] : [{ name, ...place, ...rolesByLook(others), text: [name, ...others].join(' ') }];
   }
-  let course;
-  return blocks.flatMap(({ times, above, below, text }) => {
-    const beside = wordsOf(times[0].before);
-    const [name, ...others] = above.length > 0 ? [...above, beside.join(' ')].filter(Boolean) : beside;
-    const typeLine = [...others, ...below].find((line) => TYPE_LINE.test(line));
-    const isDetail = (line) => line !== typeLine;
+  let course = { above: [] };
+  return blocks.flatMap((block) => {
+    const parts = partsOf(block);
     // A time with no name above it is a further meeting of the course before.
-    if (name) course = { name: labelledFields(name).name ?? name, type: typeOfWord(typeLine), others };
-    const periodsLine = [...others, ...below].find((line) => /^[[(（第]{0,2}\d[\d,，-]*节[\])）]?$/.test(line));
-    return times.map(({ weekday = place.weekday, periods, weeks, after }) => ({
-      name: course?.name,
-      type: course?.type,
-      ...rolesOf(
-        (course?.others ?? []).filter((line) => isDetail(line) && line !== periodsLine),
-        [...wordsOf(after), ...below].filter((line) => isDetail(line) && line !== periodsLine),
-      ),
+    course = parts.course || course;
+    return block.times.map(({ weekday = place.weekday, periods, weeks, after }) => ({
+      name: course.name,
+      type: course.type,
+      ...rolesOf(course.above, [...wordsOf(after), ...parts.below]),
       weekday,
-      periods: periods ?? (periodsLine ? parsePeriods(periodsLine) : place.periods),
+      periods: periods ?? parts.ownPeriods ?? place.periods,
       weeks,
-      text,
+      text: block.text,
     }));
   });
 }
+
+/**
+ * The entries of a week grid's cell. `rolesOf(above, below)` gives `{ teacher, location }` from the lines around the
+ * time, the name apart. Text with no time in it comes back as one entry, which has weeks only if the cell does.
+ */
+export const entriesOfCell = ({ element, ...place }, rolesOf = rolesByLook) =>
+  boxesOf(element).flatMap((lines) => entriesOfLines(lines, place, rolesOf));

@@ -30,6 +30,8 @@ function entriesOfLine(line) {
 
 export const remarkEntries = (lines) => bounded(lines).flatMap(entriesOfLine);
 
-/** The same from the lines of a page that start with 注 or 备注 and name some week. */
-export const footnoteEntries = ({ root }) =>
-  remarkEntries(linesOf(root).filter((line) => /^备?注\s?\d?\s?[:：]/.test(line) && /\d\)?[单双]?周/.test(line)));
+/** The same for a grid with no row of remarks as such: lines across its days, or after 注, that name some week. */
+export function footnoteEntries({ root }, { notes }) {
+  const footnotes = linesOf(root).filter((line) => /^备?注\s?\d?\s?[:：]/.test(line));
+  return remarkEntries([...notes.flatMap(linesOf), ...footnotes].filter((line) => /\d\)?[单双]?周/.test(line)));
+}

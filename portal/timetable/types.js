@@ -7,7 +7,7 @@ const IN_NAME = [
 const AS_WORD = [
   ['computer', /上机|机房|computer/i],
   ['lab', /实验|\blab|experiment/i],
-  ['practice', /实践|实习|实训|设计|practi[cs]|design/i],
+  ['practice', /实践|实习|实训|(?:^|课程|毕业)设计|practi[cs]/i],
   ['theory', /理论|讲课|讲授|授课|theory|lecture/i],
 ];
 const IN_ROOM = [

@@ -12,13 +12,13 @@ const PLAIN_TABLES = [
       list(
         ['Weeks', 'Course name', 'Day', 'Start period', 'End period', 'Type', 'Room', 'Instructor'],
         ['2-6 even', 'Optics &amp; <b>Light</b>', 'Thu', '5', '6', 'Computer lab', 'Lab 3', 'Ann Lee'],
-        ['9', 'Survey Camp', '', '', '', 'Practice', 'Hill', 'TBA'],
+        ['9', 'Total Survey', '', '', '', 'Practice', 'Hill', 'TBA'],
         ['1', 'Algebra', 'Someday', '1', '2', '', '', ''],
       ),
     ],
     lines: [
       '4 5-6|Optics & Light|computer|2,4,6|Lab 3|Ann Lee',
-      '-|Survey Camp|practice|9|Hill|',
+      '-|Total Survey|practice|9|Hill|',
       '?|Algebra Someday 1 2 1',
     ],
   },
@@ -43,9 +43,16 @@ const PLAIN_TABLES = [
           2: '力学 1-4周(双) 丙三 力楼2',
           3: '班会',
         }),
+        row('备注', '<td colspan="7">测量实习(2周) 周一平 17-18周</td>'),
       ),
     ],
-    lines: ['1 1-2|制图|theory|1-2|图楼1|甲一', '1 1-2|测量|lab|3||乙二', '2 1-2|力学|theory|2,4|力楼2|丙三', '?|班会'],
+    lines: [
+      '1 1-2|制图|theory|1-2|图楼1|甲一',
+      '1 1-2|测量|lab|3||乙二',
+      '2 1-2|力学|theory|2,4|力楼2|丙三',
+      '-|测量实习(2周)|practice|17-18||周一平',
+      '?|班会',
+    ],
   },
 ];
 
