@@ -1,5 +1,4 @@
 // Portals and people write one notation with many characters. The grammars here see only one of each.
-import { range } from '../timetable/numbers.js';
 
 const CHINESE_DIGITS = '一二三四五六七八九';
 const LOOK_ALIKES = { '、': ',', '【': '[', '】': ']', '〔': '[', '〕': ']', '〜': '~' };
@@ -33,9 +32,20 @@ export const plainNotation = (text) =>
     .replace(/[一二三四五六七八九十]+/g, (run) => chineseNumbers(run).join())
     .replace(/(\d) ?[周节]? ?(?:-{1,2}|[~至到]|to) ?第? ?(?=\d)/g, '$1-');
 
-/** The numbers from 1 up that `3`, `1-4` or `01-02-03` covers, or null if it runs backwards or past `highest`. */
-export function expandRange(text, highest) {
-  const ends = text.split('-').map(Number);
-  const [first, last] = [ends[0], ends.at(-1)];
-  return first <= last && last <= highest ? range(Math.max(first, 1), last) : null;
+/**
+ * The numbers from 1 up that spans cover, ascending. A span is `{ text, parity? }`, with text such as `3`, `1-4` or
+ * `01-02-03`. Empty if any runs backwards or past `highest`.
+ */
+export function numbersIn(spans, highest) {
+  const covered = new Array(highest + 1).fill(false);
+  for (const { text, parity } of spans) {
+    const first = parseInt(text, 10);
+    const last = Number(text.slice(text.lastIndexOf('-') + 1));
+    if (first > last || last > highest) return [];
+    for (let number = first; number <= last; number++)
+      covered[number] ||= parity === undefined || number % 2 === parity;
+  }
+  const numbers = [];
+  for (let number = 1; number <= highest; number++) if (covered[number]) numbers.push(number);
+  return numbers;
 }

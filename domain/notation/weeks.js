@@ -1,5 +1,4 @@
-import { ascending } from '../timetable/numbers.js';
-import { expandRange, plainNotation } from './spelling.js';
+import { numbersIn, plainNotation } from './spelling.js';
 
 const WEEKS_IN_A_YEAR = 53;
 // Periods, counts such as 共9周, and words for "every week" stand among the weeks without being any.
@@ -47,13 +46,7 @@ export function parseWeeks(text) {
     .replace(NOT_WEEKS, ' ')
     .replace(/ (?=[单双]周?\d)/g, ',')
     .match(TOKEN);
-  const weeks = new Set();
-  for (const { text: span, parity } of rangesOf(tokens ?? [])) {
-    const covered = expandRange(span, WEEKS_IN_A_YEAR);
-    if (!covered) return [];
-    for (const week of covered) if (parity === undefined || week % 2 === parity) weeks.add(week);
-  }
-  return ascending(weeks);
+  return numbersIn(rangesOf(tokens ?? []), WEEKS_IN_A_YEAR);
 }
 
 /** The weeks that a string of 0s and 1s marks, where its first character stands for `firstWeek`. */

@@ -1,3 +1,4 @@
+import { decodeHTML } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import { budget, MAX_DEPTH, MAX_ELEMENTS, MAX_TABLE_DEPTH, PageRefused } from '../limits.js';
 
@@ -33,7 +34,7 @@ export function parseHtml(html) {
     return table.rows.at(-1);
   }
 
-  const parser = new Parser({
+  const handlers = {
     onopentag(tag, attributes) {
       countElement();
       const element = { tag, attributes, children: [], holdsTable: false };
@@ -48,18 +49,20 @@ export function parseHtml(html) {
       parent.children.push(element);
       if (open.push(element) > MAX_DEPTH) throw new PageRefused('tooDeep');
     },
-    ontext(text) {
+    ontext(raw) {
       const { tag, children } = open[open.length - 1];
+      const isShown = !NOT_SHOWN.has(tag);
+      const text = isShown && raw.includes('&') ? decodeHTML(raw) : raw;
       const last = children.length - 1;
-      // An entity arrives as text of its own.
-      if (typeof children[last] === 'string') children[last] += text;
+      if (last >= 0 && typeof children[last] === 'string') children[last] += text;
       else children.push(text);
-      if (!NOT_SHOWN.has(tag) && text.trim()) lastText = children[children.length - 1];
+      if (isShown && text.trim()) lastText = text;
     },
     onclosetag() {
       if (open.length > 1 && open.pop().tag === 'table') openTables.pop();
     },
-  });
-  parser.end(html);
+  };
+  // The parser is much faster when it need not look for entities, and the attributes that are read have none.
+  new Parser(handlers, { decodeEntities: false }).end(html);
   return { root, tables, scripts: scripts.map((script) => script.children.join('')) };
 }

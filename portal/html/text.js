@@ -11,6 +11,7 @@ export const squeeze = (text) => text && text.replace(BLANKS, ' ').trim();
 function collectLines(node, lines) {
   const endBlock = () => {
     if (lines[lines.length - 1].trim()) lines.push('');
+    else lines[lines.length - 1] = '';
   };
   for (const child of node.children) {
     if (typeof child === 'string') lines[lines.length - 1] += child;

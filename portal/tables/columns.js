@@ -43,12 +43,13 @@ const PATTERNS = Object.entries(HEADINGS).flatMap(([field, patterns]) =>
 );
 const LONGEST_HEADING = 40;
 
-const headingOf = (cell) =>
-  cellText(cell).length > LONGEST_HEADING
-    ? ''
-    : halfWidth(cellText(cell))
-        .toLowerCase()
-        .replace(/\[[^\]]*\]|\([^)]*\)|[\s_*:]/g, '');
+function headingOf(cell) {
+  const text = cellText(cell);
+  if (!text || text.length > LONGEST_HEADING) return '';
+  return halfWidth(text)
+    .toLowerCase()
+    .replace(/\[[^\]]*\]|\([^)]*\)|[\s_*:]/g, '');
+}
 
 /** `{ columns, headings }` for a row that heads a list of courses, where `columns` maps a field to its index. */
 export function readColumns(cells) {

@@ -9,6 +9,7 @@ import { entriesAt, periodsFrom, statesNothing } from '../timetable/entries.js';
 import { typeOfHeading, typeOfWord } from '../timetable/types.js';
 import { readColumns } from './columns.js';
 import { cellText, headedTables } from './layOut.js';
+import { weekGrids } from './weekGrid.js';
 
 const COURSE_FIELDS = ['name', 'type', 'teacher'];
 const NUMBER_FIELDS = /period|week/i;
@@ -93,8 +94,11 @@ function readList({ header: { columns, headings }, slots, firstRow, heading }, c
  * a course meets: it may be a list of grades.
  */
 export function courseLists(page) {
+  if (page.lists) return page.lists;
   const countEntries = budget(MAX_ENTRIES, 'tooMany');
-  page.lists ??= headedTables(page.tables, readColumns).map((table) => readList(table, countEntries));
+  const grids = new Set(weekGrids(page).map((grid) => grid.element));
+  const others = page.tables.filter((table) => !grids.has(table.element));
+  page.lists = headedTables(others, readColumns).map((table) => readList(table, countEntries));
   return page.lists;
 }
 

@@ -3,7 +3,7 @@ import { scanTimes } from '../../domain/notation/meetings.js';
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { halfWidth } from '../../domain/notation/spelling.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
-import { childElements, hasTag } from '../html/query.js';
+import { hasTag } from '../html/query.js';
 import { spacedLinesOf } from '../html/text.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
@@ -44,11 +44,14 @@ function linesWithBreaks(element) {
 
 /** The lines of each of a cell's boxes, where every box holds whole entries. Else all the lines as one box. */
 function boxesOf(element) {
-  const lines = linesWithBreaks(element);
-  const children = childElements(element).filter(hasTag('div'));
-  const boxes = children.length > 1 ? children.map(linesWithBreaks).filter((box) => box.length > 0) : [];
-  const areWhole = boxes.every((box) => box.length > 1 && box.some((line) => line.times.length > 0));
-  return areWhole && boxes.flat().length === lines.length ? boxes : [lines];
+  const children = element.children.filter((child) =>
+    typeof child === 'string' ? child.trim() : child.children.length > 0,
+  );
+  if (children.length > 1 && children.every(hasTag('div'))) {
+    const boxes = children.map(linesWithBreaks).filter((box) => box.length > 0);
+    if (boxes.every((box) => box.length > 1 && box.some((line) => line.times.length > 0))) return boxes;
+  }
+  return [linesWithBreaks(element)];
 }
 
 /** An entry starts after a break, or else as many lines before its time as the cell's first entry does. */

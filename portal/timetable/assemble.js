@@ -10,14 +10,17 @@ import { mergeUnscheduled } from './unscheduled.js';
 
 const LONGEST_UNREAD = 300;
 
-const tidied = ({ name, type, periods = [], weeks = [], location, teacher, ...rest }) => ({
-  ...rest,
-  name: tidyName(name),
-  type: type ?? null,
-  periods,
-  weeks,
-  location: tidyLocation(location),
-  teachers: tidyTeachers(teacher),
+const tidied = (entry) => ({
+  name: tidyName(entry.name),
+  type: entry.type ?? null,
+  weekday: entry.weekday,
+  periods: entry.periods ?? [],
+  weeks: entry.weeks ?? [],
+  location: tidyLocation(entry.location),
+  teachers: tidyTeachers(entry.teacher),
+  clock: entry.clock,
+  mayRepeat: entry.mayRepeat,
+  text: entry.text,
 });
 
 /** Gives periods to the entries that have only clock times, from the portal's bells or else by their order. */

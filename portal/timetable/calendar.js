@@ -20,7 +20,7 @@ export const termNamedIn = (text) => termOf(TERM_NAME.exec(text)?.[0]);
 
 /** The term that a page names in its text, else the one chosen in a selector. */
 export function termOfPage(page) {
-  const named = page.text.includes('学年') && termNamedIn(textOf(page.root));
+  const named = TERM_NAME.test(page.text) && termNamedIn(textOf(page.root));
   if (named) return named;
   const chosen = findAll(page.root, hasTag('select')).map((select) => termOf(textOf(selectedOption(select))));
   return chosen.find(Boolean) ?? null;

@@ -73,7 +73,7 @@ function piecesOfWeek(entries, week) {
 }
 
 function piecesOf(entries) {
-  if (overlap(entries)) {
+  if (entries.length > 1 && overlap(entries)) {
     return ascending(entries.flatMap((entry) => entry.weeks)).flatMap((week) => piecesOfWeek(entries, week));
   }
   return entries.flatMap((entry) =>
