@@ -2,22 +2,28 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { createElectiveIndex, setSummary } from '../../domain/electives/electiveIndex.js';
 import { NO_REVIEWS } from '../../domain/electives/ratings.js';
+import { oncePer } from './jsonList.js';
 import { readRevisions, startEpoch } from './revisions.js';
 import { searchKeysOf } from './searchKeys.js';
 import { readElectives } from './store.js';
 
-const UNRATED = { summary: NO_REVIEWS, revision: 0 };
+const UNRATED = { summary: NO_REVIEWS, revision: 0, votesRevision: 0 };
+
+const ratingsChangedAfter = (db, revision) =>
+  db('ratings')
+    .where('revision', '>', revision)
+    .unionAll(db('ratings').where('votesRevision', '>', revision));
 
 /**
  * This process's copy of the catalogue and its ratings. It is never stale, whichever process wrote: a request waits
  * for a look at the database's revisions that began after the request arrived, and only what changed is read again.
  */
-export class CatalogueMirror {
+class CatalogueMirror {
   /** What the copy holds; a new object after each change. The numbers are -1 until it is first read. */
   revisions = { epoch: null, catalogue: -1, ratings: -1 };
   /** Stored electives by id, each with its `searchKeys`. An entry is replaced, never changed. */
   electives = new Map();
-  /** `{ summary, revision }` by elective id, replaced likewise. */
+  /** `{ summary, revision, votesRevision }` by elective id, replaced likewise. */
   ratings = new Map();
   /** What searchElectives searches. A change to the catalogue makes a new one. */
   index;
@@ -52,7 +58,7 @@ export class CatalogueMirror {
     const latest = await readRevisions(this.#db);
     if (isDeepStrictEqual(latest, held)) return;
     const electives = latest.catalogue > held.catalogue && (await readElectives(this.#db, { after: held.catalogue }));
-    const ratings = latest.ratings > held.ratings && (await this.#db('ratings').where('revision', '>', held.ratings));
+    const ratings = latest.ratings > held.ratings && (await ratingsChangedAfter(this.#db, held.ratings));
     // Nothing waits from here on, so no request sees half a change.
     if (electives) this.#takeElectives(electives);
     if (ratings) this.#takeRatings(ratings);
@@ -67,9 +73,12 @@ export class CatalogueMirror {
   }
 
   #takeRatings(changed) {
-    for (const { electiveId, revision, votesRevision: _votes, ...summary } of changed) {
-      this.ratings.set(electiveId, { summary, revision });
+    for (const { electiveId, revision, votesRevision, ...summary } of changed) {
+      this.ratings.set(electiveId, { summary, revision, votesRevision });
       setSummary(this.index, electiveId, summary);
     }
   }
 }
+
+/** The one mirror of an app, from the context that all its routes are given. */
+export const mirrorOf = oncePer(({ db, campus }) => new CatalogueMirror(db, campus.bells));

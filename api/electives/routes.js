@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { adminElectiveRoutes } from './adminRoutes.js';
-import { CatalogueMirror } from './CatalogueMirror.js';
+import { mirrorOf } from './CatalogueMirror.js';
 import { detailReader } from './detail.js';
 import { catalogueOf, ratingsSince } from './feeds.js';
 import { listElectives, listQuery } from './listing.js';
 
-export function electiveRoutes({ db, campus }) {
-  const mirror = new CatalogueMirror(db, campus.bells);
+export function electiveRoutes(context) {
+  const { db } = context;
+  const mirror = mirrorOf(context);
   const detailOf = detailReader(db, mirror);
 
   const reading = ({ handle, ...route }) => ({
@@ -21,7 +22,11 @@ export function electiveRoutes({ db, campus }) {
       path: '/electives',
       summary: 'Search, filter and order the electives',
       query: listQuery,
-      handle: ({ query }) => listElectives(mirror, query),
+      handle({ query }, req, res) {
+        // The revisions settle the answer, which spares hashing it.
+        res.setHeader('ETag', `W/"${Object.values(mirror.revisions).join('.')}"`);
+        return listElectives(mirror, query);
+      },
     }),
     reading({
       path: '/electives/:id',

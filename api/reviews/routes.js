@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { hidingSchema, MODERATION_VIEWS, reportSchema, reviewSchema } from '../../domain/schemas/review.js';
+import { mirrorOf } from '../electives/CatalogueMirror.js';
 import { moderationQueue, settleReview } from './moderation.js';
 import { reportReview, setVote } from './reactions.js';
 import { listReviews, numberedPage, ownReview, ownReviews, reviewsQuery } from './reading.js';
@@ -108,8 +109,7 @@ const moderatorRoutes = (db) => [
   },
 ];
 
-export const reviewRoutes = ({ db }) => [
-  ...readerRoutes(db, sharedPages(db)),
-  ...authorRoutes(db),
-  ...moderatorRoutes(db),
-];
+export function reviewRoutes(context) {
+  const { db } = context;
+  return [...readerRoutes(db, sharedPages(db, mirrorOf(context))), ...authorRoutes(db), ...moderatorRoutes(db)];
+}

@@ -2,7 +2,7 @@
 import { answerCache } from '../electives/answerCache.js';
 import { listReviews } from './reading.js';
 
-const CACHE_MEGABYTES = 96;
+const CACHE_MEGABYTES = 160;
 
 // Written to start from the viewer's few rows: a join would start from the course's many.
 const reacted = (table, column) =>
@@ -15,16 +15,18 @@ const IS_INVOLVED = `(
   or ${reacted('reports', 'reporterId')}
 ) as "isInvolved"`;
 
+async function isInvolved(db, viewer, course) {
+  return (await db.select(db.raw(IS_INVOLVED, { viewer: viewer.id, course })))[0].isInvolved;
+}
+
 /** Gives a function that finds a page ready to send, or nothing where this viewer needs one of their own. */
-export function sharedPages(db) {
+export function sharedPages(db, mirror) {
   const cached = answerCache(CACHE_MEGABYTES);
   return async (electiveId, viewer, query) => {
-    const involvement = viewer ? [db.raw(IS_INVOLVED, { viewer: viewer.id, course: electiveId })] : [];
-    const state = await db('ratings')
-      .where({ electiveId })
-      .first('revision', 'votesRevision', ...involvement);
-    if (!state || state.isInvolved) return undefined;
-    const key = JSON.stringify([electiveId, state.revision, state.votesRevision, query]);
+    if (viewer && (await isInvolved(db, viewer, electiveId))) return undefined;
+    await mirror.catchUp();
+    const { revision, votesRevision } = mirror.ratingOf(electiveId);
+    const key = JSON.stringify([electiveId, revision, votesRevision, query]);
     return cached(key, () => listReviews(db, electiveId, undefined, query));
   };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { campusWith, everyPage, ok, refusal, reviewedBy } from './support.js';
+import { campusWith, everyPage, importElectives, ok, refusal, reviewedBy } from './support.js';
 
 const times = (count, review) => Array(count).fill(review);
 const evening = { meetings: [{ weekday: 2, startPeriod: 9, endPeriod: 10 }] };
@@ -101,4 +101,14 @@ test('the detail counts reviews by score, assessment, teacher and term', async (
     ['2024-2025-2', 1, 4, 2, 2],
   ]);
   assert.deepEqual(await refusal(api.get('/electives/unknown')), [404, 'notFound']);
+});
+
+test('a list is 304 until a review or the catalogue changes', async (t) => {
+  const { api, id } = await campusWith(t);
+  for (const change of [() => reviewedBy(api, id, [{}]), () => importElectives(api.db, [{ code: 'NEW' }])]) {
+    const held = { 'If-None-Match': (await api.get('/electives')).headers.get('ETag'), 'Cache-Control': 'max-age=0' };
+    assert.equal((await api.get('/electives', held)).status, 304);
+    await change();
+    assert.equal((await api.get('/electives', held)).status, 200);
+  }
 });
