@@ -1,4 +1,5 @@
 // The catalogue held ready for searching, in the backend and on the device alike.
+import { assessmentBit } from './filters.js';
 import { meritOf } from './ranking.js';
 import { assessmentOf, averagesOf, NO_REVIEWS } from './ratings.js';
 import { createTextIndex } from './text/textIndex.js';
@@ -21,7 +22,7 @@ const unratedRow = (elective) => ({
   category: elective.category,
   leastCredit: elective.credit ?? NaN,
   mostCredit: elective.creditMax ?? elective.credit ?? NaN,
-  assessment: assessmentOf(elective, NO_REVIEWS),
+  assessmentBit: assessmentBit(assessmentOf(elective, NO_REVIEWS)),
   reviewCount: 0,
   overallTenths: 0,
   gradingTenths: 0,
@@ -53,7 +54,7 @@ export function setSummary(index, electiveId, summary) {
   for (const field of TOTALLED) index.totals[field] += summary[field] - row.summary[field];
   const averages = averagesOf(summary);
   row.summary = summary;
-  row.assessment = assessmentOf(row.elective, summary);
+  row.assessmentBit = assessmentBit(assessmentOf(row.elective, summary));
   row.reviewCount = summary.reviewCount;
   row.overallTenths = inTenths(averages.avgOverall);
   row.gradingTenths = inTenths(averages.avgGrading);

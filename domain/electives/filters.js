@@ -1,4 +1,6 @@
 // A query's filters. Each is off while its value is missing, false or an empty list.
+import { ASSESSMENTS } from '../schemas/elective.js';
+import { MAX_SCORE } from '../schemas/review.js';
 import { isInTerm, timeOfDayOf } from './meetings.js';
 import { ENOUGH_REVIEWS, GOOD_AVERAGE, LIGHT_WORKLOAD } from './ratings.js';
 
@@ -46,6 +48,9 @@ export function offeringTest(query, bells, termKey) {
   return (offering) => (!termKey || isInTerm(offering, termKey)) && offering.meetings.some(isChosen);
 }
 
+/** One bit for each method and one for none, since comparing a row's text costs more than all its other tests. */
+export const assessmentBit = (assessment) => 1 << (ASSESSMENTS.indexOf(assessment) + 1);
+
 /** What `passes` compares a row with. A filter that is off gets a limit that every row meets. */
 export function limitsOf(query) {
   const choices = (name) => (isSet(query[name]) ? listOf(query[name]) : null);
@@ -55,8 +60,8 @@ export function limitsOf(query) {
     // Rows hold the averages shown, in tenths, so a course that shows 4.0 passes "4.0 or more".
     grading: (query.minGrading ?? 0) * 10,
     overall: (query.minOverall ?? 0) * 10,
-    workload: (query.maxWorkload ?? Infinity) * 10,
-    assessments: choices('assessment'),
+    workload: (query.maxWorkload ?? MAX_SCORE) * 10,
+    assessmentBits: choices('assessment')?.reduce((bits, choice) => bits | assessmentBit(choice), 0) ?? ~0,
     departments: choices('department'),
     categories: choices('category'),
     credits: choices('credit'),
@@ -71,11 +76,11 @@ function offersCredit(row, credits) {
 
 /** Every filter that needs no offering, in one expression, because it runs for each row of each search. */
 export const passes = (row, limits) =>
+  (row.assessmentBit & limits.assessmentBits) !== 0 &&
   row.reviewCount >= limits.reviews &&
   row.gradingTenths >= limits.grading &&
   row.overallTenths >= limits.overall &&
   row.workloadTenths <= limits.workload &&
   (!limits.credits || offersCredit(row, limits.credits)) &&
-  (!limits.assessments || limits.assessments.includes(row.assessment)) &&
   (!limits.departments || limits.departments.includes(row.department)) &&
   (!limits.categories || limits.categories.includes(row.category));

@@ -1,5 +1,6 @@
 // The distinct words of one field, each with the catalogue rows that hold it. The words are joined into one
 // string so that the engine's native `indexOf` does the scanning, which matters on a phone with no JIT.
+import { isLatin } from './words.js';
 
 const SEPARATOR = '\n';
 
@@ -32,13 +33,13 @@ function positionsWith({ ends, text }, fragment) {
 
 /**
  * The positions of the words that contain `fragment` and pass `keeps`, remembered under `stem`. Stems are three
- * letters at most and empty answers are not kept, so this memory is bounded by the lexicon's own size.
+ * letters at most, and an empty answer is kept only for the few thousand Latin ones, so this memory is bounded.
  */
 export function candidates(lexicon, stem, fragment = stem, keeps = () => true) {
   let positions = lexicon.narrowed.get(stem);
   if (!positions) {
     positions = positionsWith(lexicon, fragment).filter((position) => keeps(lexicon.words[position]));
-    if (positions.length > 0) lexicon.narrowed.set(stem, positions);
+    if (positions.length > 0 || isLatin(stem)) lexicon.narrowed.set(stem, positions);
   }
   return positions;
 }
