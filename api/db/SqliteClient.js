@@ -12,10 +12,13 @@ class ImmediateTransaction extends SqliteTransaction {
   }
 }
 
+// SQLite plans around the value of a bare `limit ?`, and so compiles the statement again each time it is bound.
+const withOpaqueLimit = (sql) => sql.replace(/ limit \?$/, ' limit ? + 0');
+
 // Knex compiles a statement anew for each query, which takes longer than running most of ours.
 function reuseStatements(connection) {
   const prepare = connection.prepare.bind(connection);
-  const statements = new LRUCache({ max: 300, memoMethod: (sql) => prepare(sql) });
+  const statements = new LRUCache({ max: 300, memoMethod: (sql) => prepare(withOpaqueLimit(sql)) });
   connection.prepare = (sql) =>
     sql.length < LONGEST_REUSED && REUSABLE.test(sql) ? statements.memo(sql) : prepare(sql);
 }

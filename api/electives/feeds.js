@@ -2,6 +2,9 @@
 import { jsonBytes, jsonList, oncePer } from './jsonList.js';
 import { PreparedJson, THOROUGH } from './PreparedJson.js';
 
+/** Changes are compressed anew for each caller. Past this many, the whole list, which all share, is less work. */
+const MOST_CHANGES = 1000;
+
 export const catalogueOf = oncePer((index) => {
   const items = [...index.rowsById.values()].map(({ elective: { entered: _entered, ...elective } }) => elective);
   return new PreparedJson(jsonBytes({ items }), THOROUGH);
@@ -9,18 +12,24 @@ export const catalogueOf = oncePer((index) => {
 
 const ratingBytes = oncePer(({ summary }, id) => jsonBytes({ id, ...summary }));
 
-function ratingsAfter(mirror, revision, full) {
+function ratingsAfter(mirror, revision) {
   const items = [];
   mirror.ratings.forEach((rating, id) => rating.revision > revision && items.push(ratingBytes(rating, id)));
-  const { epoch, ratings } = mirror.revisions;
-  return new PreparedJson(jsonList(items, { version: `${epoch}.${ratings}`, full }));
+  return items;
 }
 
-const allRatingsAt = oncePer((_revisions, mirror) => ratingsAfter(mirror, -1, true));
+const feedOf = (items, { epoch, ratings }, full) =>
+  new PreparedJson(jsonList(items, { version: `${epoch}.${ratings}`, full }));
+
+const allRatingsAt = oncePer((revisions, mirror) => feedOf(ratingsAfter(mirror, -1), revisions, true));
 
 /** A `since` that this database did not hand out in this epoch gets everything, as no `since` does. */
 export function ratingsSince(mirror, since) {
+  const { revisions } = mirror;
   const [, epoch, revision] = since?.match(/^(\w+)\.(\d+)$/) ?? [];
-  const isKnown = epoch === mirror.revisions.epoch && Number(revision) <= mirror.revisions.ratings;
-  return isKnown ? ratingsAfter(mirror, Number(revision), false) : allRatingsAt(mirror.revisions, mirror);
+  const isKnown = epoch === revisions.epoch && Number(revision) <= revisions.ratings;
+  const changed = isKnown && ratingsAfter(mirror, Number(revision));
+  return changed && changed.length <= MOST_CHANGES
+    ? feedOf(changed, revisions, false)
+    : allRatingsAt(revisions, mirror);
 }

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pino from 'pino';
+import { NO_REVIEWS } from '../../../domain/electives/ratings.js';
 import { standInFor } from '../../__tests__/support/standIn.js';
+import { inBatches } from '../../db/batches.js';
+import { nextRevision } from '../revisions.js';
 import { campusWith, importElectives, ok, reviewedBy, write } from './support.js';
 
 test('the catalogue keeps its ETag through reviews and across servers, and loses it on an edit', async (t) => {
@@ -102,4 +105,15 @@ test('a server recovers once the database answers again', async (t) => {
   assert.equal((await api.get('/electives')).status, 500);
   await api.db.schema.renameTable('away', 'ratings');
   assert.equal((await api.get('/electives')).status, 200);
+});
+
+test('a caller who is over a thousand courses behind gets all the ratings', async (t) => {
+  const { api, ids } = await campusWith(t, Array(1001).fill({}));
+  const { version } = await ok(api.get('/ratings'));
+  const revision = await nextRevision(api.db, 'ratings');
+  await inBatches(ids, (batch) =>
+    api.db('ratings').insert(batch.map((electiveId) => ({ electiveId, revision, ...NO_REVIEWS }))),
+  );
+  const { full, items } = await ok(api.get(`/ratings?since=${version}`));
+  assert.deepEqual([full, items.length], [true, 1001]);
 });
