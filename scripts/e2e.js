@@ -1,5 +1,5 @@
 import { buildWebIfStale, installIfMissing, runNode } from './setUp.js';
 
-installIfMissing();
+await installIfMissing();
 buildWebIfStale();
 runNode(['node_modules/@playwright/test/cli.js', 'test', ...process.argv.slice(2)]);

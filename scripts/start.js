@@ -1,6 +1,6 @@
 import { buildWebIfStale, installIfMissing } from './setUp.js';
 
-installIfMissing();
+await installIfMissing();
 buildWebIfStale();
 
 // The server runs in this process, so that stopping `npm start` stops it.

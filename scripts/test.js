@@ -4,7 +4,7 @@ import { filesIn, installIfMissing, runNode } from './setUp.js';
 const NODE_FOLDERS = ['domain', 'portal', 'api', 'sample', 'plugins'];
 const named = process.argv.slice(2);
 
-installIfMissing();
+await installIfMissing();
 
 const files = (named.length > 0 ? named : NODE_FOLDERS).flatMap(filesIn).filter((file) => file.endsWith('.test.js'));
 runNode(['--test', '--test-reporter=spec', ...files]);
