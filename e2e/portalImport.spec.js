@@ -100,7 +100,8 @@ test.describe('held up while signed in', () => {
   });
 
   test('starting over leads to the sign-in page', async ({ page }) => {
-    await page.unroute('**/xskbcx_cxXsgrkb.html*');
+    // Removing the first route would release the request that it holds.
+    await page.route('**/xskbcx_cxXsgrkb.html*', (route) => route.continue());
     await button(page, 'Sign out and start over').click();
     await signIn(page);
     await expect(button(page, 'Confirm import')).toBeVisible();
