@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { CopyCodeButton } from '@/components/common/CopyCodeButton';
 import { useConfirm } from '@/components/common/useConfirm';
 import { themedStyles } from '@/context/theme';
 import { goBack } from '@/helpers/goBack';
@@ -30,11 +28,6 @@ export function RecoveryCodeScreen({ code, replacesOld }) {
     goBack();
   }
 
-  async function copy() {
-    if (await setStringAsync(code).catch(() => false)) toast.success(t('account.recoveryCode.copied'));
-    else toast.error(t('account.recoveryCode.copyFailed'));
-  }
-
   return (
     <AccountForm
       title={t('account.recoveryCode.title')}
@@ -47,7 +40,7 @@ export function RecoveryCodeScreen({ code, replacesOld }) {
         <AppText variant="heading" color="primary" centered selectable testID="recovery-code" style={styles.code}>
           {code}
         </AppText>
-        <Button kind="soft" compact icon="copy-outline" label={t('account.recoveryCode.copy')} onPress={copy} />
+        <CopyCodeButton code={code} />
       </Card>
       {question}
     </AccountForm>

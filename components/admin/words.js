@@ -1,12 +1,10 @@
 // Each takes i18next's `t`.
-import { campusMoment } from '@/domain/time/campusTime';
 import { range } from '@/domain/timetable/numbers';
 import { formatDate, formatTerm } from '@/helpers/format';
-import { getCampus } from '@/services/campus/campusStore';
-import { getToday } from '@/services/campus/now';
+import { getToday, momentAt } from '@/services/campus/now';
 
 /** The campus date of a server's timestamp. */
-export const formatInstant = (t, instant) => formatDate(t, campusMoment(Date.parse(instant), getCampus().timeZone));
+export const formatInstant = (t, instant) => formatDate(t, momentAt(instant));
 
 /** Choices for a ChipGroup, named by the strings under `prefix`. */
 export const optionsOf = (t, prefix, values) => values.map((value) => ({ value, label: t(`${prefix}.${value}`) }));

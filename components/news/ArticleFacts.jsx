@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
-import { campusMoment } from '@/domain/time/campusTime';
 import { timePart } from '@/domain/time/clock';
 import { formatDate, joinFacts } from '@/helpers/format';
-import { useCampus } from '@/services/campus/campusStore';
+import { momentAt } from '@/services/campus/now';
 
 export const CATEGORY_LOOKS = {
   notice: { tone: 'primary', icon: 'megaphone-outline' },
@@ -21,7 +20,7 @@ export function CategoryBadge({ category }) {
 /** The source, and the time of publication on the campus's clock. */
 export function Byline({ article }) {
   const { t } = useTranslation();
-  const moment = campusMoment(Date.parse(article.publishedAt), useCampus().timeZone);
+  const moment = momentAt(article.publishedAt);
   return (
     <AppText variant="caption" color="muted">
       {joinFacts(article.source, t('common.format.moment', { day: formatDate(t, moment), time: timePart(moment) }))}

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Stack';
 import { MAX_SCORE, SCORES } from '@/domain/schemas/review';
-import { campusMoment } from '@/domain/time/campusTime';
 import { formatDate, formatTerm, joinFacts } from '@/helpers/format';
-import { useCampus } from '@/services/campus/campusStore';
+import { momentAt } from '@/services/campus/now';
 import { Meter } from './Meter';
 import { assessmentName, scoreName, scoreTone, scoreWord } from './scores';
 
@@ -49,10 +48,9 @@ export function ReviewText({ review }) {
 
 export function ReviewDate({ review }) {
   const { t } = useTranslation();
-  const { timeZone } = useCampus();
   return (
     <AppText variant="caption" color="muted" grow>
-      {formatDate(t, campusMoment(Date.parse(review.updatedAt), timeZone))}
+      {formatDate(t, momentAt(review.updatedAt))}
     </AppText>
   );
 }

@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { CopyCodeButton } from '@/components/common/CopyCodeButton';
 import { Row } from '@/components/common/Stack';
 import { useConfirm } from '@/components/common/useConfirm';
 import { themedStyles } from '@/context/theme';
@@ -18,11 +17,6 @@ export function ShareCard({ semester, code }) {
   const styles = useStyles();
   const [confirm, question] = useConfirm();
   const { run, busy, failure } = useAction();
-
-  async function copy() {
-    if (await setStringAsync(code)) toast.success(t('sharing.share.copied'));
-    else toast.error(t('sharing.share.notCopied'));
-  }
 
   async function deactivate() {
     const words = { title: t('sharing.share.deactivateTitle'), text: t('sharing.share.deactivateText') };
@@ -42,7 +36,7 @@ export function ShareCard({ semester, code }) {
             {code}
           </AppText>
           <Row spread wrap>
-            <Button kind="soft" compact icon="copy-outline" label={t('sharing.share.copy')} onPress={copy} />
+            <CopyCodeButton code={code} />
             <Button
               kind="text"
               tone="danger"

@@ -19,6 +19,9 @@ export function getNow() {
 
 export const getToday = () => datePart(getNow());
 
+/** A server's timestamp on the campus's wall clock. */
+export const momentAt = (timestamp) => campusMoment(Date.parse(timestamp), getCampus().timeZone);
+
 function onEachMinute(notify) {
   let timer;
   const tick = () => {

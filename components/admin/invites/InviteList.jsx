@@ -1,11 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { CopyCodeButton } from '@/components/common/CopyCodeButton';
 import { IconLine } from '@/components/common/IconLine';
 import { Row } from '@/components/common/Stack';
 import { revokeInvite } from '@/services/admin/changes';
@@ -19,11 +18,6 @@ function InviteCard({ invite: { code, uses, maxUses, expiresAt } }) {
   const { t } = useTranslation();
   const ended = (uses >= maxUses && 'usedUp') || (Date.parse(expiresAt) <= Date.now() && 'expired');
 
-  async function copy() {
-    if (await setStringAsync(code).catch(() => false)) toast.success(t('admin.invites.copied'));
-    else toast.error(t('admin.invites.copyFailed'));
-  }
-
   return (
     <Card edge={ended ? undefined : 'success'} role="group" aria-label={code}>
       <Row spread wrap>
@@ -35,7 +29,7 @@ function InviteCard({ invite: { code, uses, maxUses, expiresAt } }) {
       <IconLine icon="people-outline" text={t('admin.invites.uses', { uses, maxUses })} />
       <IconLine icon="calendar-outline" text={t('admin.invites.until', { date: formatInstant(t, expiresAt) })} />
       <Row wrap>
-        {!ended && <Button kind="soft" compact icon="copy-outline" label={t('admin.invites.copy')} onPress={copy} />}
+        {!ended && <CopyCodeButton code={code} />}
         <ActionButton
           kind="text"
           tone="danger"
