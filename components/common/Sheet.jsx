@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,8 +15,17 @@ export function Sheet({ title, onClose, actions, footer, children }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  // A modal stands above every screen, so it would hide one that opens over its own, such as sign-in.
+  const isInFront = useIsFocused();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={isInFront}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centred, { paddingTop: top }]}>
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
         <View style={[styles.sheet, isWide ? styles.dialog : { paddingBottom: bottom }]}>
