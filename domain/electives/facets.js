@@ -8,7 +8,7 @@ function mostCommonFirst(values) {
 
 /** The choices that this catalogue gives the filters. */
 export const facetsOf = ({ listed }) => ({
-  credit: ascending(listed.flatMap((row) => [row.leastCredit, row.mostCredit]).filter(Number.isFinite)),
-  department: mostCommonFirst(listed.map((row) => row.department)),
-  category: mostCommonFirst(listed.map((row) => row.category)),
+  credit: ascending(listed.flatMap(({ elective }) => [elective.credit, elective.creditMax]).filter(Number.isFinite)),
+  department: mostCommonFirst(listed.map((row) => row.elective.department)),
+  category: mostCommonFirst(listed.map((row) => row.elective.category)),
 });

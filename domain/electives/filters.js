@@ -1,22 +1,43 @@
 // A query's filters. Each is off while its value is missing, false or an empty list.
-import { ASSESSMENTS } from '../schemas/elective.js';
-import { MAX_SCORE } from '../schemas/review.js';
+import { createColumn, keepAllowed } from './columns.js';
 import { isInTerm, timeOfDayOf } from './meetings.js';
-import { ENOUGH_REVIEWS, GOOD_AVERAGE, LIGHT_WORKLOAD } from './ratings.js';
+import { assessmentOf, averageOf, GOOD_AVERAGE, hasFewReviews, LIGHT_WORKLOAD } from './ratings.js';
 
-const FILTER_NAMES = [
-  'minGrading',
-  'minOverall',
-  'maxWorkload',
-  'enoughReviews',
-  'assessment',
-  'credit',
-  'department',
-  'category',
-  'weekday',
-  'timeOfDay',
-  'fits',
-];
+const listOf = (value) => (Array.isArray(value) ? value : [value]);
+
+const isSet = (value) => (Array.isArray(value) ? value.length > 0 : value === 0 || Boolean(value));
+
+// The average shown is the one compared, so a course that shows 4.0 passes "4.0 or more".
+const shown =
+  (sum) =>
+  ({ summary }) =>
+    averageOf(summary[sum], summary.reviewCount);
+const atLeast = (average, limit) => average !== null && average >= limit;
+const atMost = (average, limit) => average !== null && average <= limit;
+const isAmong = (value, chosen) => listOf(chosen).includes(value);
+
+/** A credit, or a range as text, since a column tells its values apart by identity. */
+const creditsOf = ({ elective: { credit, creditMax } }) => (creditMax ? `${credit} ${creditMax}` : credit);
+
+function offersCredit(credits, chosen) {
+  if (typeof credits !== 'string') return isAmong(credits, chosen);
+  const [least, most] = credits.split(' ').map(Number);
+  return listOf(chosen).some((credit) => least <= credit && credit <= most);
+}
+
+/** For each filter that needs no offering: the value that it reads of a row, and whether a choice allows that value. */
+const COURSE_FILTERS = {
+  minGrading: [shown('sumGrading'), atLeast],
+  minOverall: [shown('sumOverall'), atLeast],
+  maxWorkload: [shown('sumWorkload'), atMost],
+  enoughReviews: [({ summary }) => hasFewReviews(summary), (hasFew) => !hasFew],
+  assessment: [({ elective, summary }) => assessmentOf(elective, summary), isAmong],
+  credit: [creditsOf, offersCredit],
+  department: [({ elective }) => elective.department, isAmong],
+  category: [({ elective }) => elective.category, isAmong],
+};
+
+const FILTER_NAMES = [...Object.keys(COURSE_FILTERS), 'weekday', 'timeOfDay', 'fits'];
 
 /** The one-tap chips. "Mixed" assessment may hold an exam, so "No exam" leaves it out. */
 export const QUICK_FILTERS = {
@@ -27,10 +48,6 @@ export const QUICK_FILTERS = {
   fits: { name: 'fits', value: true },
 };
 
-const listOf = (value) => [value ?? []].flat();
-
-const isSet = (value) => (Array.isArray(value) ? value.length > 0 : value === 0 || Boolean(value));
-
 export const activeFilters = (query) => FILTER_NAMES.filter((name) => isSet(query[name]));
 
 export function isQuickFilterOn(query, { name, value }) {
@@ -40,7 +57,7 @@ export function isQuickFilterOn(query, { name, value }) {
 
 /** Tests whether an offering meets on a chosen weekday at a chosen time of day; undefined if neither is chosen. */
 export function offeringTest(query, bells, termKey) {
-  const [weekdays, times] = [listOf(query.weekday), listOf(query.timeOfDay)];
+  const [weekdays, times] = [listOf(query.weekday ?? []), listOf(query.timeOfDay ?? [])];
   if (weekdays.length + times.length === 0) return undefined;
   const isChosen = (meeting) =>
     (weekdays.length === 0 || weekdays.includes(meeting.weekday)) &&
@@ -48,39 +65,15 @@ export function offeringTest(query, bells, termKey) {
   return (offering) => (!termKey || isInTerm(offering, termKey)) && offering.meetings.some(isChosen);
 }
 
-/** One bit for each method and one for none, since comparing a row's text costs more than all its other tests. */
-export const assessmentBit = (assessment) => 1 << (ASSESSMENTS.indexOf(assessment) + 1);
-
-/** What `passes` compares a row with. A filter that is off gets a limit that every row meets. */
-export function limitsOf(query) {
-  const choices = (name) => (isSet(query[name]) ? listOf(query[name]) : null);
-  const needsRating = [query.minGrading, query.minOverall, query.maxWorkload].some(isSet);
-  return {
-    reviews: query.enoughReviews ? ENOUGH_REVIEWS : Number(needsRating),
-    // Rows hold the averages shown, in tenths, so a course that shows 4.0 passes "4.0 or more".
-    grading: (query.minGrading ?? 0) * 10,
-    overall: (query.minOverall ?? 0) * 10,
-    workload: (query.maxWorkload ?? MAX_SCORE) * 10,
-    assessmentBits: choices('assessment')?.reduce((bits, choice) => bits | assessmentBit(choice), 0) ?? ~0,
-    departments: choices('department'),
-    categories: choices('category'),
-    credits: choices('credit'),
-  };
+/** Narrows the positions by every filter that needs no offering. */
+export function keepPassing({ listed, columns }, query, positions) {
+  for (const name in COURSE_FILTERS) {
+    if (!isSet(query[name])) continue;
+    const [valueOf, allows] = COURSE_FILTERS[name];
+    if (!columns.has(name)) columns.set(name, createColumn(listed, valueOf));
+    const { codes, values } = columns.get(name);
+    const allowed = new Uint8Array(values.map((value) => allows(value, query[name])));
+    positions = keepAllowed(positions, codes, allowed);
+  }
+  return positions;
 }
-
-function offersCredit(row, credits) {
-  for (let i = 0; i < credits.length; i++)
-    if (row.leastCredit <= credits[i] && credits[i] <= row.mostCredit) return true;
-  return false;
-}
-
-/** Every filter that needs no offering, in one expression, because it runs for each row of each search. */
-export const passes = (row, limits) =>
-  (row.assessmentBit & limits.assessmentBits) !== 0 &&
-  row.reviewCount >= limits.reviews &&
-  row.gradingTenths >= limits.grading &&
-  row.overallTenths >= limits.overall &&
-  row.workloadTenths <= limits.workload &&
-  (!limits.credits || offersCredit(row, limits.credits)) &&
-  (!limits.departments || limits.departments.includes(row.department)) &&
-  (!limits.categories || limits.categories.includes(row.category));

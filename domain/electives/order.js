@@ -1,40 +1,59 @@
-// Orders rows by packing each one's group, sort value and position into one number below 2^53. Numbers sort
+// Orders rows by packing each one's match score, sort value and position into one number below 2^53. Numbers compare
 // natively, with no comparator, and a page needs only the largest few.
-import { recommendedScore } from './ranking.js';
+import { campusMeanOf, recommendedScore } from './ranking.js';
+import { averageOf } from './ratings.js';
 
 const POSITIONS = 2 ** 20;
 const VALUES = 2 ** 26;
 const COUNTS = 2 ** 20;
 const TENTHS = 2 ** 6;
+const PER_SCORE = VALUES * POSITIONS;
 
-const countOf = (row) => Math.min(row.reviewCount, COUNTS - 1);
+const countOf = (summary) => Math.min(summary.reviewCount, COUNTS - 1);
+const tenthsOf = (summary, sum) => Math.round(averageOf(summary[sum], summary.reviewCount) * 10);
 
 const SORT_VALUES = {
-  recommended: (row, campusMean) => Math.floor(recommendedScore(row.merit, row.reviewCount, campusMean) * 1e6),
-  rating: (row) => row.overallTenths * COUNTS + countOf(row),
-  grading: (row) => row.gradingTenths * COUNTS + countOf(row),
-  reviews: (row) => countOf(row) * TENTHS + row.overallTenths,
+  recommended: (summary, campusMean) => Math.floor(recommendedScore(summary, campusMean) * 1e6),
+  rating: (summary) => tenthsOf(summary, 'sumOverall') * COUNTS + countOf(summary),
+  grading: (summary) => tenthsOf(summary, 'sumGrading') * COUNTS + countOf(summary),
+  reviews: (summary) => countOf(summary) * TENTHS + tenthsOf(summary, 'sumOverall'),
 };
 
 export const SORTS = Object.keys(SORT_VALUES);
 
-/** The positions of the first `count` rows: higher groups (below 128) first, and within a group by `sort`. */
-export function firstInOrder(rows, count, { sort, campusMean, groupOf }) {
-  const valueOf = SORT_VALUES[sort];
-  const wanted = Math.min(count, rows.length);
-  if (wanted === 0) return [];
-  // Holds up to twice the page. Each time it fills, the worse half goes and the bar for entry rises.
-  const best = new Float64Array(wanted * 2);
-  let free = best.length;
-  let bar = 0;
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i];
-    const key = (groupOf(row) * VALUES + valueOf(row, campusMean)) * POSITIONS + (POSITIONS - 1 - row.position);
-    if (key < bar) continue;
-    best[--free] = key;
-    if (free > 0) continue;
-    bar = best.sort()[wanted];
-    free = wanted;
+function keysOf({ listed, columns, totals }, sort) {
+  const campusMean = campusMeanOf(totals);
+  if (columns.get(sort)?.campusMean !== campusMean) {
+    const keys = new Float64Array(listed.length);
+    const update = ({ summary, position }) =>
+      (keys[position] = SORT_VALUES[sort](summary, campusMean) * POSITIONS + (POSITIONS - 1 - position));
+    listed.forEach(update);
+    columns.set(sort, { campusMean, keys, update });
   }
-  return Array.from(best.sort().subarray(wanted).reverse(), (key) => POSITIONS - 1 - (key % POSITIONS));
+  return columns.get(sort).keys;
+}
+
+/** Puts `key` in place of the least of a heap, which has its least key first. */
+function replaceLeast(heap, key) {
+  let at = 0;
+  for (let child = 1; child < heap.length; child = 2 * at + 1) {
+    if (child + 1 < heap.length && heap[child + 1] < heap[child]) child++;
+    if (heap[child] >= key) break;
+    heap[at] = heap[child];
+    at = child;
+  }
+  heap[at] = key;
+}
+
+/** The first `count` of the positions: by `scores`, if given, which count up to `bestScore`, and then by `sort`. */
+export function firstInOrder(index, positions, count, { sort, scores, bestScore }) {
+  const keys = keysOf(index, sort);
+  const best = new Float64Array(Math.min(count, positions.length)).fill(-1);
+  if (best.length === 0) return [];
+  for (let i = 0, end = positions.length; i < end; i++) {
+    const position = positions[i];
+    const key = scores ? keys[position] + Math.min(scores[position], bestScore) * PER_SCORE : keys[position];
+    if (key > best[0]) replaceLeast(best, key);
+  }
+  return [...best.sort().reverse()].map((key) => POSITIONS - 1 - (key % POSITIONS));
 }

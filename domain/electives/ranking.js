@@ -9,14 +9,16 @@ const DOUBT = 0.5;
 const YOUNG_CAMPUS = { reviewCount: 10, mean: 3.5 };
 
 /** Teaching and grading in one figure, summed over a course's reviews. */
-export const meritOf = (summary) => TEACHING_SHARE * summary.sumOverall + (1 - TEACHING_SHARE) * summary.sumGrading;
+const meritOf = (summary) => TEACHING_SHARE * summary.sumOverall + (1 - TEACHING_SHARE) * summary.sumGrading;
 
-/** `totals` is the sum of every course's summary. */
-export const campusMeanOf = (totals) =>
-  (meritOf(totals) + YOUNG_CAMPUS.reviewCount * YOUNG_CAMPUS.mean) / (totals.reviewCount + YOUNG_CAMPUS.reviewCount);
+/** `totals` is the sum of every course's summary. In hundredths, so that one more review rarely moves other courses. */
+export function campusMeanOf(totals) {
+  const { reviewCount, mean } = YOUNG_CAMPUS;
+  return Math.round((100 * (meritOf(totals) + reviewCount * mean)) / (totals.reviewCount + reviewCount)) / 100;
+}
 
 /** Between 0 and 5; higher is better. */
-export function recommendedScore(merit, reviewCount, campusMean) {
-  const evidence = reviewCount + PRIOR_REVIEWS;
-  return (merit + PRIOR_REVIEWS * campusMean) / evidence - DOUBT / Math.sqrt(evidence);
+export function recommendedScore(summary, campusMean) {
+  const evidence = summary.reviewCount + PRIOR_REVIEWS;
+  return (meritOf(summary) + PRIOR_REVIEWS * campusMean) / evidence - DOUBT / Math.sqrt(evidence);
 }

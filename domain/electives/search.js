@@ -1,30 +1,30 @@
 // The one search, filter and ranking function. The backend answers `GET /electives` with it; the app runs it offline.
+import { keepWhere } from './columns.js';
 import { textIndexOf } from './electiveIndex.js';
-import { activeFilters, limitsOf, offeringTest, passes } from './filters.js';
+import { activeFilters, keepPassing, offeringTest } from './filters.js';
 import { firstInOrder } from './order.js';
-import { campusMeanOf } from './ranking.js';
-import { BEST_GUESS, scoreText } from './text/textIndex.js';
+import { BEST_GUESS, BEST_SCORE, matchText } from './text/textIndex.js';
 
-const KNOWN_TIME_GROUP = 64;
+const matchesOf = (index, query) =>
+  query.q?.trim() ? matchText(textIndexOf(index), query.q) : { positions: index.positions, scores: null };
 
-const scoresFor = (index, query) => (query.q?.trim() ? scoreText(textIndexOf(index), query.q) : null);
-
-function select(index, query, scores, checker) {
+/** The positions that pass every filter. Under `fits`, those of unknown time are set apart. */
+function select(index, query, matches, checker) {
   const isWanted = offeringTest(query, index.bells, checker?.termKey);
-  const placeOf = (row) => checker?.placeOf(row.elective, isWanted);
-  const limits = limitsOf(query);
-  const mustFit = Boolean(query.fits && checker);
-  const rows = [];
-  const timeUnknown = new Set();
-  for (let position = 0; position < index.listed.length; position++) {
-    if (scores && scores[position] === 0) continue;
-    const row = index.listed[position];
-    if (!passes(row, limits) || (isWanted && !row.elective.offerings.some(isWanted))) continue;
-    const fit = mustFit ? placeOf(row).fit : 'fits';
-    if (fit === 'unknown') timeUnknown.add(row);
-    if (fit === 'unknown' ? query.includeTimeUnknown : fit !== 'clashes') rows.push(row);
+  const placeAt = (position) => checker?.placeOf(index.listed[position].elective, isWanted);
+  const timeUnknown = [];
+  let positions = keepPassing(index, query, matches.positions.slice());
+  if (isWanted) positions = keepWhere(positions, (at) => index.listed[at].elective.offerings.some(isWanted));
+  if (query.fits && checker) {
+    positions = keepWhere(positions, (position) => {
+      const { fit } = placeAt(position);
+      if (fit === 'unknown') timeUnknown.push(position);
+      return fit === 'fits' || fit === 'taking';
+    });
   }
-  return { rows, placeOf, timeUnknown };
+  const groups = query.includeTimeUnknown ? [positions, timeUnknown] : [positions];
+  const total = groups.reduce((sum, group) => sum + group.length, 0);
+  return { groups, total, placeAt, timeUnknownCount: timeUnknown.length };
 }
 
 /**
@@ -36,22 +36,21 @@ function select(index, query, scores, checker) {
  * courses of unknown time apart; `includeTimeUnknown` lists those after the rest.
  */
 export function searchElectives(index, query, { offset = 0, limit = 20, checker } = {}) {
-  const scores = scoresFor(index, query);
-  const { rows, placeOf, timeUnknown } = select(index, query, scores, checker);
+  const matches = matchesOf(index, query);
+  const { groups, total, placeAt, timeUnknownCount } = select(index, query, matches, checker);
   const sort = query.sort ?? 'recommended';
   // A chosen sort outranks how well the text matches, except that guesses still come last.
-  const bestMatch = sort === 'recommended' ? Infinity : BEST_GUESS + 1;
-  const listsUnknown = query.includeTimeUnknown && timeUnknown.size > 0;
-  const groupOf = (row) =>
-    (scores ? Math.min(scores[row.position], bestMatch) : 0) +
-    (listsUnknown && !timeUnknown.has(row) ? KNOWN_TIME_GROUP : 0);
+  const order = { sort, scores: matches.scores, bestScore: sort === 'recommended' ? BEST_SCORE : BEST_GUESS + 1 };
 
-  const positions = firstInOrder(rows, offset + limit, { sort, campusMean: campusMeanOf(index.totals), groupOf });
-  const items = positions.slice(offset).map((position) => {
-    const row = index.listed[position];
-    return { elective: row.elective, summary: row.summary, ...placeOf(row) };
+  const first = groups.reduce(
+    (found, group) => found.concat(firstInOrder(index, group, offset + limit - found.length, order)),
+    [],
+  );
+  const items = first.slice(offset).map((position) => {
+    const { elective, summary } = index.listed[position];
+    return { elective, summary, ...placeAt(position) };
   });
-  return { items, total: rows.length, timeUnknownCount: timeUnknown.size };
+  return { items, total, timeUnknownCount };
 }
 
 /**
@@ -59,8 +58,8 @@ export function searchElectives(index, query, { offset = 0, limit = 20, checker 
  * back, most first, and `unfiltered` counts what the text matches with no filter at all.
  */
 export function waysToLoosen(index, query, { checker } = {}) {
-  const scores = scoresFor(index, query);
-  const totalOf = (loosened) => select(index, loosened, scores, checker).rows.length;
+  const matches = matchesOf(index, query);
+  const totalOf = (loosened) => select(index, loosened, matches, checker).total;
   const filters = activeFilters(query)
     .map((name) => ({ name, total: totalOf({ ...query, [name]: undefined }) }))
     .filter(({ total }) => total > 0)

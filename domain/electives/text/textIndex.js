@@ -7,21 +7,23 @@ import {
   pinyinCloseness,
   typoCloseness,
 } from './closeness.js';
-import { candidates, createLexicon } from './lexicon.js';
+import { candidates, createLexicon, lettersOf } from './lexicon.js';
 import { isHan, isLatin, wordsOf } from './words.js';
 
 export const MAX_QUERY_LENGTH = 100;
 /** Scores up to this one are guesses; 0 is no match. */
 export const BEST_GUESS = 3;
+/** The score of a text that is the whole name or code. */
+export const BEST_SCORE = 12;
 
 const MAX_QUERY_WORDS = 12;
 const MIN_TYPO_LENGTH = 5;
 /** A word found in this many courses is taken as meant, and no typo or abbreviation is tried. */
 const COMMON_WORD_ROWS = 10;
-const SHORT_TEXT = 3;
-const SHORT_TEXTS_KEPT = 256;
-const EXACT_TITLE = 12;
+const WORDS_KEPT = 256;
 const TITLE_START = 11;
+/** From here on a word has three letters at one end or the other that a typo left intact; below, two. */
+const LONG_WORD = 7;
 
 // Each list gives the score for no match, a guess, a good guess, and a match inside a word, at its start and of all of it.
 const SCORES = {
@@ -33,6 +35,8 @@ const SCORES = {
   department: [0, 1, 1, 4, 4, 4],
   departmentPinyin: [0, 0, 0, 0, 4, 4],
 };
+
+const startOf = (text) => text.charCodeAt(0);
 
 export function createTextIndex(electives) {
   // Teachers and departments repeat, and folding text is the slow part of building.
@@ -49,35 +53,45 @@ export function createTextIndex(electives) {
     field('department', (elective) => wordsOnce(elective.department)),
   ];
   const code = field('code', (elective) => wordsOnce(elective.code));
-  const titlesOf = (key) => electives.map((elective) => wordsOnce(elective[key]).join(''));
+  function titlesOf(key) {
+    const texts = electives.map((elective) => wordsOnce(elective[key]).join(''));
+    return { texts, starts: Int32Array.from(texts, startOf) };
+  }
   return {
     rowCount: electives.length,
     literal: [name, code, teacher, department],
     prose: [name, teacher, department],
     pinyin: ['name', 'teacher', 'department'].map(pinyinField),
     titles: ['name', 'altName', 'code'].map(titlesOf),
-    shortTexts: new Map(),
+    recent: new Map(),
   };
 }
 
-function scoreWord(index, typed, { mayGuess }) {
+/** `{ positions, scores }`: the rows that one word matches, and every row's score. */
+function matchWord(index, typed, { mayGuess }) {
   const scores = new Uint8Array(index.rowCount);
-  let matched = 0;
-  function scan(field, positions, closenessOf) {
-    for (let i = 0; i < positions.length; i++) {
-      const score = field.scores[closenessOf(field.lexicon.words[positions[i]])];
-      const rows = field.lexicon.rows[positions[i]];
-      for (let j = 0; score > 0 && j < rows.length; j++) {
-        if (scores[rows[j]] === 0) matched++;
-        if (scores[rows[j]] < score) scores[rows[j]] = score;
+  const positions = [];
+  const typedLetters = lettersOf(typed);
+
+  function scan({ lexicon: { words, rows, letters }, scores: scoreFor }, among, closenessOf, mayLackOne) {
+    for (let i = 0; i < among.length; i++) {
+      const lacking = typedLetters & ~letters[among[i]];
+      if (mayLackOne ? lacking & (lacking - 1) : lacking) continue;
+      const score = scoreFor[closenessOf(words[among[i]])];
+      if (score === 0) continue;
+      const holders = rows[among[i]];
+      for (let j = 0; j < holders.length; j++) {
+        const row = holders[j];
+        if (scores[row] === 0) positions.push(row);
+        if (scores[row] < score) scores[row] = score;
       }
     }
   }
-  function scanWordsWith(fields, fragment, closenessOf) {
-    for (const field of fields) scan(field, candidates(field.lexicon, fragment), closenessOf);
+  function scanWordsWith(fields, fragment, closenessOf, mayLackOne) {
+    for (const field of fields) scan(field, candidates(field.lexicon, fragment), closenessOf, mayLackOne);
   }
 
-  const [pair, stem] = [typed.slice(0, 2), typed.slice(0, 3)];
+  const stem = typed.slice(0, 3);
   const initial = typed[0].toUpperCase();
   const minInside = isHan(typed) ? 1 : 3;
   const spelledLike = (start, { lexicon }) =>
@@ -88,56 +102,70 @@ function scoreWord(index, typed, { mayGuess }) {
     for (const field of index.pinyin)
       scan(field, spelledLike(stem, field), (key) => pinyinCloseness(typed, initial, key));
   }
-  if (!mayGuess || matched >= COMMON_WORD_ROWS) return scores;
+  if (!mayGuess || positions.length >= COMMON_WORD_ROWS) return { positions, scores };
 
   if (isHan(typed)) {
     scanWordsWith(index.prose, typed[0], (word) => abbreviationCloseness(typed, word));
   } else if (isLatin(typed) && typed.length >= MIN_TYPO_LENGTH) {
     const [names] = index.pinyin;
-    scan(names, spelledLike(pair, names), (key) => pinyinAbbreviationCloseness(typed, key));
-    // In five letters or more, one typo leaves the first two or the last two intact.
-    for (const intact of [pair, typed.slice(-2)])
-      scanWordsWith(index.prose, intact, (word) => typoCloseness(typed, word));
+    scan(names, spelledLike(typed.slice(0, 2), names), (key) => pinyinAbbreviationCloseness(typed, key));
+    const intact = typed.length < LONG_WORD ? 2 : 3;
+    for (const end of [typed.slice(0, intact), typed.slice(-intact)])
+      scanWordsWith(index.prose, end, (word) => typoCloseness(typed, word), true);
   }
-  return scores;
+  return { positions, scores };
 }
 
-/**
- * Gives each row's score. Every word must match, and a row is as good as its
- * weakest word, unless the words run together spell its name, its pinyin or its code.
- */
-function scoreWords(index, words) {
+/** First letters recur between searches, and finished words with each key typed after them. */
+function recallWord(index, word) {
+  const { recent } = index;
+  const match = recent.get(word) ?? matchWord(index, word, { mayGuess: true });
+  recent.delete(word);
+  recent.set(word, match);
+  if (recent.size > WORDS_KEPT) recent.delete(recent.keys().next().value);
+  return match;
+}
+
+/** Every word must match, and a row is as good as its weakest word. */
+function matchAll(index, words) {
+  const [rarest, ...others] = [...new Set(words)]
+    .map((word) => recallWord(index, word))
+    .sort((a, b) => a.positions.length - b.positions.length);
   const joined = words.join('');
-  const firstLetter = joined.charCodeAt(0);
-  const [scores, ...others] = [...new Set(words)].map((word) => scoreWord(index, word, { mayGuess: true }));
+  // The words may also run together into a name or its pinyin.
   const isPhrase = words.length > 1 && (isLatin(joined) || words.every(isHan));
-  const asPhrase = isPhrase ? scoreWord(index, joined, { mayGuess: false }) : null;
+  const { positions, scores } = isPhrase
+    ? matchWord(index, joined, { mayGuess: false })
+    : { positions: [], scores: new Uint8Array(index.rowCount) };
 
-  for (let row = 0; row < scores.length; row++) {
-    let score = scores[row];
-    for (let i = 0; score > 0 && i < others.length; i++) score = Math.min(score, others[i][row]);
-    if (asPhrase && asPhrase[row] > score) score = asPhrase[row];
-    for (let i = 0; score > 0 && i < index.titles.length; i++) {
-      const title = index.titles[i][row];
-      if (title.charCodeAt(0) === firstLetter && title.startsWith(joined))
-        score = Math.max(score, title === joined ? EXACT_TITLE : TITLE_START);
-    }
-    scores[row] = score;
+  for (let i = 0; i < rarest.positions.length; i++) {
+    const row = rarest.positions[i];
+    let score = rarest.scores[row];
+    for (let j = 0; j < others.length; j++) score = Math.min(score, others[j].scores[row]);
+    if (score > 0 && scores[row] === 0) positions.push(row);
+    if (score > scores[row]) scores[row] = score;
   }
-  return scores;
+  return { positions, scores };
 }
 
-/** Each row's score for a search text. The caller must not change the answer, which may be shared. */
-export function scoreText(index, text) {
+function raiseTitles(index, text, { positions, scores }) {
+  const start = startOf(text);
+  for (const { texts, starts } of index.titles) {
+    for (let i = 0; i < positions.length; i++) {
+      const row = positions[i];
+      if (starts[row] === start && texts[row].startsWith(text))
+        scores[row] = Math.max(scores[row], texts[row].length === text.length ? BEST_SCORE : TITLE_START);
+    }
+  }
+}
+
+/** `{ positions, scores }`: the rows that a search text matches, in no order, and every row's score. */
+export function matchText(index, text) {
   const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
-  if (words.length === 0) return new Uint8Array(index.rowCount);
-  if (words.length > 1 || words[0].length > SHORT_TEXT) return scoreWords(index, words);
-
-  // The first letters of a search match the most rows and recur the most, so the latest of them are remembered.
-  const { shortTexts } = index;
-  const scores = shortTexts.get(words[0]) ?? scoreWords(index, words);
-  shortTexts.delete(words[0]);
-  shortTexts.set(words[0], scores);
-  if (shortTexts.size > SHORT_TEXTS_KEPT) shortTexts.delete(shortTexts.keys().next().value);
-  return scores;
+  if (words.length === 0) return { positions: new Uint32Array(0), scores: new Uint8Array(index.rowCount) };
+  const match = matchAll(index, words);
+  raiseTitles(index, words.join(''), match);
+  return { positions: new Uint32Array(match.positions), scores: match.scores };
 }
+
+export const scoreText = (index, text) => matchText(index, text).scores;

@@ -45,7 +45,7 @@ function launch() {
       return syncCatalogue();
     },
     syncCatalogue,
-    counts: () => useCatalogueStore.getState().catalogue?.index.listed.map((row) => row.reviewCount),
+    counts: () => useCatalogueStore.getState().catalogue?.index.listed.map((row) => row.summary.reviewCount),
   };
 }
 
