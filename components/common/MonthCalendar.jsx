@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Calendar from 'react-native-calendars/src/calendar';
-import { themedStyles, useTheme } from '@/context/theme';
+import { themedStyles } from '@/context/theme';
 import { plusDays, WEEKDAYS } from '@/domain/time/dates';
 import { dayOfMonth, formatDate, formatMonth, shortWeekday } from '@/helpers/format';
 import { useToday } from '@/services/campus/now';
@@ -39,7 +39,6 @@ const NoHeader = () => null;
 
 export function MonthCalendar({ value, onChange, minDate = '' }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const today = useToday();
   const [month, setMonth] = useState(firstOfMonth(value || today));
@@ -69,7 +68,8 @@ export function MonthCalendar({ value, onChange, minDate = '' }) {
         customHeader={NoHeader}
         dayComponent={Day}
         style={styles.calendar}
-        theme={{ calendarBackground: colors.background, weekVerticalMargin: 0 }}
+        // The library reads its theme once, so a colour here would outlast a switch to dark.
+        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
       />
     </Column>
   );
