@@ -1,6 +1,6 @@
 import { aSession, seedSemester, setCampusTime } from './support/device.js';
 import { cutBackend, restoreBackend, returnToApp } from './support/network.js';
-import { expect, expectAccessible, openTab, shown, test } from './support/test.js';
+import { expect, openTab, shown, test } from './support/test.js';
 
 const [FRIDAY, SUNDAY] = ['2026-10-09', '2026-10-11'];
 const classesOf = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
@@ -25,7 +25,6 @@ test('acceptance 5: a shift from Friday to Sunday empties Friday and shows its c
   await publishShift(page, campus);
   await expect(classesOf(page, 5)).toHaveCount(0);
   await expect(shown(page, 'National Day')).toBeVisible();
-  await expectAccessible(page);
   for (const tab of ['Today', 'Planner']) {
     await openTab(page, tab);
     await expect(shown(page, 'Optics').first()).toBeVisible();

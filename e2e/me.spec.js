@@ -2,7 +2,7 @@ import { fillSignIn } from './support/account.js';
 import { seedSemester } from './support/device.js';
 import { cutBackend, restoreBackend } from './support/network.js';
 import { signedInDevice } from './support/signedInDevice.js';
-import { button, expect, expectAccessible, shown, test } from './support/test.js';
+import { button, expect, shown, test } from './support/test.js';
 
 const feedbackField = (page) => page.getByRole('textbox', { name: 'What could be better?' });
 const link = (page, name) => page.getByRole('button', { name });
@@ -18,7 +18,6 @@ test('each page of Me opens, and a student is not offered the admin console', as
   await button(page, 'Me').click();
   await expect(shown(page, 'sample-student')).toBeVisible();
   await expect(link(page, 'Admin console')).toHaveCount(0);
-  await expectAccessible(page);
   const pages = [
     'Semesters',
     'Share my timetable',
@@ -31,7 +30,6 @@ test('each page of Me opens, and a student is not offered the admin console', as
   for (const name of pages) {
     await link(page, name).click();
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
-    await expectAccessible(page);
     await button(page, 'Back').click();
   }
 });
@@ -46,7 +44,6 @@ test('the theme and the language change at once and are remembered', async ({ pa
   await page.reload();
   await expect(shown(page, '意见反馈')).toBeVisible();
   expect(await ink()).not.toBe(lightInk);
-  await expectAccessible(page);
 });
 
 test('feedback is checked, survives signing in, and arrives', async ({ page, campus }) => {

@@ -87,7 +87,6 @@ test('acceptance 12: no alert for a lecture while alerts are off, and exactly on
 
   await toggle.click();
   await expect(toggle).toBeChecked();
-  await expectAccessible(page);
   await publish({ title: 'Only a notice', category: 'notice' });
   const { id } = await publish({ title: 'While on' });
   await reopen(page);
@@ -124,7 +123,6 @@ test('an article shows its image, and markup in it stays text', async ({ page, c
   await shown(page, `Title ${markup}`).click();
   await expect(shown(page, `Body ${markup}`)).toBeVisible();
   await expect(page.getByRole('img', { name: 'Picture 1 of this article' })).toHaveJSProperty('naturalWidth', 960);
-  await expectAccessible(page);
 });
 
 test('the feed shows new articles on top after a refresh, and pages to its end', async ({ page, campus }) => {

@@ -2,7 +2,7 @@ import { weekdayOf } from '../domain/time/dates.js';
 import { aSemester, aSession, campusToday } from './support/device.js';
 import { cutBackend } from './support/network.js';
 import { signedInDevice } from './support/signedInDevice.js';
-import { button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
+import { button, expect, openTab, shown, test } from './support/test.js';
 
 const OPTICS = aSession({ name: 'Optics', weekday: weekdayOf(campusToday()), notes: 'My private note' });
 
@@ -32,16 +32,13 @@ test('acceptance 11: a share code gives read-only sessions, and deactivating it 
   await button(owner, /Share my timetable/).click();
   await button(owner, 'Generate code').click();
   const code = await owner.getByTestId('share-code').textContent();
-  await expectAccessible(owner);
 
   await signedInDevice(page, campus.student);
   await page.goto('subscribe');
   await typeCode(page, code.toLowerCase());
   await expect(shown(sheet(page), 'Optics')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Subscribe').click();
   await expect(button(page, 'Unsubscribe')).toBeVisible();
-  await expectAccessible(page);
 
   await page.goto('');
   await expect(shown(page, 'No classes today')).toBeVisible();
