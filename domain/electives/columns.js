@@ -16,19 +16,14 @@ export function createColumn(rows, valueOf) {
   return { codes, values, update };
 }
 
-/** Those of the positions whose code is 1 in `allowed`. Like `keepWhere`, it overwrites the positions given. */
+/** Those of the positions whose code is 1 in `allowed`. It has no branch, which would often be mispredicted. */
 export function keepAllowed(positions, codes, allowed) {
-  let kept = 0;
-  for (let i = 0, count = positions.length; i < count; i++) {
+  const kept = new Uint32Array(positions.length);
+  let count = 0;
+  for (let i = 0, end = positions.length; i < end; i++) {
     const position = positions[i];
-    positions[kept] = position;
-    kept += allowed[codes[position]];
+    kept[count] = position;
+    count += allowed[codes[position]];
   }
-  return positions.subarray(0, kept);
-}
-
-export function keepWhere(positions, test) {
-  let kept = 0;
-  for (let i = 0, count = positions.length; i < count; i++) if (test(positions[i])) positions[kept++] = positions[i];
-  return positions.subarray(0, kept);
+  return kept.subarray(0, count);
 }

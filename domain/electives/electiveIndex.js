@@ -18,7 +18,6 @@ export function createElectiveIndex(electives, { bells = [] } = {}) {
   return {
     bells,
     listed,
-    positions: Uint32Array.from(listed.keys()),
     rowsById: new Map(rows.map((row) => [row.elective.id, row])),
     totals: { reviewCount: 0, sumOverall: 0, sumGrading: 0 },
     // What each filter and each order reads of the listed rows. Made on first use, and each has an `update(row)`.
@@ -27,7 +26,7 @@ export function createElectiveIndex(electives, { bells = [] } = {}) {
   };
 }
 
-/** Replaces one elective's rating summary, in constant time. An id that the catalogue lacks is ignored. */
+/** Replaces one elective's rating summary. An id that the catalogue lacks is ignored. */
 export function setSummary({ rowsById, totals, columns }, electiveId, summary) {
   const row = rowsById.get(electiveId);
   if (!row) return;

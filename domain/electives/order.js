@@ -1,13 +1,11 @@
-// Orders rows by packing each one's match score, sort value and position into one number below 2^53. Numbers compare
-// natively, with no comparator, and a page needs only the largest few.
+// Each order is kept sorted as ratings change, so a search only has to leave rows out. A row's sort value and position
+// are packed into one number below 2^53, since numbers sort natively, with no comparator.
 import { campusMeanOf, recommendedScore } from './ranking.js';
 import { averageOf } from './ratings.js';
 
 const POSITIONS = 2 ** 20;
-const VALUES = 2 ** 26;
 const COUNTS = 2 ** 20;
 const TENTHS = 2 ** 6;
-const PER_SCORE = VALUES * POSITIONS;
 
 const countOf = (summary) => Math.min(summary.reviewCount, COUNTS - 1);
 const tenthsOf = (summary, sum) => Math.round(averageOf(summary[sum], summary.reviewCount) * 10);
@@ -21,39 +19,37 @@ const SORT_VALUES = {
 
 export const SORTS = Object.keys(SORT_VALUES);
 
-function keysOf({ listed, columns, totals }, sort) {
+function createOrder(listed, valueOf) {
+  const keyOf = ({ summary, position }) => valueOf(summary) * POSITIONS + (POSITIONS - 1 - position);
+  const keys = new Float64Array(listed.map(keyOf));
+  const positions = Uint32Array.from(keys.slice().sort().reverse(), (key) => POSITIONS - 1 - (key % POSITIONS));
+
+  function update(row) {
+    const key = (keys[row.position] = keyOf(row));
+    let at = positions.indexOf(row.position);
+    for (; at > 0 && keys[positions[at - 1]] < key; at--) positions[at] = positions[at - 1];
+    for (; at + 1 < positions.length && keys[positions[at + 1]] > key; at++) positions[at] = positions[at + 1];
+    positions[at] = row.position;
+  }
+
+  return { positions, update };
+}
+
+/** The positions of all listed rows, best first. The caller must not change them. */
+export function positionsInOrder({ listed, columns, totals }, sort) {
   const campusMean = campusMeanOf(totals);
-  if (columns.get(sort)?.campusMean !== campusMean) {
-    const keys = new Float64Array(listed.length);
-    const update = ({ summary, position }) =>
-      (keys[position] = SORT_VALUES[sort](summary, campusMean) * POSITIONS + (POSITIONS - 1 - position));
-    listed.forEach(update);
-    columns.set(sort, { campusMean, keys, update });
-  }
-  return columns.get(sort).keys;
+  if (columns.get(sort)?.campusMean !== campusMean)
+    columns.set(sort, { campusMean, ...createOrder(listed, (summary) => SORT_VALUES[sort](summary, campusMean)) });
+  return columns.get(sort).positions;
 }
 
-/** Puts `key` in place of the least of a heap, which has its least key first. */
-function replaceLeast(heap, key) {
-  let at = 0;
-  for (let child = 1; child < heap.length; child = 2 * at + 1) {
-    if (child + 1 < heap.length && heap[child + 1] < heap[child]) child++;
-    if (heap[child] >= key) break;
-    heap[at] = heap[child];
-    at = child;
-  }
-  heap[at] = key;
-}
-
-/** The first `count` of the positions: by `scores`, if given, which count up to `bestScore`, and then by `sort`. */
-export function firstInOrder(index, positions, count, { sort, scores, bestScore }) {
-  const keys = keysOf(index, sort);
-  const best = new Float64Array(Math.min(count, positions.length)).fill(-1);
-  if (best.length === 0) return [];
+/** The first `count` positions when higher scores, counted up to `bestScore`, go first and ties keep their order. */
+export function firstByScore(positions, scores, bestScore, count) {
+  const groups = Array.from({ length: bestScore + 1 }, () => []);
   for (let i = 0, end = positions.length; i < end; i++) {
-    const position = positions[i];
-    const key = scores ? keys[position] + Math.min(scores[position], bestScore) * PER_SCORE : keys[position];
-    if (key > best[0]) replaceLeast(best, key);
+    const score = scores[positions[i]];
+    const group = groups[score < bestScore ? bestScore - score : 0];
+    if (group.length < count) group.push(positions[i]);
   }
-  return [...best.sort().reverse()].map((key) => POSITIONS - 1 - (key % POSITIONS));
+  return [].concat(...groups).slice(0, count);
 }

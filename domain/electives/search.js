@@ -1,22 +1,31 @@
 // The one search, filter and ranking function. The backend answers `GET /electives` with it; the app runs it offline.
-import { keepWhere } from './columns.js';
+import { keepAllowed } from './columns.js';
 import { textIndexOf } from './electiveIndex.js';
 import { activeFilters, keepPassing, offeringTest } from './filters.js';
-import { firstInOrder } from './order.js';
-import { BEST_GUESS, BEST_SCORE, matchText } from './text/textIndex.js';
+import { firstByScore, positionsInOrder } from './order.js';
+import { BEST_GUESS, BEST_SCORE, scoreText } from './text/textIndex.js';
 
-const matchesOf = (index, query) =>
-  query.q?.trim() ? matchText(textIndexOf(index), query.q) : { positions: index.positions, scores: null };
+const IS_MATCH = new Uint8Array(BEST_SCORE + 1).fill(1, 1);
+
+/** The positions that the text matches, in the query's order, with every row's score if there is a text. */
+function matchesOf(index, { q, sort = 'recommended' }) {
+  const positions = positionsInOrder(index, sort);
+  if (!q?.trim()) return { positions };
+  const scores = scoreText(textIndexOf(index), q);
+  // A chosen sort outranks how well the text matches, except that guesses still come last.
+  const bestScore = sort === 'recommended' ? BEST_SCORE : BEST_GUESS + 1;
+  return { positions: keepAllowed(positions, scores, IS_MATCH), scores, bestScore };
+}
 
 /** The positions that pass every filter. Under `fits`, those of unknown time are set apart. */
 function select(index, query, matches, checker) {
   const isWanted = offeringTest(query, index.bells, checker?.termKey);
   const placeAt = (position) => checker?.placeOf(index.listed[position].elective, isWanted);
   const timeUnknown = [];
-  let positions = keepPassing(index, query, matches.positions.slice());
-  if (isWanted) positions = keepWhere(positions, (at) => index.listed[at].elective.offerings.some(isWanted));
+  let positions = keepPassing(index, query, matches.positions);
+  if (isWanted) positions = positions.filter((at) => index.listed[at].elective.offerings.some(isWanted));
   if (query.fits && checker) {
-    positions = keepWhere(positions, (position) => {
+    positions = positions.filter((position) => {
       const { fit } = placeAt(position);
       if (fit === 'unknown') timeUnknown.push(position);
       return fit === 'fits' || fit === 'taking';
@@ -38,14 +47,9 @@ function select(index, query, matches, checker) {
 export function searchElectives(index, query, { offset = 0, limit = 20, checker } = {}) {
   const matches = matchesOf(index, query);
   const { groups, total, placeAt, timeUnknownCount } = select(index, query, matches, checker);
-  const sort = query.sort ?? 'recommended';
-  // A chosen sort outranks how well the text matches, except that guesses still come last.
-  const order = { sort, scores: matches.scores, bestScore: sort === 'recommended' ? BEST_SCORE : BEST_GUESS + 1 };
-
-  const first = groups.reduce(
-    (found, group) => found.concat(firstInOrder(index, group, offset + limit - found.length, order)),
-    [],
-  );
+  const { scores, bestScore } = matches;
+  const firstOf = (group, count) => (scores ? firstByScore(group, scores, bestScore, count) : group.slice(0, count));
+  const first = groups.reduce((found, group) => [...found, ...firstOf(group, offset + limit - found.length)], []);
   const items = first.slice(offset).map((position) => {
     const { elective, summary } = index.listed[position];
     return { elective, summary, ...placeAt(position) };

@@ -141,11 +141,28 @@ test('pages join up into the whole order, however the catalogue arrived', () => 
 });
 
 test('updating ratings in place gives the same list as building afresh', () => {
-  const holds = (courses) => {
-    const updated = indexOf(courses.map((elective) => ({ ...elective, summary: rated(7, 1) })));
+  const holds = (courses, sort, filters) => {
+    // So many reviews elsewhere hold the campus mean still, and no order is sorted anew.
+    const steady = course('Steady', { summary: rated(1e6, 3.5), archived: true });
+    const updated = indexOf([steady, ...courses.map((elective) => ({ ...elective, summary: rated(7, 3) }))]);
+    const found = (from) => namesFound(from, { sort, ...filters });
+    found(updated);
     for (const elective of courses) setSummary(updated, elective.id, elective.summary);
-    const found = (from) => searchElectives(from, {}).items.map((item) => [item.elective.id, item.summary]);
-    assert.deepEqual(found(updated), found(indexOf(courses)));
+    assert.deepEqual(found(updated), found(indexOf([steady, ...courses])));
   };
-  fc.assert(fc.property(catalogues, holds), { seed: 5 });
+  const filters = fc.constantFrom({}, { minGrading: 3 }, { enoughReviews: true, minOverall: 4 });
+  fc.assert(fc.property(catalogues, fc.constantFrom(...SORTS), filters, holds), { seed: 5 });
+});
+
+test('Recommended follows the campus mean as it moves', () => {
+  const campus = indexOf([
+    course('Middling', { summary: rated(20, 3.5) }),
+    course('New'),
+    course('Rest', { archived: true }),
+  ]);
+  const leaderAt = (mean) => {
+    setSummary(campus, 'Rest', rated(1000, mean));
+    return namesFound(campus, {})[0];
+  };
+  assert.deepEqual([leaderAt(2), leaderAt(4.8)], ['Middling', 'New']);
 });

@@ -159,13 +159,11 @@ function raiseTitles(index, text, { positions, scores }) {
   }
 }
 
-/** `{ positions, scores }`: the rows that a search text matches, in no order, and every row's score. */
-export function matchText(index, text) {
+/** Each row's score for a search text. */
+export function scoreText(index, text) {
   const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
-  if (words.length === 0) return { positions: new Uint32Array(0), scores: new Uint8Array(index.rowCount) };
+  if (words.length === 0) return new Uint8Array(index.rowCount);
   const match = matchAll(index, words);
   raiseTitles(index, words.join(''), match);
-  return { positions: new Uint32Array(match.positions), scores: match.scores };
+  return match.scores;
 }
-
-export const scoreText = (index, text) => matchText(index, text).scores;
