@@ -7,23 +7,23 @@ import { readWeekdays } from './weekdays.js';
 const CLOCK = '(\\d{1,2})(?:[:.]?([0-5]\\d)(?::\\d\\d)?)? ?(?:([ap])(?:\\.?m\\.?)?(?![a-z]))?';
 const CLOCK_RANGE = new RegExp(`(?<![\\d:-])${CLOCK} ?(?:[-~至]|to) ?${CLOCK}(?![\\d-])`, 'gi');
 const NOON = 12 * 60;
-// Without AM or PM, an hour before this one is in the afternoon.
+// On a 12-hour clock without AM or PM, an hour before this one is in the afternoon.
 const FIRST_MORNING_HOUR = 7;
 const MAX_DAY_WORDS = 14;
 
-function minutesOf(hour, minute = 0, half) {
-  const isAfternoon = half ? /p/i.test(half) : hour < FIRST_MORNING_HOUR;
+function minutesOf(hour, minute = 0, half, is24Hour) {
+  const isAfternoon = half ? /p/i.test(half) : !is24Hour && hour < FIRST_MORNING_HOUR;
   if (hour > 12 || (!half && !isAfternoon)) return hour * 60 + +minute;
   return (hour % 12) * 60 + +minute + (isAfternoon ? NOON : 0);
 }
 
-function readRange([, startHour, startMinute, startHalf, endHour, endMinute, endHalf]) {
+function readRange([, startHour, startMinute, startHalf, endHour, endMinute, endHalf], is24Hour) {
   // `3-4` could as well be periods or weeks.
   if (!endHalf && !(startMinute && endMinute)) return null;
-  let start = minutesOf(startHour, startMinute, startHalf ?? endHalf);
-  let end = minutesOf(endHour, endMinute, endHalf);
+  let start = minutesOf(startHour, startMinute, startHalf ?? endHalf, is24Hour || endHour > 12);
+  let end = minutesOf(endHour, endMinute, endHalf, is24Hour);
   if (start >= end && !startHalf && endHalf) start -= NOON;
-  if (start >= end && !endHalf && endHour < 12) end += NOON;
+  if (start >= end && !is24Hour && !endHalf && endHour < 12) end += NOON;
   return start >= 0 && start < end && end < 2 * NOON ? { start: clockTimeOf(start), end: clockTimeOf(end) } : null;
 }
 
@@ -38,9 +38,9 @@ function daysBeside(words, take) {
   return [];
 }
 
-function meetingsOfLine(line) {
+function meetingsOfLine(line, is24Hour) {
   const weeks = scanTimes(line).find((time) => time.weeks)?.weeks ?? [];
-  const ranges = [...line.matchAll(CLOCK_RANGE)].filter(readRange);
+  const ranges = [...line.matchAll(CLOCK_RANGE)].filter((range) => readRange(range, is24Hour));
   const gaps = [...ranges, { index: line.length }].map(({ index }, at) =>
     wordsOf(line.slice(at && ranges[at - 1].index + ranges[at - 1][0].length, index)),
   );
@@ -49,8 +49,11 @@ function meetingsOfLine(line) {
     const before = daysBeside(gaps[at], (words, count) => words.slice(-count));
     if (before.length > 0) days = before;
     else if (ranges.length === 1) days = daysBeside(gaps[1], (words, count) => words.slice(0, count));
-    return days.map((weekday) => ({ weekday, ...readRange(range), weeks }));
+    return days.map((weekday) => ({ weekday, ...readRange(range, is24Hour), weeks }));
   });
 }
 
-export const readClockMeetings = (text) => halfWidth(text).split(/[;\n]/).flatMap(meetingsOfLine);
+export const readClockMeetings = (text, is24Hour) =>
+  halfWidth(text)
+    .split(/[;\n]/)
+    .flatMap((line) => meetingsOfLine(line, is24Hour));

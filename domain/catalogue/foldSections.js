@@ -1,11 +1,9 @@
 import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
-import { groupBy } from './groupBy.js';
+import { distinct, groupBy } from './groupBy.js';
 import { meetingKey, offeringKey } from './offeringKey.js';
 import { codeKey } from './values.js';
 
 const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'description', 'assessment'];
-
-const distinct = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first);
 
 /** What most sections say. A tie goes by the text, so that the order of the rows does not matter. */
 function commonest(values) {
@@ -42,8 +40,10 @@ function foldCourse(rows) {
   const course = Object.fromEntries(stated.filter(([, value]) => value));
   const credits = rows.map((row) => row.course.credit).filter(Boolean);
   if (credits.length > 0) {
-    course.credit = Math.min(...credits.map(({ lowest }) => lowest));
     const highest = Math.max(...credits.map((credit) => credit.highest));
+    // A lab or tutorial section of no credit goes with a section that has the course's.
+    const counted = credits.filter((credit) => credit.highest > 0 || highest === 0);
+    course.credit = Math.min(...counted.map(({ lowest }) => lowest));
     course.creditMax = highest > course.credit ? highest : null;
   }
   const otherName = rows.find((row) => row.course.name !== course.name);

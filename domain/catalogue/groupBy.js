@@ -7,3 +7,6 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+/** The first item of each key. */
+export const distinct = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first);

@@ -1,10 +1,10 @@
 // A mapping gives each field the indexes of the columns that hold it.
 import { say } from '../schemas/validate.js';
+import { columnIndex } from './columns.js';
 import { headingFinder, IMPORT_FIELDS } from './headings.js';
 import { ImportRefused } from './ImportRefused.js';
-import { columnIndex } from './table.js';
 import { readTimeText } from './times.js';
-import { CODE_BEFORE_NAME } from './values.js';
+import { splitCodeAndName } from './values.js';
 import { readWeekdays } from './weekdays.js';
 
 const SAMPLE_ROWS = 200;
@@ -23,6 +23,7 @@ const TELLTALES = {
   weekday: (cell) => /^(星期|周).$|^[a-z]{3,6}day$/i.test(cell) && readWeekdays(cell).length === 1,
   weeks: like(/^第?\d{1,2}-[\d,-]{1,40}周/),
 };
+const FACULTY = /faculty|school|arts|science|engineering|studies|business|law|medicine/i;
 const NOT_A_CLASS = /考|exam|final|office/i;
 
 /** A course number such as 101 names a course only together with its subject. */
@@ -35,14 +36,40 @@ function findCode(find, rows) {
     return [subject, number];
   }
   if (code !== undefined) return [code];
-  if (mostly(rows, find('name'), like(CODE_BEFORE_NAME))) return [find('name')];
+  if (mostly(rows, find('name'), splitCodeAndName)) return [find('name')];
   return [[find('looseCode'), find('number')].find((index) => mostly(rows, index, like(/^(?=.*\d)[\w .-]{5,20}$/)))];
 }
 
-function recognise({ columns, rows }) {
+/** A file can repeat a column for each meeting: 上课时间1, 上课时间2. */
+const unnumbered = (heading) => heading?.replace(/(?<=\S)[ #.]{0,2}\d{1,3}$/, '');
+
+const MOST_FACULTIES = 30;
+
+/** Some headings mean one thing here and another there. Their cells, and the other columns, decide. */
+function settleDoubts(single, find, { columns, rows }) {
+  const move = (from, to) => Object.assign(single, { [to]: single[from], [from]: undefined });
+  if (single.teacher === undefined && /^faculty$/i.test(columns[single.department])) {
+    const names = rows.map(({ cells }) => cells[single.department]).filter(Boolean);
+    const isOfPeople = new Set(names).size > Math.min(MOST_FACULTIES, names.length / 2);
+    if (isOfPeople && !mostly(rows, single.department, like(FACULTY))) move('department', 'teacher');
+  }
+  // 节 is often put into English as "section".
+  const hasPeriodRanges = mostly(rows, single.section, like(/^(\d{1,2}-\d{1,2};?)+$/));
+  if (single.periods === undefined && single.weekday !== undefined && hasPeriodRanges) move('section', 'periods');
+  // 节数 is the periods themselves, unless another column says where they start.
+  if (single.periods === single.periodCount)
+    single[find('firstPeriod') === undefined ? 'periodCount' : 'periods'] = undefined;
+  if (find('lastPeriod') !== undefined) single.periodCount = undefined;
+  // xq is a term only beside a year. Elsewhere it is a campus or a weekday.
+  if (find('year') !== undefined && mostly(rows, find('termNumber'), like(/^[1-3]$/)))
+    single.term ??= find('termNumber');
+}
+
+export function recognise({ columns, rows }) {
   const find = headingFinder(columns);
   const sample = rows.filter((_, index) => index % Math.ceil(rows.length / SAMPLE_ROWS) === 0);
   const single = Object.fromEntries(IMPORT_FIELDS.filter((field) => field !== 'days').map((f) => [f, find(f)]));
+  settleDoubts(single, find, { columns, rows: sample });
   for (const [field, isTelltale] of Object.entries(TELLTALES)) {
     const isFree = (index) => !Object.values(single).includes(index) && !NOT_A_CLASS.test(columns[index]);
     single[field] ??= [...columns.keys()].find((index) => isFree(index) && mostly(sample, index, isTelltale));
@@ -56,6 +83,7 @@ function recognise({ columns, rows }) {
     // An export from a web page can hold the caption of a link in place of the section's number.
     section: mostly(sample, single.section, like(/\w/)) ? [single.section] : [],
     location: [find('building'), single.location],
+    time: [...columns.keys()].filter((index) => unnumbered(columns[index]) === unnumbered(columns[single.time])),
     periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
     weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],
     days: days.length >= WORKING_DAYS ? days : [],

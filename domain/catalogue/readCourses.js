@@ -1,10 +1,12 @@
-import { parseTermKey } from '../notation/term.js';
 import { say } from '../schemas/validate.js';
+import { describeColumns, rowFilter } from './columns.js';
 import { foldSections } from './foldSections.js';
+import { distinct } from './groupBy.js';
 import { checkTextSize } from './ImportRefused.js';
 import { mapColumns } from './mapping.js';
+import { continueCourses } from './mergedCells.js';
 import { rowReader } from './rowReader.js';
-import { describeColumns, rowFilter, tableOf } from './table.js';
+import { tableOf } from './table.js';
 
 const REQUIRED_FIELDS = ['code', 'name'];
 // The columns that each of an offering's texts comes from.
@@ -13,47 +15,21 @@ const SOURCES = {
   location: ['location'],
   timeText: ['time', 'weekday', 'periods', 'start', 'days'],
 };
-const SECTION_FIELDS = ['section', ...Object.values(SOURCES).flat()];
-const OFFERING_FIELDS = [...SECTION_FIELDS, 'end', 'weeks'];
 const LONGEST_QUOTE = 120;
-
-/**
- * Where a spreadsheet merges a course's cells over several rows, only the first has them. The others
- * take them from it, and are further meetings of its section unless they name a teacher or a section.
- */
-function fillMergedCells(rows, mapping) {
-  const columnsOf = (fields) => fields.flatMap((field) => mapping[field] ?? []);
-  const has = (cells, fields) => columnsOf(fields).some((index) => cells[index]);
-  const ownColumns = new Set(columnsOf(OFFERING_FIELDS));
-  let above;
-  return rows.map(({ cells, ...place }, index) => {
-    if (!above || has(cells, REQUIRED_FIELDS) || !has(cells, SECTION_FIELDS)) {
-      above = { place, cells, firstRow: index };
-      return above;
-    }
-    const isSameSection = !has(cells, ['section']) && (mapping.section || !has(cells, ['teacher']));
-    const sectionColumns = isSameSection ? columnsOf(['section', 'weeks']) : [];
-    const inherits = (column) => !ownColumns.has(column) || sectionColumns.includes(column);
-    const filled = Array.from(
-      { length: Math.max(cells.length, above.cells.length) },
-      (_, column) => cells[column] || (inherits(column) ? above.cells[column] : ''),
-    );
-    above = { place, cells: filled, firstRow: isSameSection ? above.firstRow : index };
-    return above;
-  });
-}
 
 const noteAt = (place, { sentence, value }) => ({ ...place, sentence, value: value.slice(0, LONGEST_QUOTE) });
 
+// A term that cannot be read would else be listed for every row.
+const wordsOf = ({ sentence, value }) => `${sentence} ${value}`;
+
 function readRows(table, mapping, { only, term, fileName }) {
-  const statedTerm = term ?? [...table.titles, fileName].map(parseTermKey).find(Boolean) ?? null;
-  const readRow = rowReader(table.columns, mapping, statedTerm);
+  const readRow = rowReader(table, mapping, { term, fileName });
   const isWanted = rowFilter(table, only);
-  const wanted = fillMergedCells(table.rows, mapping).filter(({ cells }) => isWanted(cells));
+  const wanted = continueCourses(table.rows, mapping).filter(({ cells }) => isWanted(cells));
   checkTextSize(wanted.map(({ cells }) => cells));
   const [sections, refused, warnings] = [[], [], []];
-  for (const { place, cells, firstRow } of wanted) {
-    const read = readRow(cells);
+  for (const { place, cells, titles, firstRow } of wanted) {
+    const read = readRow(cells, titles);
     if (read?.refusal) {
       refused.push({ ...noteAt(place, read.refusal), code: read.code });
     } else if (read) {
@@ -68,7 +44,7 @@ function readRows(table, mapping, { only, term, fileName }) {
     }
     return { ...course, place };
   });
-  return { wantedRowCount: wanted.length, courses, refused, warnings };
+  return { wantedRowCount: wanted.length, courses, refused, warnings: distinct(warnings, wordsOf) };
 }
 
 /**

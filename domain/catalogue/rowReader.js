@@ -1,13 +1,24 @@
-import { scanTimes } from '../notation/meetings.js';
 import { parseTermKey } from '../notation/term.js';
 import { MAX_CREDIT, MAX_LENGTHS } from '../schemas/elective.js';
 import { say } from '../schemas/validate.js';
-import { readTimes, WORDING } from './times.js';
-import { CODE_BEFORE_NAME, isRoundedCode, oneLine, paragraphs, readAssessment, readCredit } from './values.js';
+import { roomsIn } from './periodMeetings.js';
+import { readTimes, WORDING } from './timeColumns.js';
+import {
+  isRoundedCode,
+  oneLine,
+  paragraphs,
+  readAssessment,
+  readCredit,
+  readTerm,
+  splitCodeAndName,
+} from './values.js';
 import { readWeekdays } from './weekdays.js';
 
-const TIME_FIELDS = ['time', 'weekday', 'periods', 'start', 'end', 'weeks'];
+const TIME_FIELDS = ['time', 'weekday', 'periods', 'periodCount', 'start', 'end', 'weeks'];
 const JOINERS = { time: '; ', teacher: ', ', description: '\n\n', periods: '-', weeks: '-' };
+// A data frame fills its empty cells with 0.
+const NEVER_ZERO = new Set(['teacher', 'location', ...TIME_FIELDS]);
+const PAST_NOON = /(?<![\d:])(1[3-9]|2[0-3]):\d\d/;
 const SUMMARY_ROW = /^(合计|总计|小计|共 ?\d|制表|(grand |sub)?total\b)/i;
 
 /** Sections repeat each other's times and terms, so each is parsed once. */
@@ -20,18 +31,15 @@ function remembering(read) {
   };
 }
 
-/** Beside a term's number, an academic year is often cut short: `2025` or `25-26` for 2025-2026. */
-const readTerm = (text) =>
-  parseTermKey(text) ??
-  parseTermKey(
-    text
-      .replace(/^(20\d\d) (?=[1-3]$)/, (_, year) => `${year}-${+year + 1}-`)
-      .replace(/\b(?=\d\d-\d\d\b)/g, '20')
-      .replace('/', ' '),
-  );
+/** A column with an entry for each meeting often gives them all one room or teacher. */
+function withoutRepeats(text) {
+  const different = [...new Set(text.split(/ ?[;；] ?/))].filter(Boolean);
+  return different.length > 1 ? text : (different[0] ?? '');
+}
 
-/** A column of "time and place" has each room after its time. */
-const roomsIn = (timeText) => [...new Set(scanTimes(timeText).map(({ after }) => after))].filter(Boolean).join(', ');
+/** A room's name often starts with its building's. */
+const placeOf = (parts) =>
+  withoutRepeats(oneLine(parts.filter((part, at) => !parts[at + 1]?.startsWith(part.slice(0, 2))).join(' ')));
 
 function refusalOf({ code, name }) {
   if (!code) return { sentence: say('The course code is missing'), value: name };
@@ -43,22 +51,27 @@ function refusalOf({ code, name }) {
 }
 
 /**
- * Gives a function from a row's cells to `{ course, offering, section, warnings }`, to `{ refusal, code }`,
+ * Gives a function from a row's cells and its sheet's titles to `{ course, offering, section, warnings }`, to `{ refusal, code }`,
  * or to null for a row of totals.
  */
-export function rowReader(columns, mapping, defaultTerm) {
+export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileName }) {
   const wording = /\p{Script=Han}/u.test(columns.join()) ? WORDING.zh : WORDING.en;
   const dayColumns = (mapping.days ?? []).map((index) => ({ index, weekday: readWeekdays(columns[index])[0] }));
-  const timesOf = remembering((texts) => readTimes(texts, wording));
+  const clockColumns = ['time', 'start', 'end'].flatMap((field) => mapping[field] ?? []);
+  const is24Hour = rows.some(({ cells }) => clockColumns.some((index) => PAST_NOON.test(cells[index])));
+  const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour }));
   const [termOf, creditOf, roomsOf] = [readTerm, readCredit, roomsIn].map(remembering);
 
-  return (cells) => {
+  const termOfTitles = remembering((titles) => [...titles, fileName].map(parseTermKey).find(Boolean) ?? null);
+
+  return (cells, titles) => {
     const warnings = [];
     const warn = (sentence, value) => warnings.push({ sentence, value });
-    const textOf = (field) => {
-      const parts = (mapping[field] ?? []).map((index) => paragraphs(cells[index] ?? ''));
-      return parts.filter(Boolean).join(JOINERS[field] ?? ' ');
-    };
+    const partsOf = (field) =>
+      (mapping[field] ?? [])
+        .map((index) => paragraphs(cells[index] ?? ''))
+        .filter((part) => part && !(part === '0' && NEVER_ZERO.has(field)));
+    const textOf = (field) => partsOf(field).join(JOINERS[field] ?? ' ');
     const lineOf = (field) => oneLine(textOf(field));
     const fitted = (field, text = lineOf(field)) => {
       if (text.length <= MAX_LENGTHS[field]) return text;
@@ -76,8 +89,7 @@ export function rowReader(columns, mapping, defaultTerm) {
     // A subject without its number would fold unrelated courses into one.
     const hasWholeCode = mapping.code.every((index) => paragraphs(cells[index] ?? ''));
     const named = { code: hasWholeCode ? lineOf('code').normalize('NFKC') : '', name: lineOf('name') };
-    const [, bracketed, rest] = (mapping.code[0] === mapping.name[0] && CODE_BEFORE_NAME.exec(named.name)) || [];
-    const { code, name } = bracketed ? { code: bracketed, name: rest } : named;
+    const { code, name } = (mapping.code[0] === mapping.name[0] && splitCodeAndName(named.name)) || named;
     if (!(code && name && /\w/.test(code)) && SUMMARY_ROW.test(cells.find(Boolean))) return null;
     const refusal = cells.slice(columns.length).some(Boolean)
       ? { sentence: say('The row has more cells than the header. Check its commas and quotes'), value: code }
@@ -100,19 +112,20 @@ export function rowReader(columns, mapping, defaultTerm) {
     };
 
     const termText = lineOf('term');
-    const term = termOf(termText) ?? defaultTerm;
-    if (termText && !term) warn(say('The term could not be read. Name it for the whole file'), termText);
+    const statedTerm = termOf(termText) ?? chosenTerm;
+    if (termText && !statedTerm) warn(say('The term could not be read. Name it for the whole file'), termText);
     const { timeText, meetings } = timesOf({
       ...Object.fromEntries(TIME_FIELDS.map((field) => [field, textOf(field).slice(0, 2 * MAX_LENGTHS.timeText)])),
       days: dayColumns.flatMap(({ index, weekday }) => (weekday ? { weekday, cell: cells[index] ?? '' } : [])),
     });
-    if (/\d|节/.test(timeText) && meetings.length === 0)
+    if (/\d|节/.test(timeText) && meetings.length === 0) {
       warn(say('The time could not be read and is kept as text'), timeText);
+    }
     const hasRoomsInTime = !mapping.location && meetings[0]?.startPeriod;
     const offering = {
-      term,
-      teacher: fitted('teacher'),
-      location: hasRoomsInTime ? fitted('location', roomsOf(timeText)) : fitted('location'),
+      term: statedTerm ?? termOfTitles(titles),
+      teacher: fitted('teacher', withoutRepeats(lineOf('teacher'))),
+      location: fitted('location', hasRoomsInTime ? roomsOf(timeText) : placeOf(partsOf('location'))),
       timeText: fitted('timeText', oneLine(timeText.replace(/;?\n+/g, '; '))),
       meetings,
     };

@@ -1,7 +1,9 @@
 // A sheet is `{ name, rows }`, each row a list of texts. A table is what lies under a sheet's header.
 import { say } from '../schemas/validate.js';
 import { countHeadings, squeeze } from './headings.js';
-import { checkTextSize, ImportRefused } from './ImportRefused.js';
+import { checkTableSize, checkTextSize, ImportRefused } from './ImportRefused.js';
+import { recognise } from './mapping.js';
+import { repeatDittos } from './mergedCells.js';
 
 const HEADER_SEARCH_ROWS = 30;
 
@@ -37,74 +39,76 @@ function nameColumns(headings) {
 }
 
 function splitAtHeader({ name, rows }) {
-  const numbered = rows
-    .map((cells, index) => ({ row: index + 1, cells: cells.map(tidy) }))
-    .filter(({ cells }) => cells.some(Boolean));
+  const numbered = repeatDittos(rows.map((cells, index) => ({ row: index + 1, cells: cells.map(tidy) }))).filter(
+    ({ own }) => own.some(Boolean),
+  );
   if (numbered.length === 0) return [];
   const { index, score } = findHeader(numbered.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => cells));
-  const headings = numbered[index].cells;
-  const key = headings.map(squeeze).join().replace(/,+$/, '');
-  const isHeaderAgain = (cells) => headings.every((heading, column) => heading === (cells[column] ?? ''));
-  const titles = numbered.slice(0, index).map(({ cells }) => cells.join(' '));
-  const body = numbered.slice(index + 1).filter(({ cells }) => !isHeaderAgain(cells));
-  return [{ name, score, headings, key, titles, body }];
+  // In a header of two tiers, most headings are merged down into the lower one, which has the details.
+  const tiers = numbered.slice(index, index + 2).filter(({ cells, own }, at) => at === 0 || cells !== own);
+  const headings = tiers.at(-1).cells;
+  const isHeader = (cells) => tiers.some((tier) => tier.cells.every((heading, at) => heading === (cells[at] ?? '')));
+  const titles = [...numbered.slice(0, index).map(({ cells }) => cells.join(' ')), name];
+  const body = numbered.slice(index + 1).filter(({ cells }) => !isHeader(cells));
+  return [{ name, score, headings, titles, body }];
 }
 
-/** Joins the sheets that share the best header. `skippedSheets` names the others. */
-export function tableOf(sheets) {
-  checkTextSize(sheets.flatMap(({ rows }) => rows));
-  const parts = sheets.flatMap(splitAtHeader).filter(({ body }) => body.length > 0);
+/** Each of a sheet's columns, with its name as headings are compared and the field that it holds, if any. */
+function columnsOf({ headings, body }) {
+  const names = nameColumns(headings);
+  const columns = names.map((name, at) => ({ at, heading: headings[at], key: squeeze(name) }));
+  for (const [field, indexes] of Object.entries(recognise({ columns: names, rows: body }))) {
+    const found = indexes.filter((at) => at !== undefined);
+    if (found.length === 1) columns[found[0]].field ??= field;
+  }
+  return columns;
+}
+
+const counterpartIn = (columns, { key, field }) =>
+  columns.find((column) => column.key === key) ?? columns.find((column) => field && column.field === field);
+
+/** True of a sheet with all the headings of the main one, or with its code, its name and half of its own in common. */
+function isAlike({ columns }, main) {
+  const shared = columns.filter((column) => counterpartIn(main.columns, column));
+  const namesCourses = ['code', 'name'].every((needed) => shared.some(({ field }) => field === needed));
+  return shared.length >= (namesCourses ? Math.min(columns.length / 2, main.columns.length) : main.columns.length);
+}
+
+/** Lays the other sheets' rows under the main one's columns, adding those that it lacks. */
+function joinSheets(main, others) {
+  const columns = [...main.columns];
+  let rowCount = main.body.length;
+  const aligned = others.map((sheet) => {
+    columns.push(...sheet.columns.filter((column) => !counterpartIn(columns, column)));
+    checkTableSize((rowCount += sheet.body.length), columns.length);
+    const sources = columns.map((column) => counterpartIn(sheet.columns, column)?.at);
+    const align = (cells) => sources.map((at) => cells[at] ?? '');
+    const body = sheet.body.map(({ row, cells, own }) => ({ row, cells: align(cells), own: align(own) }));
+    return { ...sheet, body };
+  });
+  return { headings: columns.map(({ heading }) => heading), sheets: [main, ...aligned] };
+}
+
+/** Joins the sheets that list courses, whatever the order of their columns. `skippedSheets` names the others. */
+export function tableOf(allSheets) {
+  checkTextSize(allSheets.flatMap(({ rows }) => rows));
+  const parts = allSheets.flatMap(splitAtHeader).filter(({ body }) => body.length > 0);
   if (parts.length === 0) throw new ImportRefused(say('The file has no rows under a header'));
-  const best = parts.reduce((a, b) => (b.score > a.score ? b : a));
-  const used = parts.filter(({ key }) => key === best.key);
+  const described = parts.map((part) => ({ ...part, columns: columnsOf(part) }));
+  const main = described.reduce((a, b) => (b.score > a.score ? b : a));
+  const others = described.filter((part) => part !== main);
+  const alike = others.filter((part) => isAlike(part, main));
+  const { headings, sheets } = joinSheets(main, alike);
+  const rowsOf = ({ name, titles, body }) =>
+    body.map(({ row, cells, own }) => ({
+      place: parts.length > 1 ? { row, sheet: name } : { row },
+      cells,
+      own,
+      titles,
+    }));
   return {
-    columns: nameColumns(best.headings),
-    titles: best.titles,
-    rows: used.flatMap(({ name, body }) => (parts.length > 1 ? body.map((row) => ({ ...row, sheet: name })) : body)),
-    skippedSheets: parts.filter((part) => !used.includes(part)).map(({ name }) => name),
+    columns: nameColumns(headings),
+    rows: sheets.flatMap(rowsOf),
+    skippedSheets: others.filter((part) => !alike.includes(part)).map(({ name }) => name),
   };
-}
-
-/** The index of a column that the administrator named. */
-export function columnIndex(columns, name) {
-  const exact = columns.indexOf(name);
-  const index = exact >= 0 ? exact : columns.findIndex((column) => squeeze(column) === squeeze(name));
-  if (index < 0) throw new ImportRefused(say('The file has no such column'), name);
-  return index;
-}
-
-/**
- * Keeps the rows that have one of the wanted values in each named column. A value that no cell
- * equals is taken as the start of one, so `公选课` finds `公选课(通识选修课)` while `1` does not find `10`.
- */
-export function rowFilter({ columns, rows }, only) {
-  const fold = (text = '') => text.normalize('NFKC').toLowerCase();
-  const tests = only.map(({ column, values }) => {
-    const index = columnIndex(columns, column);
-    const present = [...new Set(rows.map(({ cells }) => cells[index]))];
-    const accepted = values.map(fold).flatMap((value) => {
-      const equal = present.filter((cell) => fold(cell) === value);
-      return equal.length > 0 ? equal : present.filter((cell) => fold(cell).startsWith(value));
-    });
-    const wanted = new Set(accepted);
-    return (cells) => wanted.has(cells[index]);
-  });
-  return (cells) => tests.every((test) => test(cells));
-}
-
-const MAX_LISTED_VALUES = 60;
-const LONGEST_LISTED_VALUE = 80;
-
-/** Each column's name and first value, with all its values where they are few enough to choose from. */
-export function describeColumns({ columns, rows }) {
-  return columns.map((name, index) => {
-    const counts = new Map();
-    for (const { cells } of rows) {
-      if (cells[index]) counts.set(cells[index], (counts.get(cells[index]) ?? 0) + 1);
-      if (counts.size > MAX_LISTED_VALUES) break;
-    }
-    const values = [...counts].map(([value, count]) => ({ value: value.slice(0, LONGEST_LISTED_VALUE), count }));
-    const example = values[0]?.value ?? '';
-    return { name, example, values: counts.size > MAX_LISTED_VALUES ? [] : values.sort((a, b) => b.count - a.count) };
-  });
 }

@@ -1,5 +1,6 @@
 // Single cells, as registrars write them.
 import { decodeHTMLStrict } from 'entities/decode';
+import { parseTermKey } from '../notation/term.js';
 
 const PLACEHOLDER = /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad]|arr(anged)?|n\/a|#n\/a|null|nan|none|staff)$/i;
 const LINE_BREAK_TAG = /<br ?\/?>|<\/(p|div|li)>/gi;
@@ -7,8 +8,15 @@ const OTHER_TAG = /<\/?(p|div|span|font|a|b|i|u|em|strong|ul|ol|li)(\s[^<>]{0,50
 // A whole number that passed through a column of decimals.
 const NEEDLESS_POINT = /^(\d+)\.0$/;
 
-/** `[MA101]Calculus`, where one column holds both. */
-export const CODE_BEFORE_NAME = /^[[【]([\w.-]+)[\]】]\s*(.+)$/s;
+const CODE_BEFORE_NAME = /^[[【]([\w.-]+)[\]】]\s*(.+)$/s;
+const CODE_AFTER_NAME = /[([（【]([A-Z]{2,8} ?\d{3}[\w.-]{0,20}|\d{6,20})[)\]）】]$/;
+
+/** The two parts of `[MA101]Calculus` or `Calculus (MA101)`, where one column holds both. Else null. */
+export function splitCodeAndName(text) {
+  const [before, after] = [CODE_BEFORE_NAME.exec(text), CODE_AFTER_NAME.exec(text)];
+  if (before) return { code: before[1], name: before[2] };
+  return after && { code: after[1], name: text.slice(0, after.index).trim() };
+}
 
 /** A cell's text with its line breaks, or '' for the ways of writing "nothing". */
 export function paragraphs(cell) {
@@ -26,7 +34,8 @@ export const codeKey = (code) => code.normalize('NFKC').toUpperCase();
 export const isRoundedCode = (code) => /^\d([.,]\d+)?E\+\d+$/i.test(code);
 
 const CREDIT_UNITS = /学分|學分|分|\b(credits?|semester|hours?|hrs?|units?|points?|pts|ects|cr)\b\.?/g;
-const CREDIT_SEPARATOR = /[-–—~/至到或]|\bto\b|\bor\b|, /;
+const CREDIT_SEPARATOR = /[-–—~至到或]|\bto\b|\bor\b|, /;
+const HOURS_THEN_CREDIT = /^\d+(?:[-–]\d+){2,3} ?[([]([\d.]+)[)\]]$/;
 const LONGEST_CREDIT = 60;
 
 /** `2.0`, `2,5`, `3 hours.` and `1 TO 4 hours.` give `{ lowest, highest }`; anything else gives null. */
@@ -35,15 +44,33 @@ export function readCredit(text) {
   const numbers = text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(HOURS_THEN_CREDIT, '$1')
     .replace(/,? max\b.*|(?<=\S) ?\(.*\)$/, '')
     .replace(/(\d)([a-z])/g, '$1 $2')
     .replace(CREDIT_UNITS, '')
     .split(CREDIT_SEPARATOR)
     .map((part) => (/^\d*[.,]?\d+$/.test(part.trim()) ? Number(part.replace(',', '.')) : NaN));
-  // Falling numbers, as in 3-0-3, are hours of each kind and not a range.
-  const isRange = numbers.every((number, index) => number >= (numbers[index - 1] ?? 0));
+  // Falling numbers, or three as in 1-1-2, are hours of each kind and not a range.
+  const isRange =
+    (numbers.length < 3 || !/\d[-–—]\d/.test(text)) &&
+    numbers.every((number, index) => number >= (numbers[index - 1] ?? 0));
   return isRange ? { lowest: numbers[0], highest: numbers.at(-1) } : null;
 }
+
+const MINGUO_EPOCH = 1911;
+
+const academicYear = (first) => `${first}-${first + 1}-`;
+
+/** Beside a term's number, an academic year is often cut short: `2025`, `25-26` or Taiwan's `114` for 2025-2026. */
+export const readTerm = (text) =>
+  parseTermKey(text) ??
+  parseTermKey(
+    text
+      .replace(/^(20\d\d) (?=[1-3]$)/, (_, year) => academicYear(+year))
+      .replace(/(?:^| )(1[0-4]\d)(?:[- ]|學年度?第?)(?=[12](?!\d))/, (_, year) => academicYear(+year + MINGUO_EPOCH))
+      .replace(/\b(?=\d\d-\d\d\b)/g, '20')
+      .replace('/', ' '),
+  );
 
 const ASSESSMENT_WORDS = {
   exam: /考试|考試|笔试|闭卷|开卷|机考|口试|测验|exam|\btest|quiz/i,

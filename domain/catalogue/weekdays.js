@@ -9,8 +9,9 @@ const FIRST_TO_LAST = /^(.{1,9}?) ?(?:[-~至到]| to ) ?(.{1,9})$/;
 
 function listedDays(text) {
   if (!BETWEEN_DAYS.test(text.replace(DAY, ''))) return [];
-  // Where R is Thursday each day has one letter, so SU is the whole weekend.
-  const names = /^[mtw]*r[fsu]*$/.test(text) ? [...text] : (text.match(DAY) ?? []);
+  // Where R is Thursday each day has one letter, so SU is the whole weekend. A T after W is Thursday too.
+  const lettered = text.replace(/wt(?=f|$)/, 'wr');
+  const names = /^[mtw]*r[fsu]*$/.test(lettered) ? [...lettered] : (text.match(DAY) ?? []);
   return ascending(names.map((name) => LETTERS[name] ?? parseWeekday(name)));
 }
 

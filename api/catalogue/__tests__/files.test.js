@@ -36,6 +36,18 @@ const SAME_AS_CLEAN = {
     文科: TABLE.slice(0, 3),
     理科: [HEADER, ...BODY.slice(2)],
   }),
+  'sheets with their columns in different orders': workbookOf({
+    文科: TABLE.slice(0, 3),
+    理科: [HEADER.with(6, '主讲教师'), ...BODY.slice(2)].map((cells) => cells.toReversed()),
+  }),
+  'a term merged down several courses': workbookOf(
+    { 课程: TABLE.map((cells, row) => (row > 1 ? cells.with(0, '') : cells)) },
+    ['A2:A5'],
+  ),
+  'a header of two tiers': workbookOf(
+    { 课程: [[...HEADER.slice(0, 7), '安排'], [...Array(7).fill(''), ...HEADER.slice(7)], ...BODY] },
+    [...[...'ABCDEFG'].map((column) => `${column}1:${column}2`), 'H1:I1'],
+  ),
   'merged cells': workbookOf({ 课程: TABLE.with(2, [...Array(6).fill(''), ...TABLE[2].slice(6)]) }),
 };
 
@@ -64,6 +76,31 @@ test('nested JSON gives an offering for each section', async () => {
       ['Ida Marsh,Tom Reed', ['1 09:00', '3 09:00']],
       ['Ida Marsh', ['5 14:00']],
     ],
+  );
+});
+
+test("a JSON section's meetings keep their own weeks, and the wrapper can name the term", async () => {
+  const slots = [
+    { day: 1, periods: '1-2', weeks: '1-2', room: 'A1' },
+    { day: 3, periods: '5-6', weeks: '4' },
+  ];
+  const file = JSON.stringify({ termName: 'Fall 2026', list: [{ code: 'GEO100', name: 'Rocks', slots }] });
+  const [{ offerings }] = await coursesIn(file);
+  assert.deepEqual(
+    offerings.map(({ term, location, meetings }) => [term, location, meetings.map(Object.values).join(' ')]),
+    [['2026-2027-1', 'A1', '1,1,2,1,2 3,5,6,4']],
+  );
+});
+
+test('each sheet has the term that its own title or name gives', async () => {
+  const rows = [
+    ['Code', 'Title', 'Teacher'],
+    ['GEO100', 'Rocks', 'Ida Marsh'],
+  ];
+  const [{ offerings }] = await coursesIn(workbookOf({ One: [['Fall 2026'], ...rows], 'Spring 2027': rows }));
+  assert.deepEqual(
+    offerings.map(({ term }) => term),
+    ['2026-2027-1', '2026-2027-2'],
   );
 });
 

@@ -2,8 +2,10 @@ import { checkTableSize, ImportRefused } from '../../../domain/catalogue/ImportR
 import { MAX_JSON_CONTAINERS, MAX_JSON_DEPTH } from '../../../domain/catalogue/limits.js';
 import { say } from '../../../domain/schemas/validate.js';
 
-// A list under one of these keys gives a row for each of its items. Any other list is joined into one cell.
-const ROW_LIST = /^(offerings|sections|classes|schedules?|meetings|arrangements|courses|教学班|上课安排)$/i;
+// A list under one of these keys gives a row for each of its items.
+const ROW_LIST = /^(offerings|sections|classes|courses|教学班)$/i;
+// Items with such a key are the meetings of one section. Any other list is joined into one cell.
+const MEETING_KEY = /day|time|week|period|星期|节次|周次|时间/i;
 
 const isNested = (value) => typeof value === 'object' && value !== null;
 
@@ -34,9 +36,24 @@ function findRecords(value, depth = 1) {
   const children = Object.values(value).filter(isNested);
   if (Array.isArray(value)) return children;
   const isRecord = (child) => !Array.isArray(child) && Object.values(child).some((field) => !isNested(field));
-  const isKeyedByCode = Object.keys(value).every((key) => /\d/.test(key)) && children.every(isRecord);
+  const keys = Object.keys(value);
+  const isKeyedByCode = keys.filter((key) => /\d/.test(key)).length > keys.length * 0.8 && children.every(isRecord);
   if (isKeyedByCode) return Object.entries(value).map(([id, record]) => ({ id, ...record }));
   return children.map((child) => findRecords(child, depth + 1)).reduce((a, b) => (b.length > a.length ? b : a), []);
+}
+
+const isMeeting = (item) => isNested(item) && Object.keys(item).some((key) => MEETING_KEY.test(key));
+
+/** Gives each key of the meetings a cell with an entry for each, so that they stay in step: `1;3` beside `1-2;5-6`. */
+function flattenMeetings(meetings, path, depth, row) {
+  const entries = meetings.map((meeting) => {
+    const entry = { cells: new Map(), takesNoList: true };
+    flatten(meeting, path, depth, entry);
+    return entry.cells;
+  });
+  const paths = new Set(entries.flatMap((cells) => [...cells.keys()]));
+  checkTableSize(entries.length, paths.size);
+  for (const key of paths) row.cells.set(key, entries.map((cells) => cells.get(key) ?? '').join(';'));
 }
 
 /** Fills `cells` by dotted path and collects the lists that give rows of their own. */
@@ -49,8 +66,10 @@ function flatten(value, path, depth, row) {
   checkDepth(depth);
   if (!Array.isArray(value)) {
     for (const [key, child] of Object.entries(value)) flatten(child, path ? `${path}.${key}` : key, depth + 1, row);
-  } else if (!row.list && ROW_LIST.test(path.split('.').at(-1)) && value.some(isNested)) {
+  } else if (!row.list && !row.takesNoList && ROW_LIST.test(path.split('.').at(-1)) && value.some(isNested)) {
     row.list = { path, items: value, depth: depth + 1 };
+  } else if (value.some(isMeeting)) {
+    flattenMeetings(value, path, depth + 1, row);
   } else {
     for (const item of value) flatten(item, path, depth + 1, row);
   }
@@ -77,9 +96,7 @@ function tabulate(records) {
   return [header, ...rows.map((cells) => header.map((path) => cells.get(path) ?? ''))];
 }
 
-/** A JSON export as rows under a header of its keys. */
-export function readJson(text) {
-  const document = parseDocument(text);
+function rowsIn(document) {
   const records = findRecords(document);
   if (records.length === 0) return tabulate([document]);
   if (!records.every(Array.isArray)) return tabulate(records);
@@ -87,4 +104,11 @@ export function readJson(text) {
     checkTableSize(records.length, cells.length);
     return cells.map((cell) => (isNested(cell) ? '' : String(cell ?? '')));
   });
+}
+
+/** A JSON export as a sheet: rows under a header of its keys, named for the term that its wrapper states. */
+export function readJson(text) {
+  const document = parseDocument(text);
+  const termKey = Object.keys(document).find((key) => /term|semester|学期/i.test(key) && !isNested(document[key]));
+  return { name: String(document[termKey] ?? ''), rows: rowsIn(document) };
 }

@@ -32,5 +32,5 @@ export async function readSheets(bytes) {
     throw new ImportRefused(say('This is a web page. Open it in a spreadsheet and save it as .xlsx or CSV'));
   }
   const isJson = /^\s*(\{|\[\s*[[\]{"])/.test(text);
-  return [{ name: '', rows: isJson ? readJson(text) : readDelimited(text) }];
+  return [isJson ? readJson(text) : { name: '', rows: readDelimited(text) }];
 }

@@ -1,7 +1,9 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { DomUtils, parseDocument } from 'htmlparser2';
 import readExcelFile from 'read-excel-file/node';
 import { checkTableSize, ImportRefused } from '../../../domain/catalogue/ImportRefused.js';
 import { bytesIn, MAX_UNPACKED_MEGABYTES } from '../../../domain/catalogue/limits.js';
+import { DITTO } from '../../../domain/catalogue/mergedCells.js';
 import { say } from '../../../domain/schemas/validate.js';
 
 // Deflate expands by about 1,000 at most, so one step cannot pass the limit by much.
@@ -9,6 +11,7 @@ const STEP_BYTES = 8 * 1024;
 const EXCEL_LAST_ROW = 1_048_576;
 const ROW_NUMBER = /<(?:[^\s<>:]+:)?row\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<]*)/g;
 const FILLED_CELL = /<(?:[^\s<>:]+:)?c\s(?:[^<>]*?\s)?r\s*=\s*["']([^"'<]*)["'][^<>]*(?<!\/)>(?!<\/)/g;
+const MERGE = /mergeCell ref="([A-Z]{1,3})(\d{1,7}):[A-Z]{1,3}(\d{1,7})"/g;
 // The reader takes quadratic time over these.
 const UNCLOSED_TAG = /<(?!!)[^<>]*</;
 const DAMAGED = say('This is not a readable .xlsx workbook. Open it in a spreadsheet and save it as .xlsx or CSV');
@@ -61,6 +64,32 @@ function checkExtent(parts) {
   }
 }
 
+/** Each sheet's XML by its name, for the merged cells, of which the reader knows nothing. */
+function sheetParts(parts) {
+  const elementsOf = (path, name) =>
+    DomUtils.findAll(
+      (element) => element.name.split(':').at(-1) === name,
+      parseDocument(String(parts[path]), { xmlMode: true }).children,
+    );
+  const links = elementsOf('xl/_rels/workbook.xml.rels', 'Relationship').map(({ attribs }) => attribs);
+  return new Map(
+    elementsOf('xl/workbook.xml', 'sheet').map(({ attribs }) => {
+      const id = attribs[Object.keys(attribs).find((name) => name.endsWith(':id'))];
+      return [attribs.name, parts[links.find(({ Id }) => Id === id)?.Target.replace(/^(\/xl\/)?/, 'xl/')]];
+    }),
+  );
+}
+
+/** Only the top of a merged cell has its text, so the cells under it are marked as repeating it. */
+function markMerges(rows, part = '') {
+  for (const [, letters, top, bottom] of part.toString('latin1').matchAll(MERGE)) {
+    const column = columnNumber(letters) - 1;
+    if (!rows[top - 1]?.[column]) continue;
+    for (let row = +top; row < bottom && rows[row]?.[column] === ''; row += 1) rows[row][column] = DITTO;
+  }
+  return rows;
+}
+
 function cellText(value) {
   // Binary fractions leave tails such as 2.2999999999999998.
   if (typeof value === 'number') return String(Number(value.toPrecision(15)));
@@ -76,7 +105,11 @@ export async function readWorkbook(bytes) {
     checkExtent(parts);
     // Packed again, so that the reader sees only what was checked.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(cellText)) }));
+    const xml = sheetParts(parts);
+    return sheets.map(({ sheet, data }) => {
+      const rows = data.map((cells) => cells.map(cellText));
+      return { name: sheet, rows: markMerges(rows, xml.get(sheet)) };
+    });
   } catch (error) {
     throw error instanceof ImportRefused ? error : new ImportRefused(DAMAGED);
   }

@@ -21,7 +21,10 @@ test('credits are numbers or ranges, in prose or not', () => {
     ['1-5, max. 10', [1, 5]],
     ['5 ECTS', [5, 5]],
     ['3(2-2)', [3, 3]],
+    ['3-0-0 (9)', [9, 9]],
     ['3-0-3', []],
+    ['0-0-4', []],
+    ['2/32', []],
     ['4-Jan', []],
     ['-2', []],
     ['variable', []],
@@ -42,6 +45,7 @@ test('an assessment is known by its words', () => {
 test('weekdays are read from letters, names and ranges', () => {
   checkAll(readWeekdays, [
     ['MTWRF', [1, 2, 3, 4, 5]],
+    ['MTWTF', [1, 2, 3, 4, 5]],
     ['TTh', [2, 4]],
     ['TuTh', [2, 4]],
     ['RSU', [4, 6, 7]],
@@ -63,11 +67,29 @@ test('clock times are read with or without AM and PM', () => {
     ['Tue 0900-0950; Thu 2-4pm', ['2 09:00-09:50', '4 14:00-16:00']],
     ['10:00-11:30 Sat', ['6 10:00-11:30']],
     ['周三 18:30～20:05', ['3 18:30-20:05']],
+    ['Sat 6:00-17:50', ['6 06:00-17:50']],
     ['Mon 25:00-26:00', []],
     ['10:00-11:30', []],
     ['Mon 9-11', []],
   ]);
   assert.deepEqual(readTimeText('1-3周 周三 18:30-20:05')[0].weeks, [1, 2, 3]);
+});
+
+test("a registrar's shorthand for periods is read, and half a schedule is not", () => {
+  const times = (text) =>
+    readTimeText(text).map(
+      ({ weekday, startPeriod, endPeriod, weeks }) => `${weekday} ${startPeriod}-${endPeriod} ${weeks}`,
+    );
+  checkAll(times, [
+    ['一3-4 三07-08 全英语', ['1 3-4 ', '3 7-8 ']],
+    ['二11-12 (3周,10周)', ['2 11-12 3,10']],
+    ['周五1-2，周三3-4 1-2周', ['5 1-2 1,2', '3 3-4 1,2']],
+    ['周一5--6双周; 周三1-2 1-4周', ['1 5-6 2,4', '3 1-2 1,2,3,4']],
+    ['周三 1-3周 5-6节 双创楼', ['3 5-6 1,2,3']],
+    ['周三 1-5单周 5-6节', ['3 5-6 1,3,5']],
+    ['一3-4 三7-8单', []],
+    ['周一1-2节; 星期三另定', []],
+  ]);
 });
 
 test('a time past the longest day or semester is not a meeting', () => {

@@ -46,6 +46,14 @@ const TIME_LAYOUTS = {
   'first and last numbers': ['星期|开始节次|结束节次|起始周|结束周', '二|3|4|1|3'],
   'a column for each day': ['周一|周二|周三|周四|周五|周次', '|3-4||||11100000'],
   'ticked days': ['Mon|Tue|Wed|Thu|Fri|Periods|Weeks', 'N|Y|N|N|N|3-4|1-3'],
+  'a first period and a count': ['星期|节次|连上节数|周次', '二|3|2|1-3'],
+  'a start and 节数': ['星期|开始节次|节数|周次', '二|3|2|1-3'],
+  'numbered headings': ['8星期|9节次|7周次', '2|3-4|1-3周上'],
+  'periods called sections': ['day|section|week', '2|3-4|1-3'],
+  'periods called a time': ['day|time|week', '二|3-4|1-3'],
+  'ranges that became Chinese dates': ['星期|节次|周次', '二|3月4日|1月3日'],
+  'ranges that became English dates': ['Day|Periods|Weeks', 'Tue|4-Mar|Jan-03'],
+  'ranges that became date cells': ['星期|节次|周次', '二|2026-04-03|2026-01-03'],
   'unknown headings': ['甲|节次|乙', '星期二|3-4|1-3周'],
 };
 
@@ -55,6 +63,49 @@ for (const [layout, [headings, cells]] of Object.entries(TIME_LAYOUTS)) {
     assert.deepEqual(timesOf(courses[0].offerings[0]), ['2:3-4:1,2,3']);
   });
 }
+
+const offeringsIn = (lines) => read(lines).courses.flatMap(({ offerings }) => offerings);
+
+test('every numbered time column is a meeting', () => {
+  const [offering] = offeringsIn(['课程号|课程名|上课时间1|上课时间2', 'A1|园林|周一1-2节|周三5-6节']);
+  assert.deepEqual(timesOf(offering), ['1:1-2:', '3:5-6:']);
+});
+
+test('weeks that cannot be read leave the time as text, and never mean the whole term', () => {
+  const lines = [
+    '课程号|课程名|上课时间|周次',
+    'A1|a|周一1-2节|后八周',
+    'B1|b|周一1-2节|单周',
+    'C1|c|周一1-2节|全学期',
+  ];
+  assert.deepEqual(offeringsIn(lines).map(timesOf), [[], [], ['1:1-2:']]);
+  assert.deepEqual(
+    read(lines).warnings.map(({ value }) => value),
+    ['周一1-2节 后八周', '周一1-2节 单周'],
+  );
+});
+
+test('an early hour is in the morning where the file uses the 24-hour clock', () => {
+  const lines = ['code|name|days|start|end', 'PE1|Rowing|M|6:00|6:50'];
+  assert.equal(offeringsIn(lines)[0].meetings[0].start, '18:00');
+  assert.equal(offeringsIn([...lines, 'PE2|Judo|T|19:00|20:00'])[0].meetings[0].start, '06:00');
+});
+
+test('a room is not repeated, nor its building, and a zero is nobody', () => {
+  const [offering] = offeringsIn(['课程号|课程名|教师|教学楼|教室', 'A1|园林|0|文科楼东区|文科楼101;文科楼101']);
+  assert.deepEqual([offering.teacher, offering.location], ['', '文科楼101']);
+});
+
+test('"Faculty" is a teacher where it lists people, and else a department', () => {
+  const mappingOf = (...names) => read(['code|name|Faculty', ...names.map((name, n) => `A${n}|Art|${name}`)]).mapping;
+  assert.deepEqual(mappingOf('Ida Marsh', 'Tom Reed').teacher, ['Faculty']);
+  assert.deepEqual(mappingOf('Arts', 'Science').department, ['Faculty']);
+});
+
+test('a lab of no credit does not make a range, and a ditto mark repeats the cell above', () => {
+  const [course] = read(['code|name|credit|section|teacher', 'A1|Art|3|1|Ida', '"|"|0|2|同上']).courses;
+  assert.deepEqual([course.credit, course.creditMax, course.offerings.map((one) => one.teacher)], [3, null, ['Ida']]);
+});
 
 test('rooms are taken from a column of times and places', () => {
   const [offering] = read(['课程号|课程名|上课时间地点', 'A1|园林|1-2周 周一1-2节 文楼101;1-2周 周三5-6节 理楼8'])
@@ -80,8 +131,10 @@ test('headings are known with notes, in two languages and as pinyin initials', (
   ]) {
     assert.deepEqual(codesOf([header, 'AR101|园林']), ['AR101'], header);
   }
-  const [{ code, name }] = read(['课程|学分', '[AR101]园林|2']).courses;
-  assert.deepEqual([code, name], ['AR101', '园林']);
+  for (const cell of ['[AR101]园林', '园林（AR101）']) {
+    const [{ code, name }] = read(['课程|学分', `${cell}|2`]).courses;
+    assert.deepEqual([code, name], ['AR101', '园林']);
+  }
 });
 
 test('unknown columns are listed, and can be mapped by hand', () => {
@@ -111,6 +164,13 @@ test("the term is the row's, else the one named, else the title's, else the file
   assert.equal(termOf(['2026-2027学年第一学期', ...lines], { fileName: '2025-2026-2.csv' }), '2026-2027-1');
   assert.equal(termOf(lines, { fileName: '2025-2026-2.csv' }), '2025-2026-2');
   assert.equal(termOf(lines), null);
+  assert.equal(termOf(['kch|kcmc|xn|xq', 'A1|Art|2025-2026|2']), '2025-2026-2');
+  assert.equal(termOf(['code|name|semester', 'A1|Art|114-1']), '2025-2026-1');
+  const unread = read(['code|name|term', 'A1|Art|Block C', 'B1|Bees|Block C'], { fileName: '2025-2026-2.csv' });
+  assert.deepEqual(
+    unread.warnings.map(({ value }) => value),
+    ['Block C'],
+  );
   assert.throws(() => read(lines, { term: 'next' }), /Write the term/);
 });
 

@@ -62,8 +62,8 @@ function cellXml(cell, address) {
 const rowXml = (cells, index) =>
   `<row r="${index + 1}">${cells.map((cell, at) => cellXml(cell, String.fromCharCode(65 + at) + (index + 1))).join('')}</row>`;
 
-/** `sheets` maps each sheet's name to its rows, or to the XML of its rows. */
-export function workbookOf(sheets) {
+/** `sheets` maps each sheet's name to its rows, or to the XML of its rows. `merges` are the first sheet's, as `A1:A2`. */
+export function workbookOf(sheets, merges = []) {
   const types = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const each = (write) =>
     Object.keys(sheets)
@@ -76,7 +76,9 @@ export function workbookOf(sheets) {
   };
   Object.values(sheets).forEach((rows, index) => {
     const data = typeof rows === 'string' ? rows : rows.map(rowXml).join('');
-    parts[`xl/worksheets/sheet${index + 1}.xml`] = `<worksheet><sheetData>${data}</sheetData></worksheet>`;
+    const merged =
+      index > 0 ? '' : `<mergeCells>${merges.map((ref) => `<mergeCell ref="${ref}"/>`).join('')}</mergeCells>`;
+    parts[`xl/worksheets/sheet${index + 1}.xml`] = `<worksheet><sheetData>${data}</sheetData>${merged}</worksheet>`;
   });
   return Buffer.from(zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]))));
 }
