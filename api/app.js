@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import compression from 'compression';
 import express from 'express';
+import { mirrorOf } from './electives/CatalogueMirror.js';
 import { answerErrors, notFound } from './http/errors.js';
 import { mountRoutes } from './http/mountRoutes.js';
 import { createRateLimits } from './http/rateLimits.js';
@@ -25,11 +26,13 @@ export function createApp({ db, campus, log, limits, trustProxy = false, sampleP
   if (log.isLevelEnabled('debug')) app.use(logRequests(log));
   // The stand-in portal plays a site that is not ours, so it gets none of our headers.
   if (samplePortal) app.use('/sample-portal', samplePortal);
-  app.use(securityHeaders(), compression());
-  app.locals.routes = allRoutes({ db, campus, log });
+  app.use(securityHeaders());
+  const context = { db, campus, log };
+  app.locals.routes = allRoutes(context);
+  app.locals.warmUp = () => mirrorOf(context).warmUp();
   mountRoutes(app, app.locals.routes, { db, rateLimits: createRateLimits(db, limits) });
   app.get('/', (req, res) => res.redirect('/app/'));
-  app.use('/app', webApp(webRoot));
+  app.use('/app', compression(), webApp(webRoot));
   app.use((req, res, next) => next(notFound('address')));
   return app.use(answerErrors(log));
 }

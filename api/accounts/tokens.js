@@ -1,3 +1,4 @@
+import { fixedQuery } from '../db/fixedQuery.js';
 import { daysFromNow, nowIso } from '../db/instants.js';
 import { fingerprint, randomSecret } from './secrets.js';
 
@@ -10,13 +11,16 @@ export async function issueToken(db, userId) {
   return token;
 }
 
-/** Asks the database every time, so that a revoked token stops working in every process at once. */
-export const holderOf = (db, token) =>
+const holderAt = fixedQuery((db, hash, instant) =>
   db('tokens')
     .join('users', 'users.id', 'tokens.userId')
-    .where('hash', fingerprint(token))
-    .where('expiresAt', '>', nowIso())
-    .first('id', 'username', 'role', 'lectureAlerts');
+    .where({ hash })
+    .where('expiresAt', '>', instant)
+    .first('id', 'username', 'role', 'lectureAlerts'),
+);
+
+/** Asks the database every time, so that a revoked token stops working in every process at once. */
+export const holderOf = (db, token) => holderAt(db, fingerprint(token), nowIso());
 
 export const revokeToken = (db, token) => db('tokens').where('hash', fingerprint(token)).delete();
 

@@ -15,6 +15,7 @@ function explainBusyPort(error) {
 async function serveUntilStopped({ port, host, trustProxy }, parts, notes) {
   const log = pino({ level: process.env.LOG_LEVEL ?? 'info', base: { pid: process.pid } }, process.stderr);
   const app = createApp({ ...parts, log, trustProxy: proxySetting(trustProxy) });
+  await app.locals.warmUp();
   const server = await listen(app, { port, host }).catch(explainBusyPort);
   const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   console.log([`Open ${server.url}/`, ...notes].join('\n'));

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { createElectiveIndex, setSummary } from '../../domain/electives/electiveIndex.js';
+import { createElectiveIndex, setSummary, textIndexOf } from '../../domain/electives/electiveIndex.js';
 import { NO_REVIEWS } from '../../domain/electives/ratings.js';
-import { oncePer } from './jsonList.js';
+import { oncePer } from '../oncePer.js';
 import { readRevisions, startEpoch } from './revisions.js';
 import { searchKeysOf } from './searchKeys.js';
 import { readElectives } from './store.js';
@@ -50,6 +50,12 @@ class CatalogueMirror {
     // A failed look fails its own requests, and not the next ones.
     this.#lastLook = this.#nextLook.catch(() => {});
     return this.#nextLook;
+  }
+
+  /** Does the work that would otherwise keep the first readers waiting. */
+  async warmUp() {
+    await this.catchUp();
+    textIndexOf(this.index);
   }
 
   async #look() {

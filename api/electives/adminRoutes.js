@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { createTextIndex, scoreText } from '../../domain/electives/text/textIndex.js';
 import { electiveEditSchema, electiveSchema } from '../../domain/schemas/elective.js';
 import { notFound } from '../http/errors.js';
+import { oncePer } from '../oncePer.js';
 import { addElective, editElective } from './editing.js';
-import { oncePer } from './jsonList.js';
 import { cursorAfter, querySwitch, searchFields } from './listing.js';
 
 // An elective can have hundreds of offerings.

@@ -1,16 +1,18 @@
 import { breakdownOf } from '../../domain/reviews/breakdown.js';
 import { summaryOf } from '../../domain/reviews/summary.js';
 import { SCORES } from '../../domain/schemas/review.js';
+import { fixedQuery } from '../db/fixedQuery.js';
+import { answerCache } from '../http/answerCache.js';
 import { notFound } from '../http/errors.js';
-import { answerCache } from './answerCache.js';
 import { presentElective } from './listing.js';
 
 const CACHE_MEGABYTES = 32;
 
+const scoresOf = fixedQuery((db, electiveId) =>
+  db('reviews').where({ electiveId, hiddenReason: null }).select('term', 'teacher', 'assessment', ...SCORES));
+
 async function detailOf(db, elective) {
-  const reviews = await db('reviews')
-    .where({ electiveId: elective.id, hiddenReason: null })
-    .select('term', 'teacher', 'assessment', ...SCORES);
+  const reviews = await scoresOf(db, elective.id);
   return { ...presentElective(elective, summaryOf(reviews)), ...breakdownOf(reviews) };
 }
 

@@ -1,13 +1,15 @@
 // What the app keeps on the device: the whole catalogue, which rarely changes, and the ratings, which always do.
-import { jsonBytes, jsonList, oncePer } from './jsonList.js';
-import { PreparedJson, THOROUGH } from './PreparedJson.js';
+import { JsonAnswer, THOROUGH } from '../http/JsonAnswer.js';
+import { jsonBytes, jsonList } from '../http/jsonList.js';
+import { oncePer } from '../oncePer.js';
+import { endOfEpoch } from './revisions.js';
 
 /** Changes are compressed anew for each caller. Past this many, the whole list, which all share, is less work. */
 const MOST_CHANGES = 1000;
 
 export const catalogueOf = oncePer((index) => {
   const items = [...index.rowsById.values()].map(({ elective: { entered: _entered, ...elective } }) => elective);
-  return new PreparedJson(jsonBytes({ items }), THOROUGH);
+  return new JsonAnswer({ items }, THOROUGH);
 });
 
 const ratingBytes = oncePer(({ summary }, id) => jsonBytes({ id, ...summary }));
@@ -19,17 +21,16 @@ function ratingsAfter(mirror, revision) {
 }
 
 const feedOf = (items, { epoch, ratings }, full) =>
-  new PreparedJson(jsonList(items, { version: `${epoch}.${ratings}`, full }));
+  new JsonAnswer(jsonList(items, { version: `${epoch}.${ratings}`, full }));
 
 const allRatingsAt = oncePer((revisions, mirror) => feedOf(ratingsAfter(mirror, -1), revisions, true));
 
-/** A `since` that this database did not hand out in this epoch gets everything, as no `since` does. */
-export function ratingsSince(mirror, since) {
-  const { revisions } = mirror;
+/** A `since` that is no part of this database's history gets everything, as no `since` does. */
+export async function ratingsSince(db, mirror, since) {
   const [, epoch, revision] = since?.match(/^(\w+)\.(\d+)$/) ?? [];
-  const isKnown = epoch === revisions.epoch && Number(revision) <= revisions.ratings;
-  const changed = isKnown && ratingsAfter(mirror, Number(revision));
+  const latest = epoch && (epoch === mirror.revisions.epoch ? mirror.revisions : await endOfEpoch(db, epoch));
+  const changed = Number(revision) <= latest?.ratings && ratingsAfter(mirror, Number(revision));
   return changed && changed.length <= MOST_CHANGES
-    ? feedOf(changed, revisions, false)
-    : allRatingsAt(revisions, mirror);
+    ? feedOf(changed, mirror.revisions, false)
+    : allRatingsAt(mirror.revisions, mirror);
 }

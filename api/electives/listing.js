@@ -7,8 +7,12 @@ import { MAX_QUERY_LENGTH } from '../../domain/electives/text/textIndex.js';
 import { ASSESSMENTS, MAX_CREDIT, MAX_LENGTHS } from '../../domain/schemas/elective.js';
 import { text, wholeNumber } from '../../domain/schemas/fields.js';
 import { MAX_SCORE } from '../../domain/schemas/review.js';
+import { answerCache } from '../http/answerCache.js';
+import { jsonBytes, jsonList } from '../http/jsonList.js';
 import { encodeCursor, pageFields, queryNumber } from '../http/paging.js';
-import { jsonBytes, jsonList, oncePer } from './jsonList.js';
+import { oncePer } from '../oncePer.js';
+
+const CACHE_MEGABYTES = 48;
 
 const upTo = (most) => queryNumber(v.pipe(v.number(), v.minValue(0), v.maxValue(most)));
 
@@ -51,10 +55,21 @@ export const presentElective = ({ entered: _entered, searchKeys: _searchKeys, ..
   ...averagesOf(summary),
 });
 
-const itemsOf = oncePer((elective) => oncePer((summary) => jsonBytes(presentElective(elective, summary))));
+let itemsMade = 0;
 
-export function listElectives(mirror, query) {
-  const { items, total } = searchElectives(mirror.index, query, { offset: query.cursor, limit: query.limit });
-  const page = items.map(({ elective, summary }) => itemsOf(elective)(summary));
-  return jsonList(page, { nextCursor: cursorAfter(query, total), total });
+// The mirror replaces whatever changes, so an item's number stands for its content.
+const itemsOf = oncePer((elective) =>
+  oncePer((summary) => ({ number: itemsMade++, bytes: jsonBytes(presentElective(elective, summary)) })),
+);
+
+/** Gives a function from a query to its page. Every query is searched, but a page outlives writes to other courses. */
+export function listReader(mirror) {
+  const cached = answerCache(CACHE_MEGABYTES);
+  return (query) => {
+    const { items, total } = searchElectives(mirror.index, query, { offset: query.cursor, limit: query.limit });
+    const page = items.map(({ elective, summary }) => itemsOf(elective)(summary));
+    const nextCursor = cursorAfter(query, total);
+    const key = `${page.map((item) => item.number)} ${nextCursor} ${total}`;
+    return cached(key, () => jsonList(page.map((item) => item.bytes), { nextCursor, total }));
+  };
 }

@@ -1,8 +1,9 @@
 // Two counters tell every process and phone what has changed: one for the catalogue, one for the ratings.
 import { randomBytes } from 'node:crypto';
+import { fixedQuery } from '../db/fixedQuery.js';
 
 /** `{ epoch, catalogue, ratings }`. */
-export const readRevisions = (db) => db('revisions').first();
+export const readRevisions = fixedQuery((db) => db('revisions').first());
 
 /**
  * Takes the next number of a counter. The row stays locked until the transaction ends, so writers take turns and
@@ -13,5 +14,15 @@ export async function nextRevision(trx, counter) {
   return row[counter];
 }
 
-/** Restoring a backup winds the counters back, so numbers handed out before a server started count for nothing. */
-export const startEpoch = (db) => db('revisions').update({ epoch: randomBytes(6).toString('hex') });
+/**
+ * Restoring a backup winds the counters back, and their numbers are then handed out again. So each start of a server
+ * begins an epoch, and notes where the last one ended: a number beyond that end belongs to a history that was undone.
+ */
+export const startEpoch = (db) =>
+  db.transaction(async (trx) => {
+    await trx('pastEpochs').insert(await trx('revisions').forUpdate().first('epoch', 'ratings'));
+    await trx('revisions').update({ epoch: randomBytes(6).toString('hex') });
+  });
+
+/** `{ ratings }`, or undefined for an epoch that this database never had. */
+export const endOfEpoch = fixedQuery((db, epoch) => db('pastEpochs').where({ epoch }).first('ratings'));

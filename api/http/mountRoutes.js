@@ -10,14 +10,14 @@
  *   status    of a success, if not 200
  *   handle({ params, query, body, user }, req, res)
  *
- * `handle` returns the answer: a value, or a Buffer of ready JSON, or nothing for 204. It may instead send by itself.
+ * `handle` returns the answer: a value, or a JsonAnswer that it keeps, or nothing for 204. It may instead send by itself.
  */
 import express from 'express';
 import { authenticate } from '../accounts/authenticate.js';
 import { checked, notFound } from './errors.js';
+import { JsonAnswer } from './JsonAnswer.js';
 
 const USUAL_MAX_BYTES = 32 * 1024;
-const JSON_TYPE = 'application/json; charset=utf-8';
 // Listing every problem of a body costs hundreds of times its size, so a larger one is refused at its first.
 const FULLY_EXPLAINED_BYTES = 8 * 1024;
 const anyType = () => true;
@@ -58,8 +58,7 @@ const respond = (route) => async (req, res) => {
   const answer = await route.handle(req.input, req, res);
   if (res.headersSent) return;
   if (answer === undefined) return res.status(204).end();
-  res.setHeader('Content-Type', JSON_TYPE);
-  res.status(route.status ?? 200).send(Buffer.isBuffer(answer) ? answer : Buffer.from(JSON.stringify(answer)));
+  await (answer instanceof JsonAnswer ? answer : new JsonAnswer(answer)).send(req, res.status(route.status ?? 200));
 };
 
 export function mountRoutes(app, routes, { db, rateLimits }) {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { termKey, text, wholeNumber } from '../../domain/schemas/fields.js';
 import { MAX_TEACHER_LENGTH, REVIEW_ORDERS } from '../../domain/schemas/review.js';
+import { fixedQuery } from '../db/fixedQuery.js';
 import { notFound, refuseField } from '../http/errors.js';
 import { pageFields, pageOf } from '../http/paging.js';
 import { electiveOf, presentOwnReview, presentReview, reviewsWithElective } from './present.js';
@@ -19,8 +20,10 @@ export const reviewsQuery = v.object({
   term: v.optional(termKey),
 });
 
+const storedElective = fixedQuery((db, id) => db('electives').where({ id }).first('id'));
+
 export async function requireElective(db, id) {
-  if (!(await db('electives').where({ id }).first('id'))) throw notFound('elective');
+  if (!(await storedElective(db, id))) throw notFound('elective');
 }
 
 /** The visible reviews, and for a signed-in viewer their own hidden one, their votes and their reports. */
@@ -50,8 +53,10 @@ export async function listReviews(db, electiveId, viewer, { sort, teacher, term,
   return list;
 }
 
+export const storedReview = fixedQuery((db, authorId, electiveId) => db('reviews').where({ authorId, electiveId }).first());
+
 export async function ownReview(db, author, electiveId) {
-  const row = await db('reviews').where({ authorId: author.id, electiveId }).first();
+  const row = await storedReview(db, author.id, electiveId);
   if (!row) await requireElective(db, electiveId);
   return row ? presentOwnReview(row) : null;
 }

@@ -3,8 +3,8 @@ import { hidingSchema, MODERATION_VIEWS, reportSchema, reviewSchema } from '../.
 import { mirrorOf } from '../electives/CatalogueMirror.js';
 import { moderationQueue, settleReview } from './moderation.js';
 import { reportReview, setVote } from './reactions.js';
-import { listReviews, numberedPage, ownReview, ownReviews, reviewsQuery } from './reading.js';
-import { sharedPages } from './sharedPages.js';
+import { numberedPage, ownReview, ownReviews, reviewsQuery } from './reading.js';
+import { pageReader } from './sharedPages.js';
 import { deleteReview, saveReview } from './writing.js';
 
 const authorRoutes = (db) => [
@@ -40,17 +40,14 @@ const authorRoutes = (db) => [
   },
 ];
 
-const readerRoutes = (db, sharedPage) => [
+const readerRoutes = (db, pageFor) => [
   {
     method: 'get',
     path: '/electives/:id/reviews',
     summary: "An elective's reviews",
     access: 'optional',
     query: reviewsQuery,
-    async handle({ params, query, user }, req, res) {
-      const shared = await sharedPage(params.id, user, query);
-      return shared ? shared.send(req, res) : listReviews(db, params.id, user, query);
-    },
+    handle: ({ params, query, user }) => pageFor(params.id, user, query),
   },
   {
     method: 'put',
@@ -111,5 +108,5 @@ const moderatorRoutes = (db) => [
 
 export function reviewRoutes(context) {
   const { db } = context;
-  return [...readerRoutes(db, sharedPages(db, mirrorOf(context))), ...authorRoutes(db), ...moderatorRoutes(db)];
+  return [...readerRoutes(db, pageReader(db, mirrorOf(context))), ...authorRoutes(db), ...moderatorRoutes(db)];
 }

@@ -1,29 +1,27 @@
 // Most readers have not written, voted on or reported any of a course's reviews, so they all get the same pages.
-import { answerCache } from '../electives/answerCache.js';
+import { fixedQuery } from '../db/fixedQuery.js';
+import { answerCache } from '../http/answerCache.js';
 import { listReviews } from './reading.js';
 
 const CACHE_MEGABYTES = 160;
 
-// Written to start from the viewer's few rows: a join would start from the course's many.
-const reacted = (table, column) =>
-  `exists (select 1 from ${table} where "${column}" = :viewer
-    and (select "electiveId" from reviews where id = "reviewId") = :course)`;
+const involvement = fixedQuery((db, viewerId, electiveId) => {
+  // Written to start from the viewer's few rows: a join would start from the course's many.
+  const reacted = (table, column) =>
+    db(table)
+      .where(column, viewerId)
+      .whereRaw('(select "electiveId" from reviews where id = "reviewId") = ?', [electiveId])
+      .select(1);
+  const wrote = db('reviews').where({ authorId: viewerId, electiveId }).select(1);
+  return db.unionAll([wrote, reacted('votes', 'voterId'), reacted('reports', 'reporterId')]);
+});
 
-const IS_INVOLVED = `(
-  exists (select 1 from reviews where "authorId" = :viewer and "electiveId" = :course)
-  or ${reacted('votes', 'voterId')}
-  or ${reacted('reports', 'reporterId')}
-) as "isInvolved"`;
-
-async function isInvolved(db, viewer, course) {
-  return (await db.select(db.raw(IS_INVOLVED, { viewer: viewer.id, course })))[0].isInvolved;
-}
-
-/** Gives a function that finds a page ready to send, or nothing where this viewer needs one of their own. */
-export function sharedPages(db, mirror) {
+/** Gives a function from an elective's id, a viewer and a query to the page of reviews that the viewer sees. */
+export function pageReader(db, mirror) {
   const cached = answerCache(CACHE_MEGABYTES);
   return async (electiveId, viewer, query) => {
-    if (viewer && (await isInvolved(db, viewer, electiveId))) return undefined;
+    const isInvolved = viewer && (await involvement(db, viewer.id, electiveId)).length > 0;
+    if (isInvolved) return listReviews(db, electiveId, viewer, query);
     await mirror.catchUp();
     const { revision, votesRevision } = mirror.ratingOf(electiveId);
     const key = JSON.stringify([electiveId, revision, votesRevision, query]);

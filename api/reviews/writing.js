@@ -5,7 +5,7 @@ import { nowIso } from '../db/instants.js';
 import { changeReviews, updateRating } from './changes.js';
 import { REVISED } from './moderation.js';
 import { presentOwnReview } from './present.js';
-import { requireElective } from './reading.js';
+import { requireElective, storedReview } from './reading.js';
 
 async function insertReview(trx, key, content) {
   await requireElective(trx, key.electiveId);
@@ -27,7 +27,7 @@ async function updateReview(trx, { id, hiddenReason }, content) {
 export const saveReview = (db, author, electiveId, fields) =>
   changeReviews(db, author, async (trx, revision) => {
     const key = { authorId: author.id, electiveId };
-    const before = await trx('reviews').where(key).first();
+    const before = await storedReview(trx, author.id, electiveId);
     // A retry of a send whose answer was lost changes nothing, not even the date.
     if (before && REVIEW_FIELDS.every((field) => before[field] === fields[field])) return presentOwnReview(before);
 

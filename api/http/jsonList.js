@@ -10,12 +10,6 @@ export function jsonList(items, rest) {
   const parts = [OPEN];
   for (const item of items) parts.push(item, COMMA);
   if (items.length > 0) parts.pop();
-  parts.push(Buffer.from(rest ? `],${JSON.stringify(rest).slice(1)}` : ']}'));
+  parts.push(Buffer.from(`],${JSON.stringify(rest).slice(1)}`));
   return Buffer.concat(parts);
-}
-
-/** Remembers `make(source)` for as long as the source object lives. The mirror replaces whatever changes. */
-export function oncePer(make) {
-  const made = new WeakMap();
-  return (source, ...rest) => made.get(source) ?? made.set(source, make(source, ...rest)).get(source);
 }
