@@ -1,7 +1,6 @@
 import { join } from 'node:path';
+import { campusToday } from '../api/campus/today.js';
 import { openDatabase } from '../api/db/database.js';
-import { campusMoment } from '../domain/time/campusTime.js';
-import { datePart } from '../domain/time/clock.js';
 import { sampleLogins } from './accounts.js';
 import { sampleCampus } from './campus.js';
 import { samplePortal } from './portal/index.js';
@@ -14,7 +13,7 @@ import { sampleTerm } from './term.js';
  */
 export async function openSample(dataDir) {
   const campus = sampleCampus();
-  const today = () => datePart(campusMoment(Date.now(), campus.timeZone));
+  const today = () => campusToday(campus);
   const ownDir = join(dataDir, 'sample', sampleTerm(today()).key);
   const db = await openDatabase({ dataDir: ownDir });
   try {

@@ -9,7 +9,10 @@ import { presentElective } from './listing.js';
 const CACHE_MEGABYTES = 32;
 
 const scoresOf = fixedQuery((db, electiveId) =>
-  db('reviews').where({ electiveId, hiddenReason: null }).select('term', 'teacher', 'assessment', ...SCORES));
+  db('reviews')
+    .where({ electiveId, hiddenReason: null })
+    .select('term', 'teacher', 'assessment', ...SCORES),
+);
 
 async function detailOf(db, elective) {
   const reviews = await scoresOf(db, elective.id);

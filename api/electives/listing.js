@@ -9,7 +9,7 @@ import { text, wholeNumber } from '../../domain/schemas/fields.js';
 import { MAX_SCORE } from '../../domain/schemas/review.js';
 import { answerCache } from '../http/answerCache.js';
 import { jsonBytes, jsonList } from '../http/jsonList.js';
-import { encodeCursor, pageFields, queryNumber } from '../http/paging.js';
+import { cursorNumber, encodeCursor, pageFields, queryNumber } from '../http/paging.js';
 import { oncePer } from '../oncePer.js';
 
 const CACHE_MEGABYTES = 48;
@@ -29,7 +29,7 @@ export const querySwitch = v.optional(
 );
 
 /** The fields of a searched list. Its order shifts with every review, so a cursor is an offset. */
-export const searchFields = { q: v.optional(text(MAX_QUERY_LENGTH)), ...pageFields(wholeNumber(0, 2 ** 31)) };
+export const searchFields = { q: v.optional(text(MAX_QUERY_LENGTH)), ...pageFields(cursorNumber) };
 
 export const cursorAfter = ({ cursor = 0, limit }, total) =>
   cursor + limit < total ? encodeCursor(cursor + limit) : null;
@@ -70,6 +70,11 @@ export function listReader(mirror) {
     const page = items.map(({ elective, summary }) => itemsOf(elective)(summary));
     const nextCursor = cursorAfter(query, total);
     const key = `${page.map((item) => item.number)} ${nextCursor} ${total}`;
-    return cached(key, () => jsonList(page.map((item) => item.bytes), { nextCursor, total }));
+    return cached(key, () =>
+      jsonList(
+        page.map((item) => item.bytes),
+        { nextCursor, total },
+      ),
+    );
   };
 }

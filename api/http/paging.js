@@ -8,6 +8,9 @@ const LARGEST_PAGE = 100;
 /** A number in a query string, under a number's rules. */
 export const queryNumber = (rules) => v.pipe(v.string(), v.transform(Number), rules);
 
+export const cursorText = text(64);
+export const cursorNumber = wholeNumber(0, 2 ** 31 - 1);
+
 export const encodeCursor = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
 function decodeCursor(cursor) {
@@ -19,7 +22,7 @@ function decodeCursor(cursor) {
 }
 
 /** Fields for a list's query schema. `position` is the schema of what its cursors hold, and `cursor` comes decoded. */
-export const pageFields = (position = v.strictTuple([text(64), text(64)])) => ({
+export const pageFields = (position = v.strictTuple([cursorText, cursorText])) => ({
   limit: v.optional(queryNumber(wholeNumber(1, LARGEST_PAGE)), String(USUAL_PAGE)),
   cursor: v.optional(v.pipe(v.string(), v.transform(decodeCursor), position)),
 });

@@ -1,12 +1,16 @@
+import { datePart } from '../../domain/time/clock.js';
 import { inBatches } from '../db/batches.js';
 import { nextRevision } from '../electives/revisions.js';
 import { updateRating } from './changes.js';
 
-/** Adds many ready rows at once, oldest first, with their ratings. For the sample campus and the benchmark. */
+/** Gives unreviewed courses many ready rows, oldest first, and their ratings. For the sample and the benchmark. */
 export async function loadReviews(trx, rows) {
-  const first = await nextRevision(trx, 'ratings');
-  await trx('revisions').increment('ratings', rows.length);
-  const placed = rows.map((row, number) => ({ ...row, position: first + number }));
+  const revision = await nextRevision(trx, 'ratings');
+  const counts = new Map();
+  const placed = rows.map((row) => {
+    counts.set(row.electiveId, (counts.get(row.electiveId) ?? 0) + 1);
+    return { ...row, updatedOn: datePart(row.updatedAt), position: counts.get(row.electiveId) };
+  });
   await inBatches(placed, (batch) => trx('reviews').insert(batch));
-  for (const electiveId of new Set(rows.map((row) => row.electiveId))) await updateRating(trx, electiveId, first);
+  for (const electiveId of counts.keys()) await updateRating(trx, electiveId, revision);
 }

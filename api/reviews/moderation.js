@@ -1,7 +1,9 @@
 // The queue is ordered by a review's `attention`: 0 when settled, 1 when hidden and since revised, and above that
 // by the number of open reports. A hidden review has no open reports, so the two never meet.
+import * as v from 'valibot';
+import { MODERATION_VIEWS } from '../../domain/schemas/review.js';
 import { notFound } from '../http/errors.js';
-import { pageOf } from '../http/paging.js';
+import { cursorNumber, cursorText, pageFields, pageOf } from '../http/paging.js';
 import { changeReviews, updateRating } from './changes.js';
 import { electiveOf, presentReview, reviewsWithElective } from './present.js';
 
@@ -39,8 +41,14 @@ async function presentToModerator(db, rows) {
   }));
 }
 
+export const queueQuery = v.object({
+  ...pageFields(v.strictTuple([cursorNumber, cursorText, cursorText])),
+  view: v.optional(v.picklist(MODERATION_VIEWS), 'all'),
+});
+
 export async function moderationQueue(db, { view, ...page }) {
-  const columns = ['attention', 'position'];
+  // Ids are random, so the reviews that one student wrote in a sitting do not stand together.
+  const columns = ['attention', 'updatedOn', 'reviews.id'];
   const { items, nextCursor } = await pageOf(VIEWS[view](reviewsWithElective(db)), page, { columns });
   const { waiting } = await VIEWS.waiting(db('reviews')).count({ waiting: '*' }).first();
   return { items: await presentToModerator(db, items), nextCursor, waiting };

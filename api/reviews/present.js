@@ -1,7 +1,8 @@
 // The only way from a review's row to an answer. Fields are listed, so that the author can never slip through.
 
-/** Others learn only the hour: an exact time could be matched to the author's feedback or to a proxy's log. */
-const toTheHour = (instant) => `${instant.slice(0, 13)}:00:00.000Z`;
+// Others learn only the day, since a time would link the reviews of one sitting.
+// Noon in UTC falls on the same date in nearly every time zone.
+const noonOf = (date) => `${date}T12:00:00.000Z`;
 
 export const presentReview = (row, { toAuthor = false } = {}) => ({
   id: row.id,
@@ -16,7 +17,7 @@ export const presentReview = (row, { toAuthor = false } = {}) => ({
   status: row.hiddenReason === null ? 'visible' : 'hidden',
   hiddenReason: row.hiddenReason,
   helpfulCount: row.helpfulCount,
-  updatedAt: toAuthor ? row.updatedAt : toTheHour(row.updatedAt),
+  updatedAt: toAuthor ? row.updatedAt : noonOf(row.updatedOn),
 });
 
 export const presentOwnReview = (row) => presentReview(row, { toAuthor: true });

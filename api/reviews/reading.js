@@ -1,17 +1,12 @@
 import * as v from 'valibot';
-import { termKey, text, wholeNumber } from '../../domain/schemas/fields.js';
+import { termKey, text } from '../../domain/schemas/fields.js';
 import { MAX_TEACHER_LENGTH, REVIEW_ORDERS } from '../../domain/schemas/review.js';
 import { fixedQuery } from '../db/fixedQuery.js';
 import { notFound, refuseField } from '../http/errors.js';
-import { pageFields, pageOf } from '../http/paging.js';
+import { cursorNumber, pageFields, pageOf } from '../http/paging.js';
 import { electiveOf, presentOwnReview, presentReview, reviewsWithElective } from './present.js';
 
 const ORDER_COLUMNS = { helpful: ['helpfulCount', 'position'], newest: ['position'] };
-
-const cursorNumber = wholeNumber(0, 2 ** 31 - 1);
-
-/** Page fields for a list that is ordered by `count` whole numbers. */
-export const numberedPage = (count) => pageFields(v.strictTuple(Array(count).fill(cursorNumber)));
 
 export const reviewsQuery = v.object({
   ...pageFields(v.array(cursorNumber)),
@@ -53,7 +48,9 @@ export async function listReviews(db, electiveId, viewer, { sort, teacher, term,
   return list;
 }
 
-export const storedReview = fixedQuery((db, authorId, electiveId) => db('reviews').where({ authorId, electiveId }).first());
+export const storedReview = fixedQuery((db, authorId, electiveId) =>
+  db('reviews').where({ authorId, electiveId }).first(),
+);
 
 export async function ownReview(db, author, electiveId) {
   const row = await storedReview(db, author.id, electiveId);
@@ -63,6 +60,6 @@ export async function ownReview(db, author, electiveId) {
 
 export const ownReviews = (db, author, page) =>
   pageOf(reviewsWithElective(db).where('authorId', author.id), page, {
-    columns: ORDER_COLUMNS.newest,
+    columns: ['updatedAt', 'reviews.id'],
     present: (row) => ({ ...presentOwnReview(row), elective: electiveOf(row) }),
   });

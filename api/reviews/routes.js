@@ -1,13 +1,23 @@
 import * as v from 'valibot';
-import { hidingSchema, MODERATION_VIEWS, reportSchema, reviewSchema } from '../../domain/schemas/review.js';
+import { hidingSchema, reportSchema, reviewSchema } from '../../domain/schemas/review.js';
+import { say } from '../../domain/schemas/validate.js';
+import { campusToday } from '../campus/today.js';
 import { mirrorOf } from '../electives/CatalogueMirror.js';
-import { moderationQueue, settleReview } from './moderation.js';
+import { refuseField } from '../http/errors.js';
+import { pageFields } from '../http/paging.js';
+import { moderationQueue, queueQuery, settleReview } from './moderation.js';
 import { reportReview, setVote } from './reactions.js';
-import { numberedPage, ownReview, ownReviews, reviewsQuery } from './reading.js';
+import { ownReview, ownReviews, reviewsQuery } from './reading.js';
 import { pageReader } from './sharedPages.js';
 import { deleteReview, saveReview } from './writing.js';
 
-const authorRoutes = (db) => [
+/** A term that no calendar has had yet would head its course's scores by term for good. */
+function refuseUnknownTerm(term, today) {
+  const [from, to] = term.split('-').map(Number);
+  if (to !== from + 1 || from > parseInt(today)) throw refuseField(400, 'invalid', 'term', say('Choose a term'));
+}
+
+const authorRoutes = ({ db, campus }) => [
   {
     method: 'get',
     path: '/electives/:id/review',
@@ -21,7 +31,11 @@ const authorRoutes = (db) => [
     summary: 'Write your review of an elective, or edit it',
     access: 'user',
     body: reviewSchema,
-    handle: ({ params, body, user }) => saveReview(db, user, params.id, body),
+    handle({ params, body, user }) {
+      const today = campusToday(campus);
+      refuseUnknownTerm(body.term, today);
+      return saveReview(db, user, params.id, body, today);
+    },
   },
   {
     method: 'delete',
@@ -35,7 +49,7 @@ const authorRoutes = (db) => [
     path: '/account/reviews',
     summary: 'Your reviews, newest first',
     access: 'user',
-    query: v.object(numberedPage(1)),
+    query: v.object(pageFields()),
     handle: ({ query, user }) => ownReviews(db, user, query),
   },
 ];
@@ -79,7 +93,7 @@ const moderatorRoutes = (db) => [
     path: '/admin/reviews',
     summary: 'The moderation queue, reported reviews first',
     access: 'admin',
-    query: v.object({ ...numberedPage(2), view: v.optional(v.picklist(MODERATION_VIEWS), 'all') }),
+    query: queueQuery,
     handle: ({ query }) => moderationQueue(db, query),
   },
   {
@@ -108,5 +122,5 @@ const moderatorRoutes = (db) => [
 
 export function reviewRoutes(context) {
   const { db } = context;
-  return [...readerRoutes(db, pageReader(db, mirrorOf(context))), ...authorRoutes(db), ...moderatorRoutes(db)];
+  return [...readerRoutes(db, pageReader(db, mirrorOf(context))), ...authorRoutes(context), ...moderatorRoutes(db)];
 }

@@ -1,6 +1,7 @@
 // An author's own review: one for each course, and hidden until a moderator says otherwise, whatever the author does.
 import { randomUUID } from 'node:crypto';
 import { REVIEW_FIELDS } from '../../domain/schemas/review.js';
+import { fixedQuery } from '../db/fixedQuery.js';
 import { nowIso } from '../db/instants.js';
 import { changeReviews, updateRating } from './changes.js';
 import { REVISED } from './moderation.js';
@@ -24,14 +25,20 @@ async function updateReview(trx, { id, hiddenReason }, content) {
     .update({ ...content, ...requeued }, '*');
 }
 
-export const saveReview = (db, author, electiveId, fields) =>
+const lastPosition = fixedQuery((db, electiveId) =>
+  db('reviews').where({ electiveId }).max({ last: 'position' }).first(),
+);
+
+/** `today` is the campus's date. */
+export const saveReview = (db, author, electiveId, fields, today) =>
   changeReviews(db, author, async (trx, revision) => {
     const key = { authorId: author.id, electiveId };
     const before = await storedReview(trx, author.id, electiveId);
     // A retry of a send whose answer was lost changes nothing, not even the date.
     if (before && REVIEW_FIELDS.every((field) => before[field] === fields[field])) return presentOwnReview(before);
 
-    const content = { ...fields, updatedAt: nowIso(), position: revision };
+    const { last } = await lastPosition(trx, electiveId);
+    const content = { ...fields, updatedAt: nowIso(), updatedOn: today, position: (last ?? 0) + 1 };
     const [saved] = await (before ? updateReview(trx, before, content) : insertReview(trx, key, content));
     if (saved.hiddenReason === null) await updateRating(trx, electiveId, revision);
     return presentOwnReview(saved);

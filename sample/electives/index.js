@@ -50,10 +50,10 @@ const votesFor = ({ id, authorId, helpfulCount }, reviewers) =>
     .slice(0, helpfulCount)
     .map((voter) => ({ reviewId: id, voterId: voter.id }));
 
-async function seedTrouble(db, { author, readers, idOf, term }) {
+async function seedTrouble(db, { author, readers, idOf, term, today }) {
   const scores = { term: termAfter(term.key, -1), teacher: '', overall: 1, grading: 1, workload: 3 };
   for (const { code, advice, reports, hiddenReason } of TROUBLE) {
-    const { id } = await saveReview(db, author, idOf(code), { ...scores, assessment: 'exam', advice });
+    const { id } = await saveReview(db, author, idOf(code), { ...scores, assessment: 'exam', advice }, today);
     for (const [number, reason] of reports.entries()) await reportReview(db, readers[number], id, { reason, note: '' });
     if (hiddenReason) await settleReview(db, readers[0], id, { hiddenReason });
   }
@@ -76,5 +76,5 @@ export async function seedElectives(db, { today }) {
   await inBatches(votes, (batch) => db('votes').insert(batch));
 
   const idOf = (code) => ids[courses.findIndex(({ elective }) => elective.code === code)];
-  await seedTrouble(db, { author: troublemaker, readers: reviewers, idOf, term });
+  await seedTrouble(db, { author: troublemaker, readers: reviewers, idOf, term, today });
 }

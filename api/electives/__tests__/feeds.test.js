@@ -60,16 +60,36 @@ test('ratings since a version are only those that changed, down to no reviews', 
   assert.deepEqual((await ok(api.get(`/ratings?since=${changed.version}`))).items, []);
 });
 
-test('a version from before a restart, from the future or from nowhere gets all the ratings', async (t) => {
-  const { api, id } = await campusWith(t);
-  await reviewedBy(api, id, [{}]);
-  const before = (await ok(api.get('/ratings'))).version;
-  const restarted = await standInFor(t, { db: api.db });
-  const { version } = await ok(restarted.get('/ratings'));
-  for (const since of [before, `${version}9`, 'yesterday']) {
-    const { full, items } = await ok(restarted.get(`/ratings?since=${since}`));
-    assert.deepEqual([full, items.length], [true, 1], since);
+test('a version outlasts a restart, but not a restore to before it', async (t) => {
+  const { api, ids } = await campusWith(t, [{}, {}, {}]);
+  const versions = [];
+  for (const id of ids) {
+    await reviewedBy(api, id, [{}]);
+    versions.push((await ok(api.get('/ratings'))).version);
   }
+  async function sentSince(server, since) {
+    const { full, items } = await ok(server.get(`/ratings?since=${since}`));
+    return full
+      ? `all ${items.length}`
+      : items
+          .map(({ id }) => ids.indexOf(id))
+          .sort()
+          .join();
+  }
+  const sentBy = (server) => Promise.all(versions.map((since) => sentSince(server, since)));
+
+  // The database as a backup had it before the third review.
+  for (const table of ['reviews', 'ratings']) await api.db(table).where({ electiveId: ids[2] }).delete();
+  await api.db('revisions').decrement('ratings');
+  const restored = await standInFor(t, { db: api.db });
+  assert.deepEqual(await sentBy(restored), ['1', '', 'all 2']);
+  await reviewedBy(restored, ids[0], [{}]);
+  const restarted = await standInFor(t, { db: api.db });
+  assert.deepEqual(await sentBy(restarted), ['0,1', '0', 'all 2']);
+
+  const { version } = await ok(restarted.get('/ratings'));
+  for (const since of [`${version}9`, 'abc123.1', 'yesterday'])
+    assert.equal(await sentSince(restarted, since), 'all 2');
 });
 
 test('a busy server shows what another has just written', async (t) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { campusWith, ok, write } from '../../electives/__tests__/support.js';
+import { campusWith, ok, reviewedBy, write } from '../../electives/__tests__/support.js';
 
 /** Every route that reads, with each of `ids` in place of its parameter, and a page small enough to give a cursor. */
 const readingPaths = (api, ids) =>
@@ -40,13 +40,26 @@ test('two reviews by one author share no more than two by different authors', as
   const { api, ids } = await campusWith(t, [{}, {}, {}]);
   const [author, other, admin] = await Promise.all(['student', 'student', 'admin'].map((role) => api.signedIn(role)));
   for (const [n, writer] of [author, author, other].entries()) await write(writer, ids[n]);
-  await api.db('reviews').update({ updatedAt: '2026-01-15T04:12:13.141Z' });
+  await api.db('reviews').update({ updatedAt: '2026-01-14T23:12:13.141Z', updatedOn: '2026-01-15' });
 
-  const queued = (await ok(admin.get('/admin/reviews'))).items.reverse();
+  const { items } = await ok(admin.get('/admin/reviews'));
+  const queued = ids.map((id) => items.find(({ electiveId }) => electiveId === id));
   const listed = await Promise.all(ids.map(async (id) => (await ok(admin.get(`/electives/${id}/reviews`))).items[0]));
   const shared = (a, b) => Object.keys(a).filter((field) => JSON.stringify(a[field]) === JSON.stringify(b[field]));
   for (const [first, sameAuthor, otherAuthor] of [queued, listed]) {
     assert.deepEqual(shared(first, sameAuthor), shared(first, otherAuthor));
-    assert.equal(first.updatedAt, '2026-01-15T04:00:00.000Z');
+    assert.equal(first.updatedAt, '2026-01-15T12:00:00.000Z');
   }
+});
+
+test('neither cursors nor the moderation queue tell the order in which courses were reviewed', async (t) => {
+  const { api, ids } = await campusWith(t, Array(6).fill({}));
+  const admin = await api.signedIn('admin');
+  for (const id of ids) await reviewedBy(api, id, [{}, {}]);
+  await api.db('reviews').update({ updatedOn: '2026-01-15' });
+
+  const pages = await Promise.all(ids.map((id) => ok(api.get(`/electives/${id}/reviews?sort=newest&limit=1`))));
+  assert.equal(new Set(pages.map(({ nextCursor }) => nextCursor)).size, 1);
+  const queued = (await ok(admin.get('/admin/reviews'))).items.map(({ id }) => id);
+  assert.deepEqual(queued, queued.toSorted().reverse());
 });

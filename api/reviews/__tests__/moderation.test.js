@@ -64,7 +64,7 @@ test('editing a hidden review, or deleting and rewriting it, only sends it back 
   assert.equal((await write(author, id)).status, 'visible');
 });
 
-test('the queue has the most reported first, then revised ones, then the newest', async (t) => {
+test('the queue has the most reported first, then revised ones, then the latest day first', async (t) => {
   const { api, id, admin, reviews, settle, queue, shownTo } = await moderated(t, [1, 2, 3, 4, 5]);
   const [a, b, c, d, e] = reviews;
   for (const [reader, review] of [
@@ -75,6 +75,7 @@ test('the queue has the most reported first, then revised ones, then the newest'
     [d, b],
   ])
     await ok(report(reader.author, review));
+  await api.db('reviews').where({ id: d.id }).update({ updatedOn: '2020-01-15' });
   await settle(c, 'hide');
   await write(c.author, id, { overall: 3, advice: 'Rewritten without names.' });
 
