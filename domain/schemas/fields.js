@@ -40,13 +40,13 @@ export const instant = v.pipe(
 
 export const termKey = v.pipe(v.string(), v.regex(/^\d{4}-\d{4}-[1-3]$/, say('Choose a term')));
 
-/** A rule over several fields that reports at the last one named. */
-export const across = (fields, holds, sentence) =>
+/** A rule over several fields that reports at the last one named. It is tried once those fields are right themselves. */
+export const across = (fields, holds, message) =>
   v.forward(
-    v.partialCheck(
-      fields.map((field) => [field]),
-      holds,
-      sentence,
-    ),
+    // v.partialCheck would also try values of the right type that broke their own rules.
+    v.rawCheck(({ dataset: { value, issues = [] }, addIssue }) => {
+      const isReady = issues.every(({ path }) => path && !fields.includes(path[0].key));
+      if (isReady && !holds(value)) addIssue({ message });
+    }),
     [fields.at(-1)],
   );

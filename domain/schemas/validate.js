@@ -26,7 +26,7 @@ function sentenceFor(issue) {
  * A rule's own message wins over the stock sentence for its kind. With `firstOnly` it stops at the first problem.
  */
 export function validate(schema, input, { firstOnly = false } = {}) {
-  const result = v.safeParse(schema, input, { message: sentenceFor, abortPipeEarly: true, abortEarly: firstOnly });
+  const result = v.safeParse(schema, input, { message: sentenceFor, abortEarly: firstOnly });
   if (result.success) return { value: result.output };
   const problems = {};
   for (const issue of result.issues) {
