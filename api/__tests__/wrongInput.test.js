@@ -36,6 +36,7 @@ const VALID = {
   newPassword: 'another password',
   inviteCode: campus.invite.code,
   recoveryCode: 'ABCD',
+  tokenHash: 'ab'.repeat(32),
   lectureAlerts: true,
   maxUses: 3,
   expiresAt: '2999-01-01T00:00:00Z',

@@ -17,6 +17,13 @@ const wrongRecoveryCode = () =>
 // Matches only while the password that was checked is still the account's.
 const unchanged = (db, { id, passwordHash }) => db('users').where({ id, passwordHash });
 
+async function provenUser(db, username, password, refusal) {
+  const row = await userNamed(db, username);
+  // An unknown name takes as long as a wrong password, so the delay does not tell who has an account.
+  if (!(await passwordMatches(password, row?.passwordHash ?? UNUSABLE_HASH))) throw refusal();
+  return row;
+}
+
 export async function signUp(db, { username, password, inviteCode }) {
   await checkInvite(db, inviteCode);
   const passwordHash = await hashPassword(password);
@@ -28,9 +35,7 @@ export async function signUp(db, { username, password, inviteCode }) {
 }
 
 export async function signIn(db, { username, password }) {
-  const row = await userNamed(db, username);
-  // An unknown name takes as long as a wrong password, so the delay does not tell who has an account.
-  if (!(await passwordMatches(password, row?.passwordHash ?? UNUSABLE_HASH))) throw wrongCredentials();
+  const row = await provenUser(db, username, password, wrongCredentials);
   return db.transaction(async (trx) => {
     if (!(await unchanged(trx, row).forShare().first('id'))) throw wrongCredentials();
     return { token: await issueToken(trx, row.id), user: presentUser(row) };
@@ -39,13 +44,19 @@ export async function signIn(db, { username, password }) {
 
 /** Signs out every device but the one that asked. */
 export async function changePassword(db, { username }, keptToken, { currentPassword, newPassword }) {
-  const row = await userNamed(db, username);
-  if (!(await passwordMatches(currentPassword, row?.passwordHash ?? UNUSABLE_HASH))) throw wrongPassword();
+  const row = await provenUser(db, username, currentPassword, wrongPassword);
   const passwordHash = await hashPassword(newPassword);
   await db.transaction(async (trx) => {
     if (!(await unchanged(trx, row).update({ passwordHash }))) throw wrongPassword();
     await revokeOtherTokens(trx, row.id, keptToken);
   });
+}
+
+export async function renewRecoveryCode(db, { username }, { currentPassword }) {
+  const row = await provenUser(db, username, currentPassword, wrongPassword);
+  const { recoveryCode, recoveryHash } = newRecoveryCode();
+  if (!(await unchanged(db, row).update({ recoveryHash }))) throw wrongPassword();
+  return { recoveryCode };
 }
 
 /** A recovery code works once: the answer carries the next one. */

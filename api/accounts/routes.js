@@ -1,14 +1,16 @@
 import {
   passwordChangeSchema,
+  passwordProofSchema,
   preferencesSchema,
   recoverySchema,
+  revocationSchema,
   signInSchema,
   signUpSchema,
 } from '../../domain/schemas/account.js';
 import { bearerToken } from './authenticate.js';
-import { changePassword, recover, signIn, signUp } from './credentials.js';
+import { changePassword, recover, renewRecoveryCode, signIn, signUp } from './credentials.js';
 import { deleteAccount } from './deleteAccount.js';
-import { revokeToken } from './tokens.js';
+import { revokeByHash, revokeToken } from './tokens.js';
 import { presentUser } from './users.js';
 
 // By name first: someone who is already locked out must not use up the allowance of everyone at the address.
@@ -53,6 +55,16 @@ export const accountRoutes = ({ db }) => [
     },
   },
   {
+    method: 'post',
+    path: '/auth/revoke',
+    summary: 'Revoke a token by its hash, after signing out offline',
+    access: 'public',
+    body: revocationSchema,
+    async handle({ body }) {
+      await revokeByHash(db, body.tokenHash);
+    },
+  },
+  {
     method: 'get',
     path: '/account',
     summary: 'The signed-in user',
@@ -78,6 +90,15 @@ export const accountRoutes = ({ db }) => [
     body: passwordChangeSchema,
     limits: GUESS_LIMITS,
     handle: ({ user, body }, req) => changePassword(db, user, bearerToken(req), body),
+  },
+  {
+    method: 'post',
+    path: '/account/recovery-code',
+    summary: 'Replace the recovery code',
+    access: 'user',
+    body: passwordProofSchema,
+    limits: GUESS_LIMITS,
+    handle: ({ user, body }) => renewRecoveryCode(db, user, body),
   },
   {
     method: 'delete',

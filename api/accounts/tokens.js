@@ -24,5 +24,8 @@ export const holderOf = (db, token) => holderAt(db, fingerprint(token), nowIso()
 
 export const revokeToken = (db, token) => db('tokens').where('hash', fingerprint(token)).delete();
 
+export const revokeByHash = (db, hex) =>
+  db('tokens').where('hash', Buffer.from(hex, 'hex').toString('base64url')).delete();
+
 export const revokeOtherTokens = (db, userId, kept) =>
   db('tokens').where({ userId }).whereNot('hash', fingerprint(kept)).delete();

@@ -30,7 +30,12 @@ export const signInSchema = v.object({ username, password });
 
 export const recoverySchema = v.object({ username, recoveryCode: typedCode, newPassword });
 
-export const passwordChangeSchema = v.object({ currentPassword: password, newPassword });
+export const passwordProofSchema = v.object({ currentPassword: password });
+
+export const passwordChangeSchema = v.object({ ...passwordProofSchema.entries, newPassword });
+
+/** A token's SHA-256, in hexadecimal. */
+export const revocationSchema = v.object({ tokenHash: v.pipe(v.string(), v.hash(['sha256'])) });
 
 export const preferencesSchema = v.object({ lectureAlerts: v.boolean() });
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { test } from 'node:test';
 import { standInFor } from '../../__tests__/support/standIn.js';
 import { tablesMentioning } from '../../__tests__/support/tables.js';
@@ -102,6 +103,25 @@ test('a recovery code works once, for its own account, and signs every device ou
   assert.equal((await api.post('/auth/signin', { username: 'mei', password: PASSWORD })).status, 200);
   assert.equal((await recover(mei.recoveryCode)).status, 403);
   assert.equal((await recover(body.recoveryCode)).status, 200);
+});
+
+test('a new recovery code takes the password and ends the old code', async (t) => {
+  const api = await standInFor(t);
+  const mei = await api.signedIn('student', 'mei');
+  const renew = (currentPassword) => mei.post('/account/recovery-code', { currentPassword });
+  const recover = (recoveryCode) => api.post('/auth/recover', { username: 'mei', recoveryCode, newPassword: PASSWORD });
+  assert.equal((await renew('a guess')).status, 403);
+  const { recoveryCode } = (await renew(mei.password)).body;
+  assert.deepEqual([(await recover(mei.recoveryCode)).status, (await recover(recoveryCode)).status], [403, 200]);
+});
+
+test('a token’s hash ends that session only, and cannot be used in its place', async (t) => {
+  const api = await standInFor(t);
+  const [leaving, staying] = [await api.signedIn(), await api.signedIn()];
+  const tokenHash = hash('sha256', leaving.token);
+  assert.equal(await statusWith(api, tokenHash), 401);
+  assert.equal((await api.post('/auth/revoke', { tokenHash })).status, 204);
+  assert.deepEqual([await statusWith(api, leaving.token), await statusWith(api, staying.token)], [401, 200]);
 });
 
 test('the choice about lecture alerts is the only thing that a user can set', async (t) => {
