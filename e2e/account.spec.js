@@ -1,14 +1,10 @@
-import { field, fillSignIn, signIn } from './support/account.js';
+import { field, fillSignIn, signIn, signOut } from './support/account.js';
 import { seedSemester } from './support/device.js';
+import { cutBackend, restoreBackend, returnToApp } from './support/network.js';
 import { electiveNamed, postReview, reviewsOf, TWO_REVIEWS } from './support/reviews.js';
 import { button, expect, expectAccessible, shown, test } from './support/test.js';
 
 test.beforeEach(({ page }) => seedSemester(page));
-
-async function signOut(page) {
-  await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
-}
 
 test('sign up, recover with the code that was shown once, and change the password', async ({ page, campus }) => {
   await page.goto('me');
@@ -52,6 +48,28 @@ test('sign up, recover with the code that was shown once, and change the passwor
   await button(page, 'Change password').click();
   await expect(shown(page, 'Password changed')).toBeVisible();
   expect(await campus.tokenOf({ username: '小林', password: 'third password' })).toBeTruthy();
+});
+
+test('a lost recovery code is replaced with the password', async ({ page, campus }) => {
+  await signIn(page, campus.student);
+  await button(page, 'Me').click();
+  await button(page, 'New recovery code').click();
+  await field(page, 'Current password').fill(campus.student.password);
+  await button(page, 'Get a new code').click();
+  const recoveryCode = await page.getByTestId('recovery-code').textContent();
+  const body = { username: campus.student.username, recoveryCode, newPassword: 'another password' };
+  expect((await campus.call('POST', '/auth/recover', { body })).token).toBeTruthy();
+});
+
+test('signing out offline ends the session once the server can be reached', async ({ page, campus }) => {
+  await signIn(page, campus.student);
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('campus-planner.session')));
+  await button(page, 'Me').click();
+  await cutBackend(page);
+  await Promise.all([page.waitForEvent('requestfailed', (call) => call.url().endsWith('/signout')), signOut(page)]);
+  await restoreBackend(page);
+  await Promise.all([page.waitForResponse('**/auth/revoke'), returnToApp(page)]);
+  expect((await fetch(`${campus.url}/account`, { headers: { Authorization: `Bearer ${token}` } })).status).toBe(401);
 });
 
 for (const wipes of [false, true]) {

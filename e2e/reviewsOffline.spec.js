@@ -1,14 +1,10 @@
 import { field, fillSignIn, revokeSession, signIn } from './support/account.js';
 import { seedSemester } from './support/device.js';
+import { cutBackend, restoreBackend } from './support/network.js';
 import { electiveNamed, fillReview, reviewsOf, TWO_REVIEWS } from './support/reviews.js';
 import { button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
 
 const ADVICE = 'Written on the train, with no signal.';
-const isApi = (url) => !url.pathname.startsWith('/app/');
-
-// On a phone the app's own files are always there, so only the API is cut off.
-const goOffline = (page) => page.route(isApi, (route) => route.abort('internetdisconnected'));
-const goOnline = (page) => page.unroute(isApi);
 
 async function writeOffline(page, campus) {
   const elective = await electiveNamed(campus, TWO_REVIEWS);
@@ -17,7 +13,7 @@ async function writeOffline(page, campus) {
   await button(page, 'Write review').click();
   await fillReview(page, ADVICE);
   await expect.poll(() => page.evaluate(() => localStorage.getItem('campus.reads'))).toContain('histograms');
-  await goOffline(page);
+  await cutBackend(page);
   await button(page, 'Post review').click();
   await expect(shown(page, 'Waiting to send')).toBeVisible();
   // The address follows the screen a moment later, and a reload goes by the address.
@@ -37,7 +33,7 @@ test('a review written offline arrives exactly once after a reload and a new sig
   await expectAccessible(page);
 
   await revokeSession(page, campus);
-  await goOnline(page);
+  await restoreBackend(page);
   await page.reload();
   await expect(shown(page, '1 item is waiting')).toBeVisible();
   expect(await reviewsOf(campus, elective)).toHaveLength(2);
@@ -54,7 +50,7 @@ test('a review written offline arrives exactly once after a reload and a new sig
 
 test('a queued review that is refused comes back as a draft, with the reason', async ({ page, campus }) => {
   await writeOffline(page, campus);
-  await goOnline(page);
+  await restoreBackend(page);
   const error = { code: 'notFound', message: 'There is no such elective' };
   await page.route('**/review', (route) => route.fulfill({ status: 404, json: { error } }), { times: 1 });
   await button(page, 'Send now').click();
@@ -68,7 +64,7 @@ test('a waiting review that is taken back is never sent', async ({ page, campus 
   const elective = await writeOffline(page, campus);
   await button(page, 'Keep as draft').click();
   await expect(button(page, 'Continue your draft')).toBeVisible();
-  await goOnline(page);
+  await restoreBackend(page);
   await page.reload({ waitUntil: 'networkidle' });
   await expect(button(page, 'Continue your draft')).toBeVisible();
   expect(await reviewsOf(campus, elective)).toHaveLength(2);
@@ -95,12 +91,12 @@ test('a course that was never opened shows its scores offline, from the deviceâ€
   await openTab(page, 'Electives');
   await field(page, 'Search electives').fill('Music Appreciation');
   await expect(shown(page, `${elective.reviewCount} reviews`)).toBeVisible();
-  await goOffline(page);
+  await cutBackend(page);
   await shown(page, elective.name).first().click();
   await expect(shown(page, /^Offline$/)).toBeVisible();
   await expect(page.getByTestId('average-grading')).toHaveText(elective.avgGrading.toFixed(1));
 
-  await goOnline(page);
+  await restoreBackend(page);
   await button(page.getByRole('status'), 'Try again').click();
   await expect(page.getByRole('article').first()).toBeAttached();
   await expect(shown(page, /^Offline$/)).toHaveCount(0);

@@ -69,6 +69,11 @@ export function AccountCard() {
             onPress={() => router.push('/account/password')}
           />
           <SettingCard
+            icon="help-buoy-outline"
+            title={t('account.renew.title')}
+            onPress={() => router.push('/account/recovery-code')}
+          />
+          <SettingCard
             icon="trash-outline"
             title={t('account.delete.title')}
             onPress={() => router.push('/account/delete')}

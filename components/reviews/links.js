@@ -1,3 +1,4 @@
 import { router } from 'expo-router';
 
-export const writeReview = (id) => router.push({ pathname: '/elective/[id]/review', params: { id } });
+// Unlike a push, a double tap opens one form.
+export const writeReview = (id) => router.navigate({ pathname: '/elective/[id]/review', params: { id } });

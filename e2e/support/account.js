@@ -15,6 +15,12 @@ export async function signIn(page, account) {
   await expect(page).not.toHaveURL(/sign-in/);
 }
 
+/** From Me. */
+export async function signOut(page) {
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+}
+
 /** Ends the page's session on the server, as its expiry would. */
 export async function revokeSession(page, campus) {
   const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('campus-planner.session')));

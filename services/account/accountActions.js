@@ -4,11 +4,15 @@ import { queryClient } from '@/services/backend/queryClient';
 import { eraseSends } from '@/services/backend/sendQueue';
 import { wipeStores } from '@/services/storage/createStore';
 import { announceAccountDeleted } from './accountEvents';
+import { revoke } from './revocations';
 import { beginSession, endSession, signedInUser, useSession } from './session';
+
+// Passwords are slow to hash and wait their turn in a rush. Giving up early could lose an answer's recovery code.
+const PATIENT = { timeout: 30_000 };
 
 /** Gives the new recovery code, where the route issues one. It is never stored. */
 const enterBy = (path) => async (body) => {
-  const { token, user, recoveryCode } = await backend.post(path, body, { anonymous: true });
+  const { token, user, recoveryCode } = await backend.post(path, body, { ...PATIENT, anonymous: true });
   adoptDrafts(user.id);
   await beginSession({ token, user });
   return recoveryCode;
@@ -18,15 +22,15 @@ export const signIn = enterBy('/auth/signin');
 export const signUp = enterBy('/auth/signup');
 export const recoverAccount = enterBy('/auth/recover');
 
-export const changePassword = (passwords) => backend.post('/account/password', passwords);
+export const changePassword = (passwords) => backend.post('/account/password', passwords, PATIENT);
+
+export const renewRecoveryCode = async (proof) =>
+  (await backend.post('/account/recovery-code', proof, PATIENT)).recoveryCode;
 
 /** Works offline too. Drafts and waiting sends stay on the device, out of sight until their account returns. */
 export async function signOut() {
-  if (useSession.getState().token) {
-    // If the backend cannot be told, nobody holds the token any more and it expires there by itself.
-    backend.post('/auth/signout').catch(() => {});
-  }
-  await endSession();
+  const { token } = useSession.getState();
+  await Promise.all([endSession(), token && revoke(token)]);
 }
 
 /** Nothing on the device is touched unless the backend has deleted the account. */

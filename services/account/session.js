@@ -1,9 +1,14 @@
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { createStore } from '@/services/storage/createStore';
 import { tokenVault } from './tokenVault';
 
 // Who last signed in here. It is no secret, and unlike the iOS keychain it does not outlive a reinstall.
-const useKnownUser = createStore({ name: 'account', initial: { user: null } });
+const useKnownUser = createStore({
+  name: 'account',
+  initial: { user: null },
+  schema: v.object({ user: v.nullable(v.object({ id: v.string(), username: v.string() })) }),
+});
 
 /** `user` outlasts an expired `token`, so that their drafts and waiting sends stay in view until they sign in again. */
 export const useSession = create(() => ({ ready: false, user: null, token: null }));

@@ -1,8 +1,14 @@
 // What somebody has typed but not sent. A draft belongs to an account, or to nobody until its writer signs in.
+// Two texts under one key are both kept: the first is the one in use, and the other waits behind it.
+import * as v from 'valibot';
 import { deviceOwnerId, useSession } from '@/services/account/session';
 import { createStore } from '@/services/storage/createStore';
 
-export const useDraftStore = createStore({ name: 'drafts', initial: { drafts: [] } });
+export const useDraftStore = createStore({
+  name: 'drafts',
+  initial: { drafts: [] },
+  schema: v.object({ drafts: v.array(v.object({ accountId: v.nullable(v.string()), key: v.string() })) }),
+});
 
 const stored = () => useDraftStore.getState().drafts;
 const store = (drafts) => useDraftStore.setState({ drafts });
@@ -30,23 +36,17 @@ export function saveDraft(key, values) {
 
 export const discardDraft = (key) => store(without(readDraft(key)));
 
-/** Gives a refused send back to its writer, without overwriting what they have typed since. */
-export function returnToDrafts({ accountId, key: sendKey, draft }, refusal) {
-  const newer = find(stored(), accountId, draft.key);
-  // Under the send's own key the newer text is a revision of it. Otherwise it is another text, and this one waits behind.
-  if (newer && draft.key === sendKey) store([{ ...newer, refusal }, ...without(newer)]);
-  else store([...stored(), { accountId, ...draft, refusal }]);
-}
+/** Settles which of the texts under one key stays. */
+export const keepOnlyDraft = (kept) =>
+  store(stored().filter((draft) => draft === kept || draft.accountId !== kept.accountId || draft.key !== kept.key));
 
-/** Hands what was typed while signed out to the account that has just signed in. */
+/** Gives the text of a send back to its writer, behind whatever they have typed since. */
+export const returnToDrafts = ({ accountId, draft }, refusal) => store([...stored(), { accountId, ...draft, refusal }]);
+
+/** Hands what was typed while signed out to the account that has just signed in, in front of its own drafts. */
 export function adoptDrafts(accountId) {
-  const drafts = stored();
-  const superseded = (draft) => draft.accountId === accountId && find(drafts, null, draft.key);
-  store(
-    drafts
-      .filter((draft) => !superseded(draft))
-      .map((draft) => ({ ...draft, accountId: draft.accountId ?? accountId })),
-  );
+  const adopted = stored().flatMap((draft) => (draft.accountId === null ? { ...draft, accountId } : []));
+  store([...adopted, ...stored().filter((draft) => draft.accountId !== null)]);
 }
 
 export const eraseDrafts = (accountId) => store(stored().filter((draft) => draft.accountId !== accountId));

@@ -1,3 +1,4 @@
+import { retryRevocations } from '@/services/account/revocations';
 import { restoreSession, useSession } from '@/services/account/session';
 import { saveAllStores } from '@/services/storage/createStore';
 import { useStorageHealth } from '@/services/storage/storageHealth';
@@ -16,6 +17,7 @@ function followSession(session, before) {
 function tryBackendAgain() {
   queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   flushQueue();
+  retryRevocations();
 }
 
 /** Cached reads can be fetched again and the student's own data cannot, so on a full device the cache gives way. */
@@ -34,5 +36,6 @@ export function keepInStep() {
     stopRetrying,
   ];
   Promise.all([useDraftStore.ready, useQueueStore.ready]).then(restoreSession);
+  retryRevocations();
   return () => stops.forEach((stop) => stop());
 }

@@ -23,9 +23,9 @@ export const queryClient = new QueryClient({
 export const refreshReads = (...prefixes) =>
   Promise.all(prefixes.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
-/** Drops every cached answer that was given to an account other than the signed-in one. */
+/** Whether a cached answer was given to an account other than the signed-in one. */
+export const isAnothers = ({ queryKey }) => ![undefined, signedInUser()?.id].includes(queryKey.at(-1)?.accountId);
+
 export function forgetOtherAccounts() {
-  if (!useSession.getState().ready) return;
-  const allowed = [undefined, signedInUser()?.id];
-  queryClient.removeQueries({ predicate: ({ queryKey }) => !allowed.includes(queryKey.at(-1)?.accountId) });
+  if (useSession.getState().ready) queryClient.removeQueries({ predicate: isAnothers });
 }

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { signedInUser, useSession } from '@/services/account/session';
 import { backend } from './client';
+import { isAnothers } from './queryClient';
 
 /**
  * `scope` is 'public', 'viewer' (the answer differs once signed in) or 'account' (it needs sign-in).
@@ -15,6 +16,9 @@ function useScope({ key, params = {}, scope = 'public', enabled = true }) {
     enabled: enabled && ready && (scope !== 'account' || accountId !== undefined),
   };
 }
+
+/** As `placeholderData`, shows a read's last answer while the next loads, but never one account's to another. */
+export const keepUnlessAnothers = (data, query) => (query && isAnothers(query) ? undefined : data);
 
 /** One cached GET. Further options go to react-query. */
 export function useRead({ key, path, params, scope, enabled, ...options }) {

@@ -1,5 +1,6 @@
 // Sends that must arrive although the network is gone. Each is stored before it is tried, and each request must be
 // harmless to repeat (an upsert, or one that carries its own id), since an answer can be lost on its way back.
+import * as v from 'valibot';
 import { deviceOwnerId, signedInUser, useSession } from '@/services/account/session';
 import { newId } from '@/services/newId';
 import { createStore } from '@/services/storage/createStore';
@@ -11,7 +12,13 @@ import { createSignal } from './signal';
 const FIRST_RETRY_MS = 5000;
 const LAST_RETRY_MS = 300_000;
 
-export const useQueueStore = createStore({ name: 'send-queue', initial: { items: [] } });
+const storedItem = v.object({ id: v.string(), key: v.string(), request: v.object({}), draft: v.object({}) });
+
+export const useQueueStore = createStore({
+  name: 'send-queue',
+  initial: { items: [] },
+  schema: v.object({ items: v.array(storedItem) }),
+});
 
 const [onLateOutcome, announceLateOutcome] = createSignal();
 /** Listeners get `{title, outcome, error}` when an item that had been left waiting is sent or refused. */
@@ -84,11 +91,11 @@ export async function send({ key, title, request, draft, refresh = [] }) {
   const item = { id: newId(), accountId: deviceOwnerId(), key, title, request, draft, refresh };
   useQueueStore.setState({ items: [...stored(), item] });
   remove((other) => other !== item && ownUnder(key)(other));
-  // On a full device the draft is the only lasting copy, so it stays until the backend has the text.
+  // On a full device the draft is the only lasting copy, so it stays until the backend has answered.
   const isSaved = await useQueueStore.saved();
   if (isSaved) discardDraft(draft.key);
   const result = await inTurn(key, () => deliver(item));
-  if (!isSaved && result.outcome === 'sent') discardDraft(draft.key);
+  if (!isSaved && result.outcome !== 'waiting') discardDraft(draft.key);
   return result;
 }
 
@@ -97,8 +104,10 @@ export const flushQueue = () => Promise.all(stored().map(tryAgain));
 
 export const stopRetrying = () => retries.forEach(({ timer }) => clearTimeout(timer));
 
-/** Takes back a waiting send. Resolves once a try that is already under way has ended. */
+/** Turns a waiting send back into a draft. Resolves once a try that is already under way has ended. */
 export function withdraw(key) {
+  const item = stored().find(ownUnder(key));
+  if (item) returnToDrafts(item);
   remove(ownUnder(key));
   return inTurn(key, () => {});
 }

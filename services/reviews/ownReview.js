@@ -1,6 +1,6 @@
 // One person's review of one elective can be in three places at once: published, waiting to be sent, and a draft.
 import { backend } from '@/services/backend/client';
-import { discardDraft, readDraft, saveDraft, useDraft, useDrafts } from '@/services/backend/drafts';
+import { discardDraft, keepOnlyDraft, readDraft, saveDraft, useDrafts } from '@/services/backend/drafts';
 import { refreshReads } from '@/services/backend/queryClient';
 import { useRead } from '@/services/backend/reads';
 import { send, useWaiting, withdraw } from '@/services/backend/sendQueue';
@@ -13,26 +13,36 @@ const pathOf = (electiveId) => `${electivePath(electiveId)}/review`;
 // The course's name is kept with the text, so that My reviews can list it with no network.
 const withCourse = ({ id, name }, review) => ({ elective: { id, name }, review });
 
-/** `published` is null when there is none, and undefined while that is not known. */
+const reviewDraft = (draft) => ({ ...draft.values, refusal: draft.refusal, keepOnly: () => keepOnlyDraft(draft) });
+
+/**
+ * `published` is null when there is none, and undefined while that is not known.
+ * `draft` is the first of `drafts`. There are several when one was typed signed out, or came back from the queue.
+ */
 export function useOwnReview(electiveId) {
   const read = useRead({ key: reviewKeys.own(electiveId), path: pathOf(electiveId), scope: 'account' });
   const listed = useMyReviews({ enabled: false }).items.find((review) => review.electiveId === electiveId);
   const key = keyOf(electiveId);
-  const draft = useDraft(key);
+  const drafts = useDrafts(key)
+    .filter((draft) => draft.key === key)
+    .map(reviewDraft);
   return {
     published: read.data ? read.data.review : listed,
     waiting: useWaiting(key).find((item) => item.key === key)?.draft.values.review,
-    draft: draft && { review: draft.values.review, refusal: draft.refusal },
+    draft: drafts[0],
+    drafts,
     isFirstLoad: read.isLoading && !read.isFetched && !listed,
     error: read.error,
   };
 }
 
-/** The reviews that only this device has, as `{elective, review, refusal?}`. */
+/** The reviews that only this device has, one draft for each course, as `{elective, review, refusal?}`. */
 export function useUnsentReviews() {
   return {
     waiting: useWaiting(PREFIX).map((item) => item.draft.values),
-    drafts: useDrafts(PREFIX).map(({ values, refusal }) => ({ ...values, refusal })),
+    drafts: useDrafts(PREFIX)
+      .filter((draft) => draft === readDraft(draft.key))
+      .map(reviewDraft),
   };
 }
 
@@ -53,10 +63,9 @@ export const sendReview = (elective, review) =>
   });
 
 /** Turns a waiting review back into a draft. An earlier try may have arrived unanswered, hence the refresh. */
-export async function stopSending(elective, review) {
-  if (!readReviewDraft(elective.id)) saveReviewDraft(elective, review);
-  await withdraw(keyOf(elective.id));
-  refreshReads(...readsChangedByReview(elective.id));
+export async function stopSending(electiveId) {
+  await withdraw(keyOf(electiveId));
+  refreshReads(...readsChangedByReview(electiveId));
 }
 
 /** Needs the network. It is offered only while no newer version is waiting, which would bring the review back. */

@@ -1,7 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { averagesOf } from '@/domain/electives/ratings';
-import { usePagedRead, useRead } from '@/services/backend/reads';
+import { keepUnlessAnothers, usePagedRead, useRead } from '@/services/backend/reads';
 import { catalogueKeys, useCatalogueElective } from '@/services/catalogue/useCatalogue';
 
 export const reviewKeys = {
@@ -35,17 +34,21 @@ export function useElective(electiveId) {
 }
 
 /** Other people's reviews. `view` is `{sort, teacher, term}`; the last list stays while another view loads. */
-export function useOthersReviews(electiveId, view) {
+export function useOthersReviews(electiveId, view, { enabled }) {
   const read = usePagedRead({
     key: reviewKeys.list(electiveId),
     path: `${electivePath(electiveId)}/reviews`,
     params: view,
     scope: 'viewer',
-    placeholderData: keepPreviousData,
+    enabled,
+    placeholderData: keepUnlessAnothers,
   });
   // A vote cast between two pages can move a review onto both.
-  const unique = new Map(read.items.map((review) => [review.id, review]));
-  return { ...read, items: [...unique.values()].filter((review) => !review.mine) };
+  const items = useMemo(
+    () => [...new Map(read.items.map((review) => [review.id, review])).values()].filter((review) => !review.mine),
+    [read.items],
+  );
+  return { ...read, items };
 }
 
 export const useMyReviews = ({ enabled } = {}) =>

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
+import { IconLine } from '@/components/common/IconLine';
 import { Column, Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
 import { hasFewReviews } from '@/domain/electives/ratings';
+import { teacherGap } from '@/domain/reviews/teacherGap';
 import { MAX_SCORE, SCORES } from '@/domain/schemas/review';
 import { Meter } from '../Meter';
 import { AVERAGE_OF, averageTone, SCORE_ICONS, scoreName, scoreWord } from '../scores';
@@ -52,6 +55,19 @@ function ScoreRow({ score, elective }) {
   );
 }
 
+function TeacherGapNote({ teachers = [] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const gap = teacherGap(teachers);
+  if (!gap) return null;
+  const [best, worst] = [gap.best, gap.worst].map(({ teacher, average }) => `${teacher} ${average.toFixed(1)}`);
+  return (
+    <View style={styles.row}>
+      <IconLine icon="people-outline" color="warning" text={t(`reviews.detail.gap.${gap.score}`, { best, worst })} />
+    </View>
+  );
+}
+
 /** The answer to "should I take this?": the three averages, how they are spread, and how many reviews they rest on. */
 export function ScoresCard({ elective, onReadAdvice }) {
   const { t } = useTranslation();
@@ -73,6 +89,7 @@ export function ScoresCard({ elective, onReadAdvice }) {
       ) : (
         <AppText color="muted">{t('reviews.detail.beFirst')}</AppText>
       )}
+      <TeacherGapNote teachers={elective.teachers} />
     </Card>
   );
 }

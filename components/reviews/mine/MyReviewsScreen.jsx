@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
+import { IconLine } from '@/components/common/IconLine';
 import { Screen } from '@/components/common/Screen';
 import { Touchable } from '@/components/common/Touchable';
 import { openElective, openElectives } from '@/components/electives/routes';
@@ -12,7 +13,6 @@ import { useAccount } from '@/context/AccountProvider';
 import { themedStyles } from '@/context/theme';
 import { useUnsentReviews } from '@/services/reviews/ownReview';
 import { useMyReviews } from '@/services/reviews/reviewReads';
-
 import { DraftCard, PublishedCard, WaitingCard } from './ownCards';
 
 function CourseLink({ elective }) {
@@ -37,6 +37,7 @@ export function MyReviewsScreen() {
   const browse = { label: t('electives.browse'), onPress: openElectives };
   return (
     <Screen title={t('reviews.mine.title')}>
+      {!isEmpty && <IconLine icon="lock-closed-outline" text={t('reviews.mine.private')} />}
       {waiting.map((unsent) => (
         <WaitingCard key={unsent.elective.id} heading={<CourseLink elective={unsent.elective} />} {...unsent} />
       ))}

@@ -19,7 +19,8 @@ import { writeReview } from '../links';
 import { ReviewDate, ReviewText } from '../ReviewText';
 import { HiddenNotice, RefusalNotice } from './notices';
 
-const Action = (props) => <Button kind="text" compact {...props} />;
+const Action = (props) => <Button kind="text" tone="neutral" compact {...props} />;
+const MainAction = (props) => <Button kind="soft" compact {...props} />;
 
 export function PublishedCard({ review, heading }) {
   const { t } = useTranslation();
@@ -42,8 +43,8 @@ export function PublishedCard({ review, heading }) {
       )}
       <Row>
         <ReviewDate review={review} />
-        <Action tone="danger" label={t('common.delete')} busy={deletion.isPending} onPress={askToDelete} />
-        <Action label={t('common.edit')} onPress={() => writeReview(review.electiveId)} />
+        <Action label={t('common.delete')} busy={deletion.isPending} onPress={askToDelete} />
+        <MainAction label={t('common.edit')} onPress={() => writeReview(review.electiveId)} />
       </Row>
       {question}
     </Card>
@@ -65,9 +66,9 @@ export function WaitingCard({ elective, review, heading }) {
       />
       <ReviewText review={review} />
       <Row wrap style={styles.actions}>
-        <Action tone="neutral" label={t('reviews.mine.stop')} onPress={() => stopSending(elective, review)} />
+        <Action label={t('reviews.mine.stop')} onPress={() => stopSending(elective.id)} />
         <Action label={t('common.edit')} onPress={() => writeReview(elective.id)} />
-        <Action
+        <MainAction
           label={t(user ? 'reviews.mine.sendNow' : 'account.signIn.action')}
           busy={sending.isPending}
           onPress={() => requireSignIn() && sending.mutate()}
@@ -94,8 +95,8 @@ export function DraftCard({ elective, review, refusal, heading }) {
         </AppText>
       )}
       <Row style={styles.actions}>
-        <Action tone="danger" label={t('reviews.write.discard.action')} onPress={askToDiscard} />
-        <Action label={t('reviews.mine.continue')} onPress={() => writeReview(elective.id)} />
+        <Action label={t('reviews.write.discard.action')} onPress={askToDiscard} />
+        <MainAction label={t('reviews.mine.continue')} onPress={() => writeReview(elective.id)} />
       </Row>
       {question}
     </Card>
@@ -103,7 +104,7 @@ export function DraftCard({ elective, review, refusal, heading }) {
 }
 
 const useStyles = themedStyles(({ colors, space }) => ({
-  card: { paddingBottom: space.sm },
+  card: { paddingBottom: space.md },
   waiting: { backgroundColor: colors.fill },
   actions: { justifyContent: 'flex-end' },
 }));

@@ -14,7 +14,7 @@ import { TeacherField } from './TeacherField';
 import { TermField } from './TermField';
 
 /** `anchor` comes from useAnchors, so that a failed check can scroll to its field. */
-export function ReviewFields({ form, elective, anchor }) {
+export function ReviewFields({ form, elective, anchor, onAdviceFocus }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const term = useWatch({ control: form.control, name: 'term' });
@@ -34,7 +34,7 @@ export function ReviewFields({ form, elective, anchor }) {
       <Card style={styles.group}>{SCORES.map((score) => field(score, ScoreField, { score }))}</Card>
       <Card style={styles.group}>
         {field('assessment', ChoiceField, { label: t('reviews.fields.assessment'), options: assessments })}
-        {field('advice', AdviceField)}
+        {field('advice', AdviceField, { onFocus: () => onAdviceFocus(true), onBlur: () => onAdviceFocus(false) })}
       </Card>
     </>
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { ReadState } from '@/components/backend/ReadState';
@@ -17,8 +18,9 @@ import { explainError } from '@/services/backend/explainError';
 import { sendReview, useOwnReview } from '@/services/reviews/ownReview';
 import { useElective } from '@/services/reviews/reviewReads';
 import { HiddenNotice, RefusalNotice } from '../mine/notices';
-import { useAnchors } from '../useAnchors';
+import { DraftChoice } from './DraftChoice';
 import { ReviewFields } from './ReviewFields';
+import { useAnchors } from './useAnchors';
 import { FIELD_ORDER, useReviewForm } from './useReviewForm';
 
 function ReviewForm({ elective, own, taken }) {
@@ -26,6 +28,7 @@ function ReviewForm({ elective, own, taken }) {
   const leave = useLeave({ pathname: '/elective/[id]', params: { id: elective.id } });
   const { user, requireSignIn } = useAccount();
   const { scrollRef, anchor, scrollTo } = useAnchors();
+  const isAdvising = useRef(false);
   const [confirm, question] = useConfirm();
   const { form, startOver } = useReviewForm(elective, own, taken);
   const { isSubmitting } = form.formState;
@@ -49,12 +52,15 @@ function ReviewForm({ elective, own, taken }) {
     <Screen
       title={t(isEdit ? 'reviews.write.edit' : 'reviews.write.title')}
       actions={
-        own.draft && <Button kind="text" compact label={t('reviews.write.discard.action')} onPress={askToDiscard} />
+        own.draft && (
+          <Button kind="text" tone="neutral" compact label={t('reviews.write.discard.action')} onPress={askToDiscard} />
+        )
       }
       scroll={false}
       footer={<Button label={t(`reviews.write.${action}`)} busy={isSubmitting} onPress={submit} />}
     >
-      <Body ref={scrollRef}>
+      {/* The keyboard shrinks the page, and iOS does not by itself scroll a field of several lines clear of it. */}
+      <Body ref={scrollRef} onLayout={() => isAdvising.current && scrollTo('advice')}>
         <Column gap="xs" ref={anchor('top')}>
           <AppText variant="title" role="heading" aria-level={2}>
             {elective.name}
@@ -71,7 +77,12 @@ function ReviewForm({ elective, own, taken }) {
         {own.error?.transient && (
           <Banner icon="cloud-offline-outline" title={t('account.offline')} text={t('reviews.write.offline')} />
         )}
-        <ReviewFields form={form} elective={elective} anchor={anchor} />
+        <ReviewFields
+          form={form}
+          elective={elective}
+          anchor={anchor}
+          onAdviceFocus={(isFocused) => (isAdvising.current = isFocused)}
+        />
       </Body>
       {question}
     </Screen>
@@ -85,6 +96,7 @@ export function WriteReviewScreen({ electiveId, taken }) {
   const ownerId = useSession(deviceOwnerId);
   const read = useElective(electiveId);
   const own = useOwnReview(electiveId);
+  if (own.drafts.length > 1) return <DraftChoice drafts={own.drafts} />;
   const isUnknown = own.isFirstLoad && !own.draft && !own.waiting;
   // The key clears the form when another account signs in. A draft typed while signed out is read back from the store.
   if (ready && read.data && !isUnknown)

@@ -58,16 +58,42 @@ test('a late 401 for an earlier session leaves the new one alone', async () => {
   expect([await late, app.signedInUser().id]).toEqual([401, account.user.id]);
 });
 
+const isRevoked = (token) =>
+  asAccount({ token }, 'get', '/account').then(
+    () => false,
+    (error) => error.status === 401,
+  );
+
 test('signing out revokes the token', async () => {
   const { app, token } = await signedInApp();
   await app.signOut();
-  await until(() =>
-    asAccount({ token }, 'get', '/account').then(
-      () => false,
-      (error) => error.status === 401,
-    ),
-  );
+  await until(() => isRevoked(token));
   expect(device.keychain.size).toBe(0);
+});
+
+test.each([
+  ['a restart', launch],
+  ['the network’s return', (app) => app.changeNetwork()],
+])('signing out offline leaves no token on the device, and revokes it after %s', async (_, goOnline) => {
+  const { app, token } = await signedInApp();
+  await standIn.misbehave({ path: '/auth/signout', drop: true });
+  await app.signOut();
+  await app.saveAllStores();
+  expect([device.keychain.size, everythingStored().includes(token), await isRevoked(token)]).toEqual([0, false, false]);
+  await goOnline(app);
+  await until(() => isRevoked(token));
+  await until(() => device.storage.get('campus.revocations').includes('[]'));
+});
+
+test('a draft typed while signed out goes in front of the account’s own, and neither is lost', async () => {
+  const { app, account } = await signedInApp();
+  app.saveDraft('feedback', { text: 'Older' });
+  await app.signOut();
+  app.saveDraft('feedback', { text: 'Newer' });
+  await app.signIn(account.credentials);
+  expect(app.readDraft('feedback').values.text).toBe('Newer');
+  app.discardDraft('feedback');
+  expect(app.readDraft('feedback').values.text).toBe('Older');
 });
 
 test('a draft follows its writer through sign-in, and is hidden from whoever comes next', async () => {

@@ -61,6 +61,8 @@ export async function launch() {
     ...require('@/services/account/accountActions'),
     ...require('@/services/account/accountEvents'),
     ...require('@/services/account/session'),
+    ...require('@/services/reviews/ownReview'),
+    ...require('@/services/reviews/reviewReads'),
     ...require('@/services/storage/createStore'),
     ...require('../client'),
     ...require('../drafts'),
