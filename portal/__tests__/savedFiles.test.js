@@ -57,6 +57,11 @@ describe('a timetable reads the same when saved as', () => {
   }
 });
 
+test('several files make one timetable', () => {
+  const files = [iconv.encode(PAGE, 'gbk'), Buffer.from(JSON.stringify(RESPONSE))];
+  assert.deepEqual(linesOf(readSavedFile(...files)), [LINES[0], '1 1-2|天文 <史>|theory|1||', LINES[1]]);
+});
+
 test('a response reads the same when a browser saved it as a page', () => {
   const shown = `<html><body><pre>${JSON.stringify(RESPONSE).replaceAll('<', '&lt;')}</pre></body></html>`;
   assert.deepEqual(linesOf(readSavedFile(Buffer.from(shown))), ['1 1-2|天文 <史>|theory|1||']);
