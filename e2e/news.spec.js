@@ -107,7 +107,9 @@ test('acceptance 12: no alert for a lecture while alerts are off, and exactly on
 
 test('lecture alerts stay off, and say why, when notifications are refused', async ({ page }) => {
   await watchNotifications(page, 'denied');
-  await page.goto('notifications');
+  await seedSemester(page);
+  await page.goto('news');
+  await category(page, 'Lecture').click();
   await page.getByRole('switch', { name: 'Lecture alerts' }).click();
   await expect(shown(page, 'Alerts are off because notifications are not allowed')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Lecture alerts' })).not.toBeChecked();

@@ -18,7 +18,7 @@ export function ArticleCard({ article, selected, onPress }) {
             {article.title}
           </AppText>
         </Column>
-        {cover && <Image source={imageUrl(cover)} recyclingKey={cover} accessibilityLabel="" style={styles.cover} />}
+        {cover && <Image source={imageUrl(cover)} accessibilityLabel="" style={styles.cover} />}
       </Row>
       <Byline article={article} />
     </Card>

@@ -1,16 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { OfflineBanner } from '@/components/backend/OfflineBanner';
 import { ReadFailure } from '@/components/backend/ReadState';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Loading } from '@/components/common/Loading';
 import { themedStyles } from '@/context/theme';
 import { ArticleCard } from './ArticleCard';
-
-// Left on, a refresh would add new articles above the top of the view.
-const STAY_AT_TOP = { disabled: true };
 
 function NoArticles({ feed }) {
   const { t } = useTranslation();
@@ -20,7 +16,7 @@ function NoArticles({ feed }) {
 }
 
 /** The articles of `feed`, which is useFeed's answer. */
-export function Feed({ feed, selectedId, onOpen }) {
+export function Feed({ feed, header, selectedId, onOpen }) {
   const styles = useStyles();
   const [isPulled, setPulled] = useState(false);
 
@@ -34,7 +30,7 @@ export function Feed({ feed, selectedId, onOpen }) {
       {(feed.data || feed.items.length > 0) && (
         <OfflineBanner error={feed.error} onRetry={feed.refetch} style={styles.banner} />
       )}
-      <FlashList
+      <FlatList
         data={feed.items}
         extraData={selectedId}
         keyExtractor={({ id }) => id}
@@ -43,10 +39,12 @@ export function Feed({ feed, selectedId, onOpen }) {
             <ArticleCard article={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
           </View>
         )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.item}
         ListEmptyComponent={<NoArticles feed={feed} />}
         ListFooterComponent={feed.isFetchingNextPage ? <Loading /> : null}
         contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={STAY_AT_TOP}
+        initialNumToRender={6}
         refreshing={isPulled}
         onRefresh={refresh}
         onEndReached={feed.loadMore}

@@ -14,6 +14,7 @@ import { articleLink } from '@/services/news/links';
 import { useFeed } from '@/services/news/newsReads';
 import { Article } from './Article';
 import { Feed } from './Feed';
+import { LectureAlertsCard } from './LectureAlertsCard';
 
 const ALL = 'all';
 
@@ -59,6 +60,7 @@ export function NewsScreen() {
           <Feed
             key={category}
             feed={feed}
+            header={category === 'lecture' ? <LectureAlertsCard /> : null}
             selectedId={isWide ? selectedId : undefined}
             onOpen={isWide ? select : (id) => router.push(articleLink(id))}
           />
