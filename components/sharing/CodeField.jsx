@@ -56,10 +56,11 @@ export function CodeField({ error, onChange }) {
 }
 
 const useStyles = themedStyles(({ radius, space, type }) => ({
-  cells: { gap: space.xs },
+  // Two rows of four: on a phone, eight in a row are each too narrow for a thumb.
+  cells: { flexWrap: 'wrap', gap: space.sm },
   cell: {
-    flex: 1,
-    minWidth: 0,
+    flexGrow: 1,
+    width: '20%',
     margin: 0,
     paddingHorizontal: 0,
     borderRadius: radius.xs,
