@@ -50,27 +50,29 @@ function DayColumn({ look, title, day, empty }) {
   );
 }
 
-const datedName = (words, date) => `${words.weekdays[weekdayOf(date) - 1]} ${date.slice(5)}`;
+// Every title names its date, so a picture that Android has not yet redrawn after midnight cannot mislead.
+const dated = (name, date) => joinFacts(name, date.slice(5));
 
 function nextClassLines(words, { today, tomorrow, next }) {
-  if (!next) return [{ text: words.noClassesAhead, lines: 3 }];
-  const day = { [today.date]: words.today, [tomorrow.date]: words.tomorrow }[next.date] ?? datedName(words, next.date);
+  const title = { text: next ? dated(words.nextClass, next.date) : words.nextClass, variant: 'label', color: 'accent' };
+  if (!next) return [title, { text: words.noClassesAhead, lines: 3 }];
+  const day =
+    { [today.date]: words.today, [tomorrow.date]: words.tomorrow }[next.date] ??
+    words.weekdays[weekdayOf(next.date) - 1];
   return [
+    title,
     { text: next.name, variant: 'heading', color: 'text', lines: 2 },
     { text: `${day} ${next.start}–${next.end}` },
     { text: joinFacts(next.location, words.types[next.type]) },
   ];
 }
 
-// The title names the date, so a picture that Android has not yet redrawn after midnight cannot mislead.
-const dayColumn = (name, day, empty) => ({ title: joinFacts(name, day.date.slice(5)), day, empty });
+const dayColumn = (name, day, empty) => ({ title: dated(name, day.date), day, empty });
 const todayColumn = (words, view) => dayColumn(words.today, view.today, words.noClassesToday);
 const tomorrowColumn = (words, view) => dayColumn(words.tomorrow, view.tomorrow, words.noClassesTomorrow);
 
 const CONTENTS = {
-  NextClass: (words, view) => ({
-    lines: [{ text: words.nextClass, variant: 'label', color: 'accent' }, ...nextClassLines(words, view)],
-  }),
+  NextClass: (words, view) => ({ lines: nextClassLines(words, view) }),
   TodayClasses: (words, view) => ({ columns: [todayColumn(words, view)] }),
   Courses: (words, view) => ({ columns: [todayColumn(words, view), tomorrowColumn(words, view)] }),
 };

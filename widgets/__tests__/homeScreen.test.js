@@ -90,7 +90,8 @@ test('the next class moves on as classes end, and follows a make-up day', async 
   const next = async (moment) => (await shown('NextClass', moment)).slice(1);
   expect(await next('2026-03-09T09:39')).toEqual(['Optics', 'Today 08:00–09:40', 'Hall 2 · Theory']);
   expect(await next('2026-03-09T16:00')).toEqual(['Pottery', 'Tomorrow 10:00–11:40', 'Studio · Theory']);
-  expect(await next('2026-03-13T08:00')).toEqual(['Rowing', 'Sun 03-15 15:30–17:10', 'Theory']);
+  expect(await next('2026-03-13T08:00')).toEqual(['Rowing', 'Sun 15:30–17:10', 'Theory']);
+  expect(await shown('NextClass', '2026-03-13T08:00')).toContain('Next class · 03-15');
   expect(await next('2026-04-01T08:00')).toEqual(['No classes coming up']);
 });
 
