@@ -1,3 +1,5 @@
+import { MAX_ITEMS } from '../domain/planner/limits.js';
+import { range } from '../domain/timetable/numbers.js';
 import { aSession, seedSemester, setCampusTime } from './support/device.js';
 import { button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
 
@@ -54,6 +56,7 @@ test('acceptance 6: a 120-minute task becomes two items before the deadline, cle
   await expect(slot(page, '09:40–13:30').getByText('Essay')).toHaveCount(2);
   await expectStored(page, ['03-02T09:40-10:40 Essay', '03-02T10:40-11:40 Essay']);
 
+  await expect(shown(page, /Chunk \d of/)).toHaveText(['Study · Chunk 1 of 2', 'Study · Chunk 2 of 2']);
   for (const box of await page.getByRole('checkbox', { name: 'Done: Essay' }).all()) await box.click();
   await expect(shown(page, 'All done')).toBeVisible();
   await button(page, 'Delete task Essay').click();
@@ -176,6 +179,47 @@ test('an item is added clear of classes, shows on Today, and is edited and delet
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog', { name: 'Delete this item?' }), 'Delete').click();
   await expect(shown(page, 'Nothing planned yet.')).toBeVisible();
+});
+
+test('the end follows the start until it is set itself', async ({ page }) => {
+  await openPlanner(page, [anItem('Read', '10:00', '10:45')]);
+  await shown(page, 'Read').click();
+  await field(page, 'Start').fill('23:30');
+  await expect(field(page, 'End')).toHaveValue('23:59');
+  await field(page, 'Start').fill('19:00');
+  await expect(field(page, 'End')).toHaveValue('19:45');
+  await field(page, 'End').fill('21:00');
+  await field(page, 'Start').fill('18:00');
+  await button(page, 'Save').click();
+  await expectStored(page, ['03-02T18:00-21:00 Read']);
+});
+
+test('a link opens its day each time, whichever day was chosen since', async ({ page }) => {
+  const heading = page.getByRole('heading', { level: 1 });
+  await openPlanner(page);
+  await page.goto('planner?date=2026-03-05');
+  await expect(heading).toContainText('Thursday');
+  for (const day of ['Tue 3 Mar', 'Wed 4 Mar']) {
+    await page.getByRole('radio', { name: day }).click();
+    await expect(slot(page, '08:00–22:00')).toBeVisible();
+    await openTab(page, 'Today');
+    await button(page, 'Open planner').click();
+    await expect(slot(page, '09:40–13:30')).toBeVisible();
+  }
+});
+
+test('a full planner offers to clear past items, and keeps what was typed', async ({ page }) => {
+  const old = { ...anItem('Old'), start: '2026-03-01T10:00', end: '2026-03-01T11:00' };
+  const past = range(2, MAX_ITEMS).map((id) => ({ ...old, id: `${id}` }));
+  await openPlanner(page, [...past, anItem('Read', '10:00', '10:30')]);
+  await button(page, 'Plan something for 15:10–22:00').click();
+  await field(page, 'Title').fill('Choir');
+  await button(page, 'Save').click();
+  await button(page, 'Cancel').click();
+  expect((await stored(page)).items).toHaveLength(MAX_ITEMS);
+  await button(page, 'Save').click();
+  await button(page, 'Delete past items').click();
+  await expectStored(page, ['03-02T10:00-10:30 Read', '03-02T15:10-16:10 Choir']);
 });
 
 test('an item that a class has landed on stays, and says so', async ({ page }) => {

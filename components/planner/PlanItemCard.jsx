@@ -7,8 +7,10 @@ import { IconLine } from '@/components/common/IconLine';
 import { Row } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
 import { themedStyles } from '@/context/theme';
+import { placeInTask } from '@/domain/planner/plan';
 import { timePart } from '@/domain/time/clock';
-import { saveItems } from '@/services/planner/planStore';
+import { joinFacts } from '@/helpers/format';
+import { saveItems, usePlan } from '@/services/planner/planStore';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { reminderLabel, useRemindersBlocked } from './ReminderField';
 
@@ -17,6 +19,7 @@ export function PlanItemCard({ item, overlapsClass, onOpen, grip }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const blocked = useRemindersBlocked();
+  const part = usePlan((plan) => item.parentTaskId && t('planner.item.part', placeInTask(plan, item)));
   const { title, category, reminderMin, done } = item;
   return (
     <AgendaCard start={timePart(item.start)} end={timePart(item.end)} past={done} edge="neutral" style={styles.card}>
@@ -33,7 +36,7 @@ export function PlanItemCard({ item, overlapsClass, onOpen, grip }) {
           <AppText variant="subheading" color={done ? 'muted' : 'text'} style={done && styles.done}>
             {title}
           </AppText>
-          <IconLine icon={CATEGORY_ICONS[category]} text={t(`planner.category.${category}`)} />
+          <IconLine icon={CATEGORY_ICONS[category]} text={joinFacts(t(`planner.category.${category}`), part)} />
           {reminderMin !== null && !done && (
             <IconLine
               icon={blocked ? 'notifications-off-outline' : 'notifications-outline'}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ChoiceField } from '@/components/common/ChoiceField';
@@ -10,6 +11,7 @@ import { TimeField } from '@/components/common/TimeField';
 import { useConfirm } from '@/components/common/useConfirm';
 import { useDiscardQuestion } from '@/components/common/useDiscardGuard';
 import { CATEGORIES } from '@/domain/planner/limits';
+import { endIfMoved } from '@/domain/planner/suggestTimes';
 import { planItemSchema } from '@/domain/schemas/planner';
 import { datePart, timePart } from '@/domain/time/clock';
 import { formatDay } from '@/helpers/format';
@@ -34,7 +36,25 @@ export function PlanItemSheet({ item, onClose, onSaved }) {
   const categories = CATEGORIES.map((value) => ({ value, label: t(`planner.category.${value}`) }));
   // The three are judged together, so mending one can clear another's error.
   const recheckTimes = () => form.formState.isSubmitted && form.trigger(['date', 'start', 'end']);
-  const timeField = { form, onChanged: recheckTimes };
+  const timeField = (name, onChanged) => ({
+    form,
+    name,
+    onChanged,
+    as: TimeField,
+    label: t(`planner.item.${name}`),
+    grow: true,
+  });
+  const isEndChosen = useRef(false);
+
+  function startChanged(start) {
+    if (start && !isEndChosen.current) form.setValue('end', endIfMoved(item, start));
+    recheckTimes();
+  }
+
+  function endChanged() {
+    isEndChosen.current = true;
+    recheckTimes();
+  }
 
   async function save(fields) {
     if (!item.id && !(await findRoom(1))) return;
@@ -63,10 +83,17 @@ export function PlanItemSheet({ item, onClose, onSaved }) {
     >
       <FormField form={form} name="title" label={t('planner.item.title')} />
       <FormField form={form} name="category" as={ChoiceField} label={t('planner.item.category')} options={categories} />
-      <FormField {...timeField} name="date" as={DateField} label={t('planner.item.date')} format={formatDay} />
+      <FormField
+        form={form}
+        onChanged={recheckTimes}
+        name="date"
+        as={DateField}
+        label={t('planner.item.date')}
+        format={formatDay}
+      />
       <Row align="flex-start" gap="md">
-        <FormField {...timeField} name="start" as={TimeField} label={t('planner.item.start')} grow />
-        <FormField {...timeField} name="end" as={TimeField} label={t('planner.item.end')} grow />
+        <FormField {...timeField('start', startChanged)} />
+        <FormField {...timeField('end', endChanged)} />
       </Row>
       <FormField form={form} name="reminderMin" as={ReminderField} />
       {discard.question}

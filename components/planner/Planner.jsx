@@ -10,43 +10,49 @@ import { Sheet } from '@/components/common/Sheet';
 import { SplitView } from '@/components/common/SplitView';
 import { Row } from '@/components/common/Stack';
 import { TabScreen } from '@/components/common/TabScreen';
-import { ShiftNotes } from '@/components/timetable/ShiftNotes';
 import { suggestTimes } from '@/domain/planner/suggestTimes';
-import { isCalendarDate } from '@/domain/time/dates';
 import { useIsWide } from '@/helpers/useIsWide';
 import { useToday } from '@/services/campus/now';
+import { chooseDay, getChosenDay, useChosenDay } from '@/services/planner/chosenDay';
 import { getSchedule } from '@/services/planner/planStore';
 import { DayRows } from './DayRows';
 import { DayStrip } from './DayStrip';
 import { PlanItemSheet } from './PlanItemSheet';
 import { TaskList } from './TaskList';
 
-/** The Planner tab. It shows today until a date is `chosen`. */
-export function Planner({ chosen, onChoose }) {
+const Heading = () => <DayHeading date={useChosenDay()} />;
+
+function Month({ onChange }) {
+  const date = useChosenDay();
+  return <MonthCalendar key={date.slice(0, 7)} value={date} onChange={onChange} />;
+}
+
+function BackToToday() {
   const { t } = useTranslation();
   const today = useToday();
+  if (useChosenDay() === today) return null;
+  return <Button kind="text" compact label={t('planner.backToToday')} onPress={() => chooseDay(today)} />;
+}
+
+/** The Planner tab. Its parts read the chosen day themselves, so a change of day draws only them. */
+export function Planner() {
+  const { t } = useTranslation();
   const isWide = useIsWide();
   const [opened, setOpened] = useState(null);
   const [isPicking, setPicking] = useState(false);
-  const date = isCalendarDate(chosen) ? chosen : today;
-  const add = (slot) => setOpened(suggestTimes(getSchedule(), date, slot));
+  const add = (slot) => setOpened(suggestTimes(getSchedule(), getChosenDay(), slot));
 
-  function choose(day) {
+  function pick(date) {
     setPicking(false);
-    onChoose(day === today ? undefined : day);
+    chooseDay(date);
   }
 
-  const day = (
-    <>
-      <ShiftNotes dates={[date]} />
-      <DayRows date={date} onAdd={add} onOpen={setOpened} />
-    </>
-  );
-  const month = <MonthCalendar key={date.slice(0, 7)} value={date} onChange={choose} />;
+  const day = <DayRows onAdd={add} onOpen={setOpened} />;
+  const month = <Month onChange={pick} />;
   return (
     <TabScreen
-      heading={<DayHeading date={date} />}
-      below={!isWide && <DayStrip date={date} today={today} onChange={choose} />}
+      heading={<Heading />}
+      below={!isWide && <DayStrip />}
       actions={
         <>
           {!isWide && (
@@ -67,12 +73,10 @@ export function Planner({ chosen, onChoose }) {
                 label={t('planner.split.title')}
                 onPress={() => router.push('/split')}
               />
-              {date !== today && (
-                <Button kind="text" compact label={t('planner.backToToday')} onPress={() => choose(today)} />
-              )}
+              <BackToToday />
             </Row>
             {isWide ? month : day}
-            <TaskList date={date} />
+            <TaskList />
           </Body>
         }
         detail={<Body>{day}</Body>}
@@ -82,7 +86,7 @@ export function Planner({ chosen, onChoose }) {
           {month}
         </Sheet>
       )}
-      {opened && <PlanItemSheet item={opened} onSaved={choose} onClose={() => setOpened(null)} />}
+      {opened && <PlanItemSheet item={opened} onSaved={chooseDay} onClose={() => setOpened(null)} />}
     </TabScreen>
   );
 }

@@ -8,12 +8,13 @@ import { Column, Row } from '@/components/common/Stack';
 import { useConfirm } from '@/components/common/useConfirm';
 import { tasksOn } from '@/domain/planner/plan';
 import { formatMoment } from '@/helpers/format';
+import { useChosenDay } from '@/services/planner/chosenDay';
 import { deleteTask, usePlan } from '@/services/planner/planStore';
 
-/** The split tasks that matter on a date, with how far each has come. */
-export function TaskList({ date }) {
+/** The split tasks that matter on the chosen day, with how far each has come. */
+export function TaskList() {
   const { t } = useTranslation();
-  const tasks = tasksOn(usePlan(), date);
+  const tasks = tasksOn(usePlan(), useChosenDay());
   const [confirm, question] = useConfirm();
 
   async function remove({ id, title, chunkCount }) {

@@ -55,6 +55,12 @@ export function addTask({ items, tasks }, { chunks, reminderMin, ...fields }, ne
 
 export const chunksOf = ({ items }, taskId) => items.filter((item) => item.parentTaskId === taskId);
 
+/** Where an item stands among its task's chunks, as `{ number, count }`. */
+export function placeInTask(plan, { parentTaskId, start }) {
+  const chunks = chunksOf(plan, parentTaskId);
+  return { number: chunks.filter((chunk) => chunk.start < start).length + 1, count: chunks.length };
+}
+
 /** The tasks that are not yet due on a date or have a chunk on it, soonest first, with their chunks counted. */
 export function tasksOn(plan, date) {
   const worked = new Set(itemsOn(plan.items, date).map(({ parentTaskId }) => parentTaskId));

@@ -1,4 +1,4 @@
-import { datePart } from '../time/clock.js';
+import { clockTimeOf, datePart, MINUTES_PER_DAY, minutesOf } from '../time/clock.js';
 import { dayPlan } from './dayPlan.js';
 import { MIN_CHUNK_MINUTES } from './limits.js';
 import { gapsIn, itemSpan, lengthOf, momentsOf, nextStep, PLANNING_HOURS } from './spans.js';
@@ -13,3 +13,7 @@ export function suggestTimes({ calendar, items, now }, date, slot) {
   const { from, to } = unused.find((gap) => lengthOf(gap) >= MIN_CHUNK_MINUTES) ?? slots[0] ?? PLANNING_HOURS;
   return momentsOf(date, { from, to: Math.min(to, from + USUAL_MINUTES) });
 }
+
+/** The clock time at which an item ends if it starts at `start` and keeps its length, as far as the day goes. */
+export const endIfMoved = (item, start) =>
+  clockTimeOf(Math.min(minutesOf(start) + lengthOf(itemSpan(item)), MINUTES_PER_DAY - 1));
