@@ -1,4 +1,5 @@
 import campus from '@/campus.json';
+import firstFormat from './snapshot.v1.json';
 
 const course = (name, weekday, startPeriod, location) => ({
   ...{ name, type: 'theory', weekday, location },
@@ -156,4 +157,9 @@ test('iOS gets a snapshot with every field that the extension decodes, in the sh
   expect(Object.keys(snapshot.words).sort()).toEqual(fieldsOf(words));
   expect(Object.keys(snapshot.days['2026-03-02'][0]).sort()).toEqual(fieldsOf(lesson));
   expect(native.reloadWidget).toHaveBeenCalled();
+});
+
+test('a snapshot in the first stored format is drawn before the updated app has been opened', async () => {
+  mockDevice.storage.set('campus.widgets', JSON.stringify(firstFormat));
+  expect(await shown('TodayClasses', '2026-03-06T07:00')).toEqual(['Today · 03-06', '光学', '10:00 · Hall 2']);
 });

@@ -1,11 +1,13 @@
 import {
   asAccount,
+  device,
   launch,
   newAccount,
   standIn,
   until,
   withDeviceAndBackend,
 } from '@/services/backend/__tests__/device';
+import firstFormat from './alerts.v1.json';
 
 withDeviceAndBackend();
 
@@ -92,4 +94,14 @@ test('taking the permission away turns alerts off, with the reason, and stops th
   await runInBackground();
   expect(app.alerts()).toMatchObject({ enabled: false, problem: 'denied' });
   await until(() => mockPhone.registered.size === 0);
+});
+
+test('alerts that were on in the first stored format stay on', async () => {
+  device.storage.set('campus.lecture-alerts', JSON.stringify(firstFormat));
+  await publish('After the update');
+  const { alerts } = await start();
+  await until(() => mockPhone.registered.size === 1);
+  await runInBackground();
+  expect(mockPhone.shown).toContain('After the update');
+  expect(alerts().announced).toContain(firstFormat.state.announced[0]);
 });

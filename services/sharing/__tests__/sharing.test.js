@@ -1,5 +1,14 @@
 import campus from '@/campus.json';
-import { asAccount, launch, newAccount, standIn, withDeviceAndBackend } from '@/services/backend/__tests__/device';
+import { classesOn } from '@/domain/timetable/classesOn';
+import {
+  asAccount,
+  device,
+  launch,
+  newAccount,
+  standIn,
+  withDeviceAndBackend,
+} from '@/services/backend/__tests__/device';
+import firstFormat from './sharing.v1.json';
 
 withDeviceAndBackend();
 
@@ -79,4 +88,14 @@ test('unsubscribing during a slow refresh is not undone by it', async () => {
   await new Promise((resolve) => setTimeout(resolve, 50));
   await Promise.all([app.unsubscribe(app.code), refreshing]);
   expect(app.sharing()).toMatchObject({ subscriptions: [], leaving: [] });
+});
+
+test('codes and copies in the first stored format open whole', async () => {
+  device.storage.set('campus.sharing', JSON.stringify(firstFormat));
+  const { render, useSubscribedOverlays, sharing } = await start();
+  const [{ semester, ended }] = render(useSubscribedOverlays).current;
+  const classes = classesOn({ semesters: [semester], shifts: [] }, '2026-03-06');
+  expect(classes).toMatchObject([{ session: { name: 'Rowing', location: 'Hall 2' }, start: '10:00', end: '11:40' }]);
+  expect(ended).toBe(true);
+  expect(sharing()).toMatchObject({ shares: [{ code: 'QFZB5K6Q' }], leaving: ['H6ESXSKF'] });
 });

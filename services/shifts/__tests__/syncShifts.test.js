@@ -1,7 +1,15 @@
 import campus from '@/campus.json';
 import { plusDays } from '@/domain/time/dates';
 import { classesOn } from '@/domain/timetable/classesOn';
-import { asAccount, launch, newAccount, standIn, withDeviceAndBackend } from '@/services/backend/__tests__/device';
+import {
+  asAccount,
+  device,
+  launch,
+  newAccount,
+  standIn,
+  withDeviceAndBackend,
+} from '@/services/backend/__tests__/device';
+import firstFormat from './shifts.v1.json';
 
 withDeviceAndBackend();
 
@@ -76,4 +84,10 @@ test('shifts past the first page arrive too', async () => {
   for (let day = 0; day < 100; day++) await publish(plusDays('2020-01-01', day), null);
   await publish(MON, null);
   expect(await classesAfterOpening(MON)).toEqual([[]]);
+});
+
+test('shifts in the first stored format hold with no backend', async () => {
+  device.storage.set('campus.shifts', JSON.stringify(firstFormat));
+  await standIn.misbehave({ path: '/shifts', wifiPage: true });
+  expect(await classesAfterOpening(MON, FRI, '2026-09-13')).toEqual([[], [], ['Odd']]);
 });
