@@ -11,12 +11,20 @@ const pageOf = (rows, title = '') =>
 
 const blocks = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
 
-async function importFile(page, buffer) {
+async function importFile(page, ...contents) {
   await button(page, 'Import timetable').click();
   await button(page, 'Use a saved page').click();
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose file').click();
-  await (await choosing).setFiles({ name: 'timetable.html', mimeType: 'text/html', buffer: Buffer.from(buffer) });
+  await (
+    await choosing
+  ).setFiles(
+    contents.map((content, index) => ({
+      name: `page-${index}.html`,
+      mimeType: 'text/html',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
 
 test.beforeEach(async ({ page }) => {
@@ -27,7 +35,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('acceptance 4: a practice course in two places becomes two sessions', async ({ page }) => {
-  await importFile(page, iconv.encode(pageOf([ALGEBRA, TURNING, CASTING]), 'gbk'));
+  await importFile(page, iconv.encode(pageOf([ALGEBRA, TURNING]), 'gbk'), pageOf([CASTING]));
   await expect(page.getByRole('heading', { name: 'Practice' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: '金工实习' })).toHaveCount(2);
   await expectAccessible(page);
@@ -56,6 +64,12 @@ test('a second import shows its changes, keeps corrections, and can be undone', 
   await expect(shown(page, 'extends your day to 13 periods')).toBeVisible();
   await expect(shown(page, 'extends the semester to 22 weeks')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: '铸造车间' })).not.toBeChecked();
+  await page.getByRole('checkbox', { name: 'Show only changes' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Weeks' })).toHaveText([
+    /车工车间/,
+    /天文学.*New/,
+    /线性代数.*Was 教一101/,
+  ]);
   await button(page, 'Confirm import').click();
   await expect(blocks(page, 1)).toHaveAccessibleName(/线性代数 · Computer lab.*教二202/);
 
@@ -96,6 +110,30 @@ test('another term makes a new semester, once its first Monday is given', async 
   await expect(blocks(page, 3)).toHaveCount(0);
   await button(page, 'Semesters').click();
   await expect(button(page, 'Show timetable')).toHaveCount(2);
+});
+
+test('a timetable that names no term does not replace last term’s', async ({ page }) => {
+  await importFile(page, pageOf([ALGEBRA]));
+  await button(page, 'Confirm import').click();
+  await importFile(page, pageOf([TURNING]));
+  await expect(page.getByRole('radio', { name: 'New semester' })).toBeChecked();
+
+  await page.getByRole('radio', { checked: false }).click();
+  await expect(shown(page, '1 added, 0 changed, 1 removed')).toBeVisible();
+  await page.getByRole('checkbox', { name: '线性代数' }).click();
+  await button(page, 'Confirm import').click();
+  await expect(blocks(page, 1)).toHaveAccessibleName(/线性代数/);
+  await expect(blocks(page, 5)).toHaveAccessibleName(/金工实习/);
+});
+
+test('the first Monday can be put right in a first preview, which is not left without a question', async ({ page }) => {
+  await importFile(page, pageOf([ALGEBRA]));
+  await page.getByRole('button', { name: 'First Monday' }).click();
+  await button(page, '1 Sep 2026').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Confirm import').click();
+  await expect(page.getByRole('radio', { name: 'Week 2', exact: true })).toBeChecked();
 });
 
 for (const [what, content, cause] of [

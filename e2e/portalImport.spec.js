@@ -107,3 +107,46 @@ test.describe('held up while signed in', () => {
     await expect(button(page, 'Confirm import')).toBeVisible();
   });
 });
+
+test.describe('with this term imported', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('');
+    await button(page, 'Import from academic system').click();
+    await button(page, 'Save and import').click();
+    await signIn(page);
+    await button(page, 'Confirm import').click();
+    await button(page, 'Import timetable').click();
+  });
+
+  test('another term can be opened in the portal, and makes a semester of its own', async ({ page }) => {
+    await signIn(page);
+    await expect(shown(page, 'Nothing has changed since the last import')).toBeVisible();
+    await button(page, 'Other term').click();
+    await expect(shown(page, 'Sign in, then choose the term')).toBeVisible();
+    await signIn(page);
+    await page.frameLocator('iframe').getByRole('link', { name: 'Last term' }).click();
+    await page.frameLocator('iframe').getByText('化学实验').waitFor();
+    await button(page, 'Read this page').click();
+
+    await expect(shown(page, '3 courses found')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'New semester' })).toBeChecked();
+  });
+
+  test('a lab list that fails to load removes no labs', async ({ page }) => {
+    await page.route('**/sykbcx_*', (route) => route.fulfill({ status: 503 }));
+    await signIn(page);
+    await expect(shown(page, 'did not give its lab list')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: '物理实验' })).toBeChecked();
+    await button(page, 'Confirm import').click();
+    await expect(blocks(page, 1).nth(2)).toHaveAccessibleName(/物理实验 · Lab/);
+  });
+});
+
+test('a portal that will not open leaves the way to a saved page', async ({ page }) => {
+  await seedSemester(page);
+  await page.route('**/sample-portal/**', (route) => route.abort());
+  await page.goto('import');
+  await expect(shown(page, 'Could not read timetable, try again or add manually')).toBeVisible();
+  await button(page, 'Use a saved page').click();
+  await expect(button(page, 'Choose file')).toBeVisible();
+});

@@ -86,10 +86,17 @@ test('a GBK answer that declares no charset is read too', async ({ openPortal })
   await expectTheClass(view);
 });
 
-test('a portal that stops answering is named', async ({ openPortal }) => {
-  const view = await openPortal(zhengfangWith({ [TIMETABLE]: () => () => {} }), { requestMs: 1500 });
+test('a portal that stops answering is named, and can be asked again under the same sign-in', async ({
+  openPortal,
+}) => {
+  const product = zhengfangWith({ [TIMETABLE]: () => () => {} });
+  const view = await openPortal(product, { requestMs: 3000 });
   await view.signIn();
   await view.reaches({ phase: 'browsing', notice: 'noAnswer' });
+
+  Object.assign(product.routes, ZHENGFANG.routes);
+  await view.fetchAgain();
+  await expectTheClass(view);
 });
 
 test('a lab list that fails is reported, and the timetable still comes', async ({ openPortal }) => {
@@ -155,4 +162,60 @@ test('"Read this page" takes the term that the student picked, and says when the
   }, qiangzhiTable());
   await view.readThisPage();
   await expectTheClass(view, { term: { key: '2025-2026-2' } });
+});
+
+test('for another term nothing is fetched, and only the tab on show is read', async ({ openPortal, page }) => {
+  const view = await openPortal(
+    zhengfangWith({
+      [HOME]: '<iframe src="/this-week" hidden></iframe><iframe src="/chosen"></iframe>',
+      'GET /this-week': qiangzhiTable('本学期的课'),
+      'GET /chosen': qiangzhiTable(),
+    }),
+    { byHand: true },
+  );
+  await view.signIn();
+  await page.waitForURL('**/index_initMenu.html');
+  await view.reaches({ phase: 'browsing' });
+  await view.readThisPage();
+  await expectTheClass(view, { sessions: { length: 1 }, fromScreen: true });
+  expect(view.standIn.requests.join()).not.toContain('kbcx');
+});
+
+test('a hidden "change password" dialog does not make a sign-in page', async ({ openPortal }) => {
+  const view = await openPortal(zhengfangWith({ [HOME]: `<div style="visibility: hidden">${SIGN_IN_FORM}</div>` }));
+  await view.signIn();
+  await expectTheClass(view);
+});
+
+for (const [how, form] of Object.entries({
+  'its button': '<form method="post" action="/table" target="_blank"><button>课表</button>',
+  'a script': `<form method="post" action="/table" target="report"><input name="target" hidden>
+    <button type="button" onclick="form.submit()">课表</button>`,
+})) {
+  test(`a form that ${how} posts to a pop-up stays in the view, with its fields`, async ({ openPortal, page }) => {
+    const routes = {
+      'GET /app': `${form}<input name="term" value="62" hidden></form>`,
+      'POST /table': ({ term }) => term === '62' && qiangzhiTable(),
+    };
+    const view = await openPortal({ home: '/app', routes });
+    await view.signIn();
+    await view.reaches({ phase: 'browsing' });
+    await page.getByText('课表').click();
+    await expectTheClass(view);
+    expect(page.context().pages()).toHaveLength(1);
+  });
+}
+
+test('a form that posts to a frame still goes there', async ({ openPortal, page }) => {
+  const routes = {
+    'GET /app':
+      '<form method="post" action="/table" target="main"><button>课表</button></form><iframe name="main"></iframe>',
+    'POST /table': qiangzhiTable(),
+  };
+  const view = await openPortal({ home: '/app', routes });
+  await view.signIn();
+  await view.reaches({ phase: 'browsing' });
+  await page.getByText('课表').click();
+  await expectTheClass(view);
+  expect(page.url()).toMatch(/\/app$/);
 });

@@ -6,7 +6,7 @@ import { Screen } from '@/components/common/Screen';
 import { openSessionEditor, openTimetable } from '@/components/timetable/links';
 import { UnreadEntries } from './UnreadEntries';
 
-export function ImportFailure({ cause, unread, semester, onRetry }) {
+export function ImportFailure({ problem, unread, semester, actions, onRetry }) {
   const { t } = useTranslation();
 
   function addManually() {
@@ -17,6 +17,7 @@ export function ImportFailure({ cause, unread, semester, onRetry }) {
   return (
     <Screen
       title={t('import.title')}
+      actions={actions}
       footer={
         <>
           <Button label={t('common.retry')} onPress={onRetry} />
@@ -24,7 +25,7 @@ export function ImportFailure({ cause, unread, semester, onRetry }) {
         </>
       }
     >
-      <EmptyState icon="alert-circle-outline" title={t('import.failed')} text={cause}>
+      <EmptyState icon="alert-circle-outline" title={t('import.failed')} text={t(`import.problem.${problem}`)}>
         <AppText variant="caption" color="muted" centered>
           {t('import.nothingChanged')}
         </AppText>

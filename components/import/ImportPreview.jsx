@@ -5,25 +5,33 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SplitView } from '@/components/common/SplitView';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { openTimetable } from '@/components/timetable/links';
+import { countCourses, importedEntries } from '@/domain/import/courses';
 import { useIsWide } from '@/helpers/useIsWide';
 import { confirmImport, undoLastImport } from '@/services/timetable/importActions';
 import { PreviewGrid } from './PreviewGrid';
 import { PreviewList } from './PreviewList';
+import { PreviewSummary } from './PreviewSummary';
 import { useImportPlan } from './useImportPlan';
 
-export function ImportPreview({ result, opened }) {
+export function ImportPreview({ result, opened, onOtherTerm }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [wantsGrid, setWantsGrid] = useState(false);
-  const [hasTried, setTried] = useState(false);
+  const [refusals, setRefusals] = useState(0);
   const plan = useImportPlan(result, opened);
-  const count = plan.rows.filter((row) => !row.leftOut).length;
-  const lacksMonday = plan.asksForMonday && !plan.chosenMonday;
+  // Getting back here would take another sign-in.
+  const { question, allowLeaving } = useDiscardGuard(true);
+  const count = countCourses(importedEntries(plan.after));
+  const { lacksMonday } = plan;
 
   function confirm() {
-    setTried(true);
-    if (lacksMonday) return setWantsGrid(false);
+    if (lacksMonday) {
+      setRefusals(refusals + 1);
+      return setWantsGrid(false);
+    }
+    allowLeaving();
     confirmImport(plan.before, plan.after);
     openTimetable(plan.after.id);
     const id = toast.success(t('import.done', { count }), {
@@ -37,8 +45,11 @@ export function ImportPreview({ result, opened }) {
     });
   }
 
+  const summary = <PreviewSummary plan={plan} result={result} onOtherTerm={onOtherTerm} />;
+  // A refusal starts the list afresh at its top, where the missing date is asked for.
+  const list = <PreviewList key={refusals} plan={plan} summary={summary} />;
   const grid = <PreviewGrid semester={plan.after} />;
-  const obstacle = count === 0 ? 'import.nothingChosen' : hasTried && lacksMonday && 'import.mondayNeeded';
+  const obstacle = count === 0 ? 'import.nothingChosen' : refusals > 0 && lacksMonday && 'import.mondayNeeded';
   return (
     <Screen
       title={t('import.preview')}
@@ -65,7 +76,8 @@ export function ImportPreview({ result, opened }) {
         </>
       }
     >
-      <SplitView list={wantsGrid && !isWide ? grid : <PreviewList plan={plan} result={result} />} detail={grid} />
+      <SplitView list={wantsGrid && !isWide ? grid : list} detail={grid} />
+      {question}
     </Screen>
   );
 }

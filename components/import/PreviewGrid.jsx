@@ -14,7 +14,9 @@ function weekToShow(semester) {
 }
 
 export function PreviewGrid({ semester }) {
-  const [week, setWeek] = useState(() => weekToShow(semester));
+  const [chosenWeek, setWeek] = useState(() => weekToShow(semester));
+  // Unticking a late course takes back the weeks that it added.
+  const week = Math.min(chosenWeek, semester.weekCount);
   return (
     <>
       <View style={{ paddingTop: space.sm }}>

@@ -1,68 +1,102 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SectionList, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { Chip } from '@/components/common/Chip';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Section } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
+import { Column, Row } from '@/components/common/Stack';
 import { typeOptions } from '@/components/timetable/TypeBadge';
 import { themedStyles } from '@/context/theme';
+import { changeOf } from '@/domain/import/carryOver';
 import { groupByType } from '@/domain/timetable/entries';
 import { PreviewRow } from './PreviewRow';
-import { PreviewSummary } from './PreviewSummary';
 
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
-function listItems(t, { rows, removed }) {
-  const rowOf = new Map(rows.map((row) => [row.entry, row]));
-  const groups = groupByType([...rowOf.keys()]).map(({ type, entries }) => ({
-    heading: t(`common.type.${type}`),
-    tone: type,
-    members: entries.map((entry) => rowOf.get(entry)),
-  }));
-  const gone = {
-    heading: t('import.removed'),
+// What would be removed comes first, where it cannot be missed.
+function sectionsOf(t, rows) {
+  const gone = rows.filter((row) => row.isGone);
+  const rowOf = new Map(rows.filter((row) => !row.isGone).map((row) => [row.entry, row]));
+  const byType = groupByType([...rowOf.keys()]).map(({ type, entries }) => {
+    const data = entries.map((entry) => rowOf.get(entry));
+    return {
+      key: type,
+      tone: type,
+      title: t(`common.type.${type}`),
+      count: data.filter((row) => !row.leftOut).length,
+      data,
+    };
+  });
+  const unlisted = {
+    key: 'gone',
     tone: 'danger',
-    members: removed.map((entry) => ({ entry, isRemoved: true })),
+    title: t('import.gone.title'),
+    hint: t('import.gone.hint'),
+    count: gone.length,
   };
-  return [...groups, gone].flatMap((group) => (group.members.length > 0 ? [group, ...group.members] : []));
+  return gone.length > 0 ? [{ ...unlisted, data: gone }, ...byType] : byType;
 }
 
-export function PreviewList({ plan, result }) {
+/** Every entry by type, under the `summary`. */
+export function PreviewList({ plan, summary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [retyping, setRetyping] = useState(null);
-  const isReimport = plan.removed.length > 0 || plan.rows.some((row) => row.before);
+  const [wantsChanges, setWantsChanges] = useState(false);
+  const isReimport = plan.rows.some((row) => row.before);
+  // Judged as if ticked, so that a row does not vanish under the finger that unticks it.
+  const changes = plan.rows.filter((row) => row.isGone || changeOf({ ...row, leftOut: false }));
+  const mayNarrow = isReimport && changes.length > 0 && changes.length < plan.rows.length;
+  const rows = mayNarrow && wantsChanges ? changes : plan.rows;
 
-  const renderItem = ({ item }) => (
-    <View style={item.heading ? styles.heading : styles.row}>
-      {item.heading ? (
-        <Section
-          title={item.heading}
-          trailing={<Badge tone={item.tone} label={item.members.filter((row) => !row.leftOut).length} />}
-        />
-      ) : (
-        <PreviewRow
-          row={item}
-          sessions={plan.after.sessions}
-          isNew={isReimport && !item.before}
-          onToggle={() => plan.choose(item.index, { leftOut: !item.leftOut })}
-          onRetype={() => setRetyping(item)}
-        />
+  const header = (
+    <Column>
+      {summary}
+      <AppText variant="caption" color="muted">
+        {t('import.listHint')}
+      </AppText>
+      {mayNarrow && (
+        <Row>
+          <Chip
+            icon="git-compare-outline"
+            label={t('import.onlyChanges')}
+            selected={wantsChanges}
+            onPress={() => setWantsChanges(!wantsChanges)}
+          />
+        </Row>
       )}
-    </View>
+    </Column>
   );
 
   return (
     <>
-      <FlashList
-        data={listItems(t, plan)}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.heading ?? item.entry.id}
-        getItemType={(item) => (item.heading ? 'heading' : 'row')}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        ListHeaderComponent={<PreviewSummary plan={plan} result={result} isReimport={isReimport} />}
+      <SectionList
+        sections={sectionsOf(t, rows)}
+        keyExtractor={(row) => String(row.key)}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={header}
+        renderSectionHeader={({ section: { tone, title, hint, count } }) => (
+          <Column gap="xxs" style={styles.heading}>
+            <Section title={title} trailing={<Badge tone={tone} label={count} />} />
+            {hint && (
+              <AppText variant="caption" color="muted">
+                {hint}
+              </AppText>
+            )}
+          </Column>
+        )}
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            <PreviewRow
+              row={row}
+              sessions={plan.after.sessions}
+              isNew={isReimport && !row.before}
+              onToggle={() => plan.choose(row.key, { leftOut: !row.leftOut })}
+              onRetype={() => setRetyping(row)}
+            />
+          </View>
+        )}
         contentContainerStyle={styles.list}
       />
       {retyping && (
@@ -72,7 +106,7 @@ export function PreviewList({ plan, result }) {
             options={typeOptions(t)}
             value={retyping.entry.type}
             onChange={(type) => {
-              plan.choose(retyping.index, { type });
+              plan.choose(retyping.key, { type });
               setRetyping(null);
             }}
           />
@@ -84,6 +118,6 @@ export function PreviewList({ plan, result }) {
 
 const useStyles = themedStyles(({ space }) => ({
   list: { padding: space.lg },
-  heading: { paddingTop: space.xl },
+  heading: { paddingTop: space.lg },
   row: { paddingTop: space.sm },
 }));

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { IconLine } from '@/components/common/IconLine';
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
 import { OverlapBadges } from '@/components/timetable/OverlapBadges';
 import { COURSE_TYPE_ICONS } from '@/constants/courseTypeIcons';
@@ -32,9 +32,9 @@ function Change({ before, entry }) {
 export function PreviewRow({ row, sessions, isNew, onToggle, onRetype }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { entry, before, leftOut, isRemoved } = row;
+  const { entry, before, leftOut, isGone } = row;
   const words = wordsFor(t, entry);
-  const isKept = !leftOut && !isRemoved;
+  const isKept = !leftOut;
   const facts = (
     <Column gap="xs" grow>
       <AppText variant="subheading" color={isKept ? 'text' : 'muted'} style={!isKept && styles.struck}>
@@ -45,13 +45,15 @@ export function PreviewRow({ row, sessions, isNew, onToggle, onRetype }) {
         icon={entry.location ? 'location-outline' : 'person-outline'}
         text={joinFacts(entry.location, entry.teacher)}
       />
-      {isKept && isNew && <Badge tone="success" label={t('import.new')} />}
-      {isKept && before && <Change before={before} entry={entry} />}
-      {isKept && <OverlapBadges session={entry} sessions={sessions} />}
+      <Row gap="xs" wrap>
+        {isKept && isNew && <Badge tone="success" label={t('import.new')} />}
+        {isKept && before && <Change before={before} entry={entry} />}
+        {isGone && Boolean(entry.notes) && <Badge icon="create-outline" label={t('import.gone.hasNotes')} />}
+        {isKept && <OverlapBadges session={entry} sessions={sessions} />}
+      </Row>
     </Column>
   );
 
-  if (isRemoved) return <Card flat>{facts}</Card>;
   return (
     <Card edge={isKept ? entry.type : 'outline'} style={styles.card}>
       <Touchable role="checkbox" aria-checked={isKept} style={styles.choice} onPress={onToggle}>

@@ -1,53 +1,84 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ChoiceField } from '@/components/common/ChoiceField';
 import { IconLine } from '@/components/common/IconLine';
-import { Column } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { FirstMondayField } from '@/components/semesters/FirstMondayField';
-import { differences } from '@/domain/import/carryOver';
+import { typeOptions } from '@/components/timetable/TypeBadge';
+import { changeOf } from '@/domain/import/carryOver';
+import { countCourses, importedEntries, manualEntries } from '@/domain/import/courses';
 import { conflictsWith } from '@/domain/timetable/conflicts';
 import { formatDate } from '@/helpers/format';
 import { UnreadEntries } from './UnreadEntries';
 
-function describeChanges(t, { rows, removed }) {
-  const kept = rows.filter((row) => !row.leftOut);
-  const added = kept.filter((row) => !row.before).length;
-  const changed = kept.filter((row) => row.before && differences(row.before, row.entry).length > 0).length;
-  if (added + changed + removed.length === 0) return t('import.noChanges');
-  return t('import.changes', { added, changed, removed: removed.length });
+function describeChanges(t, rows) {
+  const changes = rows.map(changeOf);
+  const [added, changed, removed] = ['added', 'changed', 'removed'].map(
+    (kind) => changes.filter((change) => change === kind).length,
+  );
+  return changes.some(Boolean) ? t('import.changes', { added, changed, removed }) : t('import.noChanges');
+}
+
+function noticesOf({ before, after }, result) {
+  const overlapping = importedEntries(after).filter((entry) => conflictsWith(entry, after.sessions).length > 0).length;
+  return [
+    overlapping > 0 && { name: 'overlapping', count: overlapping, tone: 'danger' },
+    result.labsMissing && { name: 'labsMissing' },
+    after.bells.length > before.bells.length && { name: 'morePeriods', count: after.bells.length },
+    after.weekCount > before.weekCount && { name: 'moreWeeks', count: after.weekCount },
+    result.bellsInferred && { name: 'inferredBells' },
+    result.weeksAssumed && { name: 'assumedWeeks' },
+    result.fromScreen && { name: 'fromScreen', tone: 'neutral' },
+    after.unscheduled.length > 0 && { name: 'unscheduled', count: after.unscheduled.length, tone: 'neutral' },
+  ].filter(Boolean);
+}
+
+function Findings({ plan: { before, after, rows, asksForMonday }, result, onOtherTerm }) {
+  const { t } = useTranslation();
+  const taken = importedEntries(after);
+  const manual = manualEntries(after).length;
+  const startsOn = after.startMonday === result.startMonday ? 'import.mondayRead' : 'import.mondayKept';
+  const tookBells = before.bells.some((bell, index) => bell !== after.bells[index]);
+  return (
+    <Card>
+      <Column gap="hair">
+        <AppText variant="title">{t('import.found', { count: countCourses(taken) })}</AppText>
+        <Row>
+          <AppText variant="subheading" grow>
+            {after.name}
+          </AppText>
+          {onOtherTerm && <Button kind="text" compact label={t('import.otherTerm')} onPress={onOtherTerm} />}
+        </Row>
+      </Column>
+      <Row gap="xs" wrap>
+        {typeOptions(t).map(({ value, label, ...look }) => {
+          const count = taken.filter(({ type }) => type === value).length;
+          return count > 0 && <Badge key={value} {...look} label={`${label} ${count}`} />;
+        })}
+      </Row>
+      {!asksForMonday && (
+        <IconLine icon="calendar-outline" text={t(startsOn, { date: formatDate(t, after.startMonday) })} />
+      )}
+      {tookBells && <IconLine icon="notifications-outline" text={t('import.bellsRead')} />}
+      {rows.some((row) => row.before) && (
+        <IconLine icon="git-compare-outline" color="text" text={describeChanges(t, rows)} />
+      )}
+      {manual > 0 && <IconLine icon="create-outline" text={t('import.manualKept', { count: manual })} />}
+    </Card>
+  );
 }
 
 /** What the import found, and all that confirming will do besides adding the entries below. */
-export function PreviewSummary({ plan, result, isReimport }) {
+export function PreviewSummary({ plan, result, onOtherTerm }) {
   const { t } = useTranslation();
-  const { before, after, rows, destinations, asksForMonday } = plan;
-  const kept = rows.filter((row) => !row.leftOut).map((row) => row.entry);
-  const overlapping = kept.filter((entry) => conflictsWith(entry, after.sessions).length > 0).length;
-  const manual = after.sessions.filter(({ source }) => source === 'manual').length;
-  const startsOn = after.startMonday === result.startMonday ? 'import.mondayRead' : 'import.mondayKept';
-  const tookBells = before.bells.some((bell, index) => bell !== after.bells[index]);
-  const notices = {
-    morePeriods: after.bells.length > before.bells.length && { count: after.bells.length },
-    moreWeeks: after.weekCount > before.weekCount && { count: after.weekCount },
-    inferredBells: result.bellsInferred && {},
-    unscheduled: after.unscheduled.length > 0 && { count: after.unscheduled.length },
-    overlapping: overlapping > 0 && { count: overlapping },
-  };
-
+  const { after, destinations } = plan;
   return (
     <Column>
-      <Card>
-        <AppText variant="title">{t('import.found', { count: new Set(kept.map(({ name }) => name)).size })}</AppText>
-        <AppText variant="subheading">{after.name}</AppText>
-        {!asksForMonday && (
-          <IconLine icon="calendar-outline" text={t(startsOn, { date: formatDate(t, after.startMonday) })} />
-        )}
-        {tookBells && <IconLine icon="notifications-outline" text={t('import.bellsRead')} />}
-        {isReimport && <IconLine icon="git-compare-outline" color="text" text={describeChanges(t, plan)} />}
-        {manual > 0 && <IconLine icon="create-outline" text={t('import.manualKept', { count: manual })} />}
-      </Card>
+      <Findings plan={plan} result={result} onOtherTerm={onOtherTerm} />
       {destinations.length > 1 && (
         <ChoiceField
           label={t('import.anotherTerm')}
@@ -55,27 +86,21 @@ export function PreviewSummary({ plan, result, isReimport }) {
             value: semester.id,
             label: semester.isNew ? t('timetable.semester.add') : semester.name,
           }))}
-          value={plan.destination.id}
-          onChange={(id) => plan.setDestination(destinations.find((semester) => semester.id === id))}
+          value={after.id}
+          onChange={plan.chooseDestination}
         />
       )}
-      {asksForMonday && (
-        <FirstMondayField value={plan.chosenMonday} weekCount={after.weekCount} onChange={plan.setChosenMonday} />
+      {plan.asksForMonday && (
+        <FirstMondayField
+          value={plan.lacksMonday ? null : after.startMonday}
+          weekCount={after.weekCount}
+          onChange={plan.setChosenMonday}
+        />
       )}
-      {Object.entries(notices).map(
-        ([name, values]) =>
-          values && (
-            <Banner
-              key={name}
-              tone={name === 'overlapping' ? 'danger' : 'warning'}
-              text={t(`import.notice.${name}`, values)}
-            />
-          ),
-      )}
+      {noticesOf(plan, result).map(({ name, count, tone }) => (
+        <Banner key={name} tone={tone} text={t(`import.notice.${name}`, { count })} />
+      ))}
       <UnreadEntries unread={result.unread} />
-      <AppText variant="caption" color="muted">
-        {t('import.listHint')}
-      </AppText>
     </Column>
   );
 }

@@ -8,13 +8,12 @@ import { TextField } from '@/components/common/TextField';
 import { MAX_PAGE_BYTES, PageRefused } from '@/portal/limits';
 import { readPages } from '@/portal/readPages';
 import { readSavedFile } from '@/portal/readSavedFile';
-import { pickFile } from '@/services/files/pickFile';
+import { pickFiles } from '@/services/files/pickFile';
 
-async function readPickedFile() {
-  const file = await pickFile(MAX_PAGE_BYTES);
-  if (!file) return null;
-  if (!file.bytes) throw new PageRefused('tooLarge');
-  return readSavedFile(file.bytes);
+async function readPickedFiles() {
+  const files = await pickFiles(MAX_PAGE_BYTES);
+  if (files.includes(null)) throw new PageRefused('tooLarge');
+  return files.length > 0 && readSavedFile(...files);
 }
 
 export function SavedPage({ pasted, onPaste, onRead, onFail }) {
@@ -24,7 +23,7 @@ export function SavedPage({ pasted, onPaste, onRead, onFail }) {
   const attempt = (read) =>
     read().then(
       (result) => result && onRead(result),
-      (error) => onFail(t(`import.cause.${error instanceof PageRefused ? error.code : 'unopened'}`)),
+      (error) => onFail(error instanceof PageRefused ? error.code : 'unreadable'),
     );
 
   function readPasted() {
@@ -36,7 +35,7 @@ export function SavedPage({ pasted, onPaste, onRead, onFail }) {
     <>
       <SettingCard icon="document-text-outline" title={t('import.file.title')}>
         <AppText color="muted">{t('import.file.text')}</AppText>
-        <Button icon="folder-open-outline" label={t('import.file.choose')} onPress={() => attempt(readPickedFile)} />
+        <Button icon="folder-open-outline" label={t('import.file.choose')} onPress={() => attempt(readPickedFiles)} />
       </SettingCard>
       <SettingCard icon="clipboard-outline" title={t('import.paste.title')}>
         <TextField

@@ -2,45 +2,59 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyImport } from '@/domain/import/applyImport';
 import { carryOver } from '@/domain/import/carryOver';
-import { destinationFor, termKeyRead } from '@/domain/import/destination';
-import { entriesOf } from '@/domain/timetable/entries';
+import { destinationFor, isMondayInDoubt, termKeyRead } from '@/domain/import/destination';
 import { USUAL_WEEKS } from '@/domain/timetable/limits';
+import { termKeyOf } from '@/domain/timetable/semester';
 import { formatTerm } from '@/helpers/format';
 import { useCampus } from '@/services/campus/campusStore';
 import { newId } from '@/services/newId';
-import { emptySemester, useTimetable } from '@/services/timetable/timetableStore';
+import { emptySemester, useSemesters } from '@/services/timetable/timetableStore';
 
-function destinationsFor(t, result, opened) {
-  const found = destinationFor(result, opened, useTimetable.getState().semesters);
-  if (found === opened) return [opened];
-  if (found) return [found, opened];
-  const name = formatTerm(t, termKeyRead(result));
-  const made = emptySemester({ name, startMonday: opened.startMonday, weekCount: USUAL_WEEKS, bells: opened.bells });
-  return [{ ...made, isNew: true }, opened];
+/** The semesters on offer, the likeliest first. One that `isNew` is not stored until the import is confirmed. */
+function useDestinations(result, opened) {
+  const semesters = useSemesters();
+  const [blank] = useState(() => ({
+    ...emptySemester({ name: '', startMonday: opened.startMonday, weekCount: USUAL_WEEKS, bells: opened.bells }),
+    isNew: true,
+  }));
+  const [likeliestId] = useState(() => destinationFor(result, opened, semesters)?.id);
+  return [...new Set([semesters.find(({ id }) => id === likeliestId) ?? blank, opened])];
 }
 
 /** What confirming would do, as the student's choices in the preview change it. */
 export function useImportPlan(result, opened) {
   const { t } = useTranslation();
   const campusBells = useCampus().bells;
-  const [destinations] = useState(() => destinationsFor(t, result, opened));
-  const [destination, setDestination] = useState(destinations[0]);
+  const destinations = useDestinations(result, opened);
+  const [destinationId, setDestinationId] = useState(null);
   const [chosenMonday, setChosenMonday] = useState(null);
   const [choices, setChoices] = useState({});
-  const carried = useMemo(() => carryOver(entriesOf(result), destination, newId), [result, destination]);
+  const destination = destinations.find(({ id }) => id === destinationId) ?? destinations[0];
+  const carried = useMemo(() => carryOver(result, destination, newId), [result, destination]);
 
   const plan = useMemo(() => {
     const { isNew, ...stored } = destination;
-    const asksForMonday = Boolean(isNew) && !result.startMonday;
-    const before = asksForMonday && chosenMonday ? { ...stored, startMonday: chosenMonday } : stored;
-    const rows = carried.rows.map((row, index) => {
-      const { type = row.entry.type, leftOut = row.leftOut } = choices[index] ?? {};
-      return { ...row, index, leftOut, entry: { ...row.entry, type } };
+    const asksForMonday = isMondayInDoubt(result, stored);
+    const startMonday = asksForMonday ? chosenMonday : result.startMonday;
+    const termKey = termKeyRead(result) ?? (startMonday && termKeyOf(startMonday));
+    const name = termKey ? formatTerm(t, termKey) : t('timetable.semester.add');
+    const before = isNew ? { ...stored, name, startMonday: startMonday ?? stored.startMonday } : stored;
+    const rows = carried.map((row, index) => {
+      // Ids of what was read depend on the destination, and its places in the list do not.
+      const key = row.isGone ? row.entry.id : index;
+      const { type = row.entry.type, leftOut = row.leftOut } = choices[key] ?? {};
+      return { ...row, key, leftOut, entry: { ...row.entry, type } };
     });
-    const after = applyImport({ semester: before, result, rows, removed: carried.removed, campusBells });
-    return { before, after, rows, removed: carried.removed, asksForMonday };
-  }, [result, destination, chosenMonday, carried, choices, campusBells]);
+    const after = applyImport({ semester: before, result: { ...result, startMonday }, rows, campusBells });
+    const lacksMonday = Boolean(isNew) && !startMonday;
+    return { before, after, rows, asksForMonday, lacksMonday };
+  }, [t, result, destination, chosenMonday, carried, choices, campusBells]);
 
-  const choose = (index, choice) => setChoices((made) => ({ ...made, [index]: { ...made[index], ...choice } }));
-  return { ...plan, destinations, destination, setDestination, chosenMonday, setChosenMonday, choose };
+  function chooseDestination(id) {
+    setDestinationId(id);
+    setChosenMonday(null);
+  }
+
+  const choose = (key, choice) => setChoices((made) => ({ ...made, [key]: { ...made[key], ...choice } }));
+  return { ...plan, destinations, chooseDestination, setChosenMonday, choose };
 }

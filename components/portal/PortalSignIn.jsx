@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { campusPortal, typedPortal } from '@/portal/webview/hosts';
 import { backendUrl } from '@/services/campus/backendUrl';
 import { useCampus } from '@/services/campus/campusStore';
@@ -8,39 +7,30 @@ import { AddressPrompt } from './AddressPrompt';
 import { PortalVisit } from './PortalVisit';
 
 /**
- * From the portal's sign-in page to its timetable. Calls `onRead` with the readers' result, or `onFail` with a cause
- * in words. Unmounting clears the sign-in.
+ * From the portal's sign-in page to its timetable. Calls `onRead` with the readers' result, or `onFail` with a code.
+ * With `byHand` nothing is fetched, and the student opens the term that they want. Unmounting clears the sign-in.
  */
-export function PortalSignIn({ onRead, onFail }) {
-  const { t } = useTranslation();
+export function PortalSignIn({ byHand, onByHand, onRead, onFail }) {
   const campus = useCampus();
   const typed = usePortalStore((state) => state.typed);
   const asksAgain = usePortalStore((state) => state.asksAgain);
   const [attempt, setAttempt] = useState(0);
-  const [isOver, setOver] = useState(false);
-
-  // The sign-in ends with the reading, even if this stays mounted behind the preview.
-  if (isOver) return null;
 
   if (!campus.portal && (!typed || asksAgain)) return <AddressPrompt address={typed?.url} onOpen={saveTypedAddress} />;
 
-  function read(result, { labsMissing }) {
-    setOver(true);
-    onRead(labsMissing ? { ...result, unread: [...result.unread, { text: t('portal.labsMissing') }] } : result);
-  }
-
   function fail(code) {
-    setOver(true);
     // A mistyped address would otherwise fail again before it could be changed.
     if (!campus.portal) askAddressAgain();
-    onFail(t(`portal.problem.${code}`));
+    onFail(code);
   }
 
   return (
     <PortalVisit
-      key={attempt}
+      key={`${attempt} ${byHand}`}
       portal={campus.portal ? campusPortal(campus.portal, backendUrl) : typedPortal(typed)}
-      onRead={read}
+      byHand={byHand}
+      onByHand={onByHand}
+      onRead={onRead}
       onFail={fail}
       onRestart={() => setAttempt(attempt + 1)}
       onChangeAddress={campus.portal ? undefined : askAddressAgain}

@@ -1,4 +1,6 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useImperativeHandle, useRef } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 const DESKTOP_AGENT =
@@ -14,11 +16,22 @@ const INJECT_FROM_PROGRESS = 0.5;
 const isCertificateError = ({ code, description }) => (code <= -1200 && code >= -1206) || /SSL/.test(description);
 
 /** The portal's pages. `ref` gets `{run(script), goBack()}`. */
-export function PortalView({ ref, session, address, script, desktop, onCanGoBack }) {
+export function PortalView({ ref, session, address, script, desktop, canGoBack, onCanGoBack }) {
   const view = useRef(null);
   const heading = useRef(address);
   const run = (source) => view.current?.injectJavaScript(source);
   useImperativeHandle(ref, () => ({ run, goBack: () => view.current?.goBack() }));
+
+  // Android's back button goes back a page, as in a browser, and not out of the sign-in.
+  useFocusEffect(
+    useCallback(() => {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (canGoBack) view.current?.goBack();
+        return canGoBack;
+      });
+      return () => listener.remove();
+    }, [canGoBack]),
+  );
 
   // Only iOS asks about frames, and says so.
   function mayLoad({ url, isTopFrame }) {
@@ -32,10 +45,17 @@ export function PortalView({ ref, session, address, script, desktop, onCanGoBack
     if (url !== 'about:blank' && mayLoad({ url })) run(`location.assign(${JSON.stringify(url)});true;`);
   }
 
+  // iOS announces a page before asking for it. After a download or a blocked redirect the old one is still on show.
+  function progress({ nativeEvent: { progress: share, url } }) {
+    if (share >= INJECT_FROM_PROGRESS) run(script);
+    if (share === 1) session.settled(url);
+  }
+
   function fail(event) {
     // Keeps the library's own error page away.
     event.preventDefault();
-    session.fail(isCertificateError(event.nativeEvent) ? 'certificate' : 'unreachable');
+    if (isCertificateError(event.nativeEvent)) session.fail('certificate');
+    else session.unreachable();
   }
 
   return (
@@ -52,9 +72,9 @@ export function PortalView({ ref, session, address, script, desktop, onCanGoBack
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={mayLoad}
       onLoadStart={({ nativeEvent }) => session.arrived(nativeEvent.url)}
-      onNavigationStateChange={({ canGoBack }) => onCanGoBack(canGoBack)}
+      onNavigationStateChange={(navigation) => onCanGoBack(navigation.canGoBack)}
       injectedJavaScript={script}
-      onLoadProgress={({ nativeEvent }) => nativeEvent.progress >= INJECT_FROM_PROGRESS && run(script)}
+      onLoadProgress={progress}
       onMessage={({ nativeEvent }) => session.receive(nativeEvent.url, nativeEvent.data)}
       onError={fail}
       // Android files a page's bad certificate here when a link or redirect led to it.

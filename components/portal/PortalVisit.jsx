@@ -6,12 +6,14 @@ import { usePortalVisit } from '@/services/portal/usePortalVisit';
 import { HostBar } from './HostBar';
 import { HostGate } from './HostGate';
 import { PortalView } from './PortalView';
+import { useKeyboardShown } from './useKeyboardShown';
 import { VisitStatus } from './VisitStatus';
 
-export function PortalVisit({ portal, onRead, onFail, onRestart, onChangeAddress }) {
+export function PortalVisit({ portal, byHand, onByHand, onRead, onFail, onRestart, onChangeAddress }) {
   const view = useRef(null);
   const [canGoBack, setCanGoBack] = useState(false);
-  const visit = usePortalVisit(portal, { onRead, onFail });
+  const isTyping = useKeyboardShown();
+  const visit = usePortalVisit({ portal, byHand, onRead, onFail });
   if (!visit) return <Loading />;
 
   const { session, scripts, state } = visit;
@@ -27,7 +29,7 @@ export function PortalVisit({ portal, onRead, onFail, onRestart, onChangeAddress
     <View style={styles.fill}>
       <HostBar
         place={state.place}
-        onBack={canGoBack ? () => view.current?.goBack() : undefined}
+        onBack={canGoBack && !strayed ? () => view.current?.goBack() : undefined}
         onRestart={onRestart}
         onChangeAddress={onChangeAddress}
       />
@@ -39,11 +41,21 @@ export function PortalVisit({ portal, onRead, onFail, onRestart, onChangeAddress
             address={state.address}
             script={scripts.watch}
             desktop={portal.desktop}
+            canGoBack={canGoBack}
             onCanGoBack={setCanGoBack}
           />
         )}
       </View>
-      <VisitStatus state={state} onReadPage={() => view.current?.run(scripts.readNow)} onRestart={onRestart} />
+      {!isTyping && (
+        <VisitStatus
+          state={state}
+          byHand={byHand}
+          onByHand={onByHand}
+          onReadPage={() => view.current?.run(scripts.readNow)}
+          onFetchAgain={() => view.current?.run(scripts.fetchAgain)}
+          onRestart={onRestart}
+        />
+      )}
       {state.gate && <HostGate gate={state.gate} onTrust={trustHost} onStay={session.stayHere} />}
     </View>
   );

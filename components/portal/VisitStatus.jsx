@@ -12,24 +12,37 @@ import { STEPS } from '@/portal/webview/messages';
 const ICONS = { opening: 'globe-outline', signIn: 'shield-checkmark', fetching: 'sync', browsing: 'compass-outline' };
 
 /** Under the portal's page: what is happening, and what the student can do about it. */
-export function VisitStatus({ state: { phase, step, notice }, onReadPage, onRestart }) {
+export function VisitStatus({ state: { phase, step, notice }, byHand, onByHand, onReadPage, onFetchAgain, onRestart }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = t(phase === 'fetching' ? `portal.step.${step}` : `portal.phase.${phase}.title`);
+  const words = `portal.${byHand && (phase === 'signIn' || phase === 'browsing') ? 'byHand' : 'phase'}.${phase}`;
+  const title = t(phase === 'fetching' ? `portal.step.${step}` : `${words}.title`);
+  const remedies = {
+    signedOut: { label: t('portal.signInAgain'), onPress: onRestart },
+    noAnswer: { label: t('common.retry'), onPress: onFetchAgain },
+  };
   return (
     <View style={styles.band}>
-      <Column style={styles.content}>
-        {notice && <Banner text={t(`portal.problem.${notice}`)} />}
+      <Column gap="sm" style={styles.content}>
+        {notice && <Banner text={t(`import.problem.${notice}`)} action={remedies[notice]} />}
         {notice !== 'signedOut' && (
           <Row gap="md" role="status">
             <Icon name={ICONS[phase]} size="iconLarge" color="primary" />
             <Column gap="xxs" grow>
               <AppText variant="label">{title}</AppText>
               <AppText variant="caption" color="muted">
-                {t(`portal.phase.${phase}.text`)}
+                {t(`${words}.text`)}
               </AppText>
             </Column>
           </Row>
+        )}
+        {phase === 'signIn' && (
+          <Button
+            compact
+            kind="text"
+            label={t(byHand ? 'portal.byHand.stop' : 'portal.byHand.start')}
+            onPress={() => onByHand(!byHand)}
+          />
         )}
         {phase === 'fetching' && (
           <View>
@@ -40,9 +53,14 @@ export function VisitStatus({ state: { phase, step, notice }, onReadPage, onRest
             />
           </View>
         )}
-        {notice === 'signedOut' && <Button compact label={t('portal.signInAgain')} onPress={onRestart} />}
         {phase === 'browsing' && (
-          <Button compact kind="soft" icon="scan-outline" label={t('portal.readPage')} onPress={onReadPage} />
+          <Button
+            compact
+            kind={byHand ? 'filled' : 'soft'}
+            icon="scan-outline"
+            label={t('portal.readPage')}
+            onPress={onReadPage}
+          />
         )}
       </Column>
     </View>

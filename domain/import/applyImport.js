@@ -2,9 +2,10 @@ import { extendBells } from '../timetable/bells.js';
 import { entriesOf, splitEntries } from '../timetable/entries.js';
 import { MAX_NOTES_LENGTH } from '../timetable/limits.js';
 import { termKeyOf } from '../timetable/semester.js';
+import { courseKey, importedEntries, manualEntries } from './courses.js';
 
-const courseKey = ({ name }) => name.normalize('NFKC').replace(/\s/g, '').toLowerCase();
-const isImported = ({ source }) => source === 'import';
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const linesOf = ({ notes }) => (notes ? notes.split('\n') : []);
 const highest = (numbers) => numbers.reduce((most, number) => Math.max(most, number), 0);
 
 /** Makes room for every entry: an import never clips. */
@@ -24,7 +25,7 @@ function termFrom(result, semester) {
   };
   const earlier = semester.imported ?? {};
   const news = Object.fromEntries(
-    Object.entries(said).filter(([field, value]) => value && JSON.stringify(value) !== JSON.stringify(earlier[field])),
+    Object.entries(said).filter(([field, value]) => value && !isSame(value, earlier[field])),
   );
   const imported = { ...earlier, ...news };
   return {
@@ -49,26 +50,63 @@ function inheritNotes(entries, departed) {
 }
 
 /** The semester after an import of `carryOver`'s rows. Manual sessions stay, but for electives that the portal now lists. */
-export function applyImport({ semester, result, rows, removed, campusBells }) {
-  const taken = rows.filter((row) => !row.leftOut).map((row) => row.entry);
+export function applyImport({ semester, result, rows, campusBells }) {
+  const entriesWhere = (test) => rows.filter(test).map((row) => row.entry);
+  const taken = entriesWhere((row) => !row.leftOut);
+  const removed = entriesWhere((row) => row.leftOut && row.isGone);
+  const leftOut = entriesWhere((row) => row.leftOut && !row.isGone);
   const timed = new Set(splitEntries(taken).sessions.map(courseKey));
-  const manual = entriesOf(semester).filter((entry) => !isImported(entry));
+  const manual = manualEntries(semester);
   const isDoubled = (entry) => entry.electiveId && timed.has(courseKey(entry));
   const entries = [
     ...inheritNotes(taken, [...removed, ...manual.filter(isDoubled)]),
     ...manual.filter((entry) => !isDoubled(entry)),
   ];
-  const leftOut = rows.filter((row) => row.leftOut).map((row) => row.entry);
   const spareBells = campusBells.map((bell, index) => result.bells?.[index] ?? bell);
   return extendedFor({ ...semester, ...termFrom(result, semester), ...splitEntries(entries), leftOut }, spareBells);
 }
 
+// A value goes back only while it is still the one that the import set. Otherwise the student has edited it since.
+function termBefore(semester, before) {
+  const undone = (now, set, was) => (isSame(now, set) ? was : now);
+  const said = semester.imported;
+  const stretched = extendedFor({ ...before, ...splitEntries(importedEntries(semester)) }, semester.bells);
+  const startMonday = undone(semester.startMonday, said.startMonday, before.startMonday);
+  return {
+    name: undone(semester.name, said.name, before.name),
+    startMonday,
+    termKey: before.imported?.termKey ?? termKeyOf(startMonday),
+    weekCount: undone(semester.weekCount, stretched.weekCount, before.weekCount),
+    bells: semester.bells
+      .slice(0, undone(semester.bells.length, stretched.bells.length, before.bells.length))
+      .map((bell, index) => undone(bell, said.bells?.[index], before.bells[index] ?? bell)),
+  };
+}
+
+// Notes written since the import stay. Those that it only handed on go back to where they came from.
+function withLaterNotes(restored, current) {
+  const byId = new Map(current.map((entry) => [entry.id, entry]));
+  const handedOn = new Set(restored.filter(({ id }) => !byId.has(id)).flatMap(linesOf));
+  const ownNotes = (entry, was) =>
+    linesOf(entry)
+      .filter((line) => !handedOn.has(line) || linesOf(was).includes(line))
+      .join('\n');
+  const staying = new Set(restored.map(({ id }) => id));
+  return inheritNotes(
+    restored.map((was) => (byId.has(was.id) ? { ...was, notes: ownNotes(byId.get(was.id), was) } : was)),
+    current.filter(({ id }) => !staying.has(id)).map((entry) => ({ ...entry, notes: ownNotes(entry, {}) })),
+  );
+}
+
 /**
- * The semester as it was before an import, but with the manual sessions that it has now.
- * `replacedIds` are the manual sessions that the import itself took away.
+ * The semester as it was before an import, but with what the student has written since: manual sessions, notes and
+ * edits to the term. `replacedIds` are the manual sessions that the import itself took away.
  */
 export function undoImport({ semester, before, replacedIds }) {
-  const restored = entriesOf(before).filter((entry) => isImported(entry) || replacedIds.includes(entry.id));
-  const manual = entriesOf(semester).filter((entry) => !isImported(entry));
-  return extendedFor({ ...before, ...splitEntries([...restored, ...manual]) }, semester.bells);
+  const manual = manualEntries(semester);
+  const isAddedAgain = ({ electiveId }) => manual.some((entry) => entry.electiveId === electiveId);
+  const replaced = manualEntries(before).filter((entry) => replacedIds.includes(entry.id) && !isAddedAgain(entry));
+  const restored = withLaterNotes([...importedEntries(before), ...replaced], importedEntries(semester));
+  const entries = splitEntries([...restored, ...manual]);
+  return extendedFor({ ...before, ...termBefore(semester, before), ...entries }, semester.bells);
 }

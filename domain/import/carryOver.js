@@ -1,5 +1,6 @@
 // An imported entry keeps what the portal said in `imported`. Where the two differ, the student corrected it.
 import { entriesOf } from '../timetable/entries.js';
+import { importedEntries } from './courses.js';
 
 const TIME = ['weekday', 'startPeriod', 'endPeriod'];
 const ASPECTS = {
@@ -50,21 +51,35 @@ function pairUp(fresh, earlier) {
 // A correction holds until the portal itself changes that aspect.
 function corrected(entry, old) {
   const held = Object.values(ASPECTS).filter((fields) => !differ(entry, old.imported, fields));
-  return { ...entry, ...Object.fromEntries(held.flat().map((field) => [field, old[field]])) };
+  const mine = { ...entry, ...Object.fromEntries(held.flat().map((field) => [field, old[field]])) };
+  // The portal can drop the weeks of a course that the student gave a time, and a session must have some.
+  return mine.weekday && mine.weeks.length === 0 ? { ...mine, weeks: old.weeks } : mine;
 }
 
 /**
- * Sets freshly read entries against a semester's earlier import. Gives `rows`, each `{ entry, before, leftOut }` with
- * the student's notes and corrections applied, and the entries that are `removed`.
+ * Sets what was read against a semester's earlier import. Gives rows of `{ entry, before, leftOut, isGone }`, with the
+ * student's notes and corrections applied. A row `isGone` when only the earlier import has it.
  */
-export function carryOver(fresh, semester, newId) {
+export function carryOver(result, semester, newId) {
+  const fresh = entriesOf(result);
   const leftOut = new Set(semester.leftOut);
-  const earlier = [...entriesOf(semester).filter(({ source }) => source === 'import'), ...leftOut];
-  const { pairs, unpaired } = pairUp(fresh, earlier);
-  const rows = fresh.map((read) => {
+  const { pairs, unpaired } = pairUp(fresh, [...importedEntries(semester), ...leftOut]);
+  const listed = fresh.map((read) => {
     const old = pairs.get(read);
     const entry = { ...(old ? corrected(read, old) : read), id: old?.id ?? newId(), notes: old?.notes ?? '' };
     return { entry: { ...entry, source: 'import', imported: read }, before: old, leftOut: leftOut.has(old) };
   });
-  return { rows, removed: unpaired.filter((old) => !leftOut.has(old)) };
+  // A lab list that failed to load does not mean that the labs were cancelled.
+  const mayBeUnseen = (old) => Boolean(result.labsMissing) && old.imported.type !== 'theory';
+  const gone = unpaired
+    .filter((old) => !leftOut.has(old))
+    .map((old) => ({ entry: old, before: old, leftOut: !mayBeUnseen(old), isGone: true }));
+  return [...listed, ...gone];
+}
+
+/** What a row does to the timetable: `added`, `changed`, `removed` or nothing. */
+export function changeOf({ entry, before, leftOut, isGone }) {
+  if (leftOut) return isGone ? 'removed' : null;
+  if (!before) return 'added';
+  return differences(before, entry).length > 0 ? 'changed' : null;
 }

@@ -38,6 +38,13 @@ export const KINGOSOFT_TABLE = grid(
   '<div><font>高等数学</font><br>陈维<br>1-8[3-4]<br>一教201</div>',
 ).replaceAll('<td></td>', '<td><div class="div_nokb"></div></td>');
 
+const SINGLE_PAGE_ENTRY = ['高等数学 (1-8周)', '高等数学', '陈维', '26级1班', '(1-8周)', '一教201'];
+const SINGLE_PAGE_TABLE = grid(
+  'class="el-table"',
+  '3-4节',
+  `<div>${SINGLE_PAGE_ENTRY.map((line) => `<div>${line}</div>`).join('')}<hr></div>`,
+).replaceAll('<td>', '<td class="el-table_1_column">');
+
 function zhengfang({ root, menu, timetable }) {
   const inTerm = (answer) => (fields) =>
     fields.gnmkdm === menu && fields.xnm === '2026' && fields.xqm === '3' && answer;
@@ -123,6 +130,14 @@ export const PRODUCTS = {
           ? select('xnxq01id', TERM) + select('zc', '4') + qiangzhiTable('高等数学', '4')
           : '<iframe src="xskb_list.do?viweType=0"></iframe>',
       'POST /jsxsd/xskb/xskb_list.do': ({ xnxq01id, zc }) => xnxq01id === TERM && zc === '' && qiangzhiTable(),
+    },
+  },
+  'Qiangzhi, single-page': {
+    home: '/Njw2017/index.html',
+    routes: {
+      'GET /Njw2017/index.html': `<div id="app" class="qz-workspace"></div><script>onhashchange = () => {
+        if (location.hash === '#/student/student-course-list/') app.innerHTML = ${JSON.stringify(SINGLE_PAGE_TABLE)};
+      }</script>`,
     },
   },
   'EAMS, classic': eams('bar.semesterCalendar({empty:"false",value:"62"},"search()");'),

@@ -17,14 +17,14 @@ function shippedBundle() {
   return runInNewContext(BUNDLE_LITERAL.exec(built.join('\n'))[0]);
 }
 
-async function attach(page, standIn, bundle, requestMs) {
-  const settings = { runId: 'run-1', requestMs };
+async function attach(page, standIn, bundle, scriptSettings) {
+  const settings = { runId: 'run-1', ...scriptSettings };
   const view = { standIn, messages: [], state: null, outcome: null };
   const session = createImportSession({
     portal: campusPortal({ url: standIn.url, unencryptedHosts: ['localhost'] }),
     runId: settings.runId,
     onChange: (state) => (view.state = state),
-    onRead: (result, details) => (view.outcome = { ...result, ...details }),
+    onRead: (result) => (view.outcome = result),
     onFail: (code) => (view.outcome = code),
   });
   // Through the browser's own protocol, since Playwright's helpers lean on built-ins that portals replace.
@@ -48,6 +48,7 @@ async function attach(page, standIn, bundle, requestMs) {
   return Object.assign(view, {
     close: session.close,
     readThisPage: () => inject('readNow'),
+    fetchAgain: () => inject('fetchAgain'),
     reaches: (state) => expect.poll(() => view.state, { timeout: 15_000 }).toMatchObject(state),
     async signIn() {
       await page.getByLabel('学号').fill('20260001');
@@ -65,10 +66,10 @@ async function attach(page, standIn, bundle, requestMs) {
 export const test = base.extend({
   openPortal: async ({ page }, provide) => {
     const opened = [];
-    await provide(async (product, { requestMs, ...options } = {}) => {
+    await provide(async (product, { requestMs, byHand, ...options } = {}) => {
       const standIn = await startStandIn(product, options);
       opened.push(standIn);
-      const view = await attach(page, standIn, shippedBundle(), requestMs);
+      const view = await attach(page, standIn, shippedBundle(), { requestMs, byHand });
       opened.push(view);
       return view;
     });

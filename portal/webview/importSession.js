@@ -24,7 +24,10 @@ const openingState = (portal) => ({
 
 const isOneWeek = ({ sessions }) => new Set(sessions.flatMap(({ weeks }) => weeks)).size === 1;
 
-/** `onRead(result, {labsMissing})` or `onFail(code)` is called once at most, and nothing after it. */
+/**
+ * `onRead(result)` or `onFail(code)` is called once at most, and nothing after it. The result is the readers', with
+ * `labsMissing` where the lab list failed and `fromScreen` where no route gave it.
+ */
 export function createImportSession({ portal: startingPortal, runId, onChange, onRead, onFail }) {
   const batch = pageBatch();
   let portal = startingPortal;
@@ -76,7 +79,7 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
     // An empty table that was not asked for may be the wrong term, or not filled in yet.
     if (result?.kind === 'timetable' || (result?.kind === 'empty' && source === 'asked')) {
       close();
-      return onRead(result, { labsMissing });
+      return onRead({ ...result, labsMissing, fromScreen: source !== 'route' });
     }
     if (refusal) return source === 'asked' ? fail(refusal) : update({ notice: refusal });
     if (source === 'asked') return update({ notice: result.signIn ? 'signInFirst' : 'notATimetable' });
@@ -86,7 +89,13 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
   }
 
   const handlers = {
-    phase: ({ phase }) => update({ phase, step: STEPS[0], ...(phase !== 'browsing' && { notice: null }) }),
+    // Only the reason why a fetch ended outlasts a change of phase or page.
+    phase: ({ phase }) =>
+      update({
+        phase,
+        step: STEPS[0],
+        notice: state.phase === 'fetching' && phase === 'browsing' ? state.notice : null,
+      }),
     step: ({ step }) => update({ step }),
     notice: ({ code }) => update({ notice: code }),
     html: batch.add,
@@ -116,8 +125,16 @@ export function createImportSession({ portal: startingPortal, runId, onChange, o
       const verdict = judgeAddress(portal, address);
       if (verdict === 'notWeb') return fail('strayed');
       if (verdict !== 'allowed') return stop(address, verdict, true);
-      if (!state.gate?.strayed) update({ place: placeOf(address), notice: null });
+      if (!state.gate?.strayed) update({ place: placeOf(address) });
     },
+
+    /** Told what is on show once loading has stopped, which may be nothing. */
+    settled(address) {
+      if (!state.gate?.strayed && judgeAddress(portal, address) === 'allowed') update({ place: placeOf(address) });
+    },
+
+    /** A dead link in the portal's menu is no reason to end the sign-in. */
+    unreachable: () => (state.phase === 'browsing' ? update({ notice: 'unreachable' }) : fail('unreachable')),
 
     /** `from` is the sender's origin on Android and its whole address on iOS. */
     receive(from, data) {

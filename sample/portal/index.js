@@ -4,8 +4,16 @@ import express from 'express';
 import helmet from 'helmet';
 import { LRUCache } from 'lru-cache';
 import { sampleTerm } from '../term.js';
-import { homePage, noticesPage, signInPage, termPage } from './pages.js';
-import { bellsAnswer, termFields, timetableAnswer, weeksAnswer } from './timetable.js';
+import { homePage, noticesPage, signInPage, tablePage, termPage } from './pages.js';
+import {
+  bellsAnswer,
+  EARLIER_TERM,
+  labsAnswer,
+  termBefore,
+  termFields,
+  timetableAnswer,
+  weeksAnswer,
+} from './timetable.js';
 
 const COOKIE = 'sample_portal';
 const HOME = '/jwglxt/xtgl/index_initMenu.html';
@@ -68,7 +76,11 @@ export function samplePortal({ today }) {
   router.get('/jwglxt/kbcx/xskbcx_cxXskbcxIndex.html', (_request, response) =>
     response.send(termPage(termFields(term()))),
   );
+  router.get('/jwglxt/kbcx/earlier.html', (_request, response) =>
+    response.send(tablePage(termFields(termBefore(term())), EARLIER_TERM)),
+  );
   router.post('/jwglxt/kbcx/xskbcx_cxXsgrkb.html', (_request, response) => response.json(timetableAnswer(term())));
+  router.post('/jwglxt/xssygl/sykbcx_cxSykbcxxsIndex.html', (_request, response) => response.json(labsAnswer()));
   router.post('/jwglxt/kbcx/xskbcx_cxRjc.html', (_request, response) => response.json(bellsAnswer()));
   router.post('/jwglxt/kbcx/xskbcxZccx_cxZcByXnxq.html', (_request, response) => response.json(weeksAnswer(term())));
   return router;

@@ -12,6 +12,9 @@ const STYLE = `
   input { border: 1px solid #77869a }
   button { border: 0; font-weight: 600; color: #fff; background: #1d4477 }
   iframe { width: 100%; height: 220px; border: 1px solid #c9d3e0 }
+  a { display: inline-block; padding: 10px 0; color: #1d4477 }
+  table { width: 100%; border-collapse: collapse; font-size: 12px; background: #fff }
+  td { padding: 6px 3px; border: 1px solid #c9d3e0 }
   [role='alert'] { margin: 0; color: #a11212 }
   .aside { font-size: 14px; color: #47566a }`;
 
@@ -42,7 +45,12 @@ export const signInPage = ({ refused = false } = {}) =>
   );
 
 export const homePage = () =>
-  page('Portal home', '<p>Signed in. 登录成功。</p><iframe title="Notices" src="index_cxNews.html"></iframe>');
+  page(
+    'Portal home',
+    `<p>Signed in. 登录成功。</p>
+    <p><a href="../kbcx/earlier.html">Last term’s timetable 上学期课表</a></p>
+    <iframe title="Notices" src="index_cxNews.html"></iframe>`,
+  );
 
 export const noticesPage = () => page('Notices', '<p>Course selection has closed. 本学期选课已结束。</p>', '');
 
@@ -51,4 +59,11 @@ export const termPage = ({ XNM, XQM, XNMC, XQMMC }) =>
     'Timetable query',
     `<label>学年<select name="xnm"><option value="${XNM}" selected>${XNMC}</option></select></label>
     <label>学期<select name="xqm"><option value="${XQM}" selected>${XQMMC}</option></select></label>`,
+  );
+
+export const tablePage = ({ XNMC, XQMMC }, rows) =>
+  page(
+    'Timetable',
+    `<h2>${XNMC}学年第${XQMMC}学期课表</h2>
+    <table>${rows.map((cells) => `<tr><td>${cells.join('</td><td>')}</td></tr>`).join('')}</table>`,
   );

@@ -8,7 +8,6 @@ const TERM_CODES = { 1: '3', 2: '12' };
 const CLASSES = [
   ['线性代数', '讲课', 1, '1-2', '1-16周', '一教201', '陈维'],
   ['数据结构', '讲课', 1, '3-4', '1-16周', '二教305', '刘洋'],
-  ['物理实验', '实验', 1, '5-8', '2-16周(双)', '理科楼210', '赵敏行'],
   ['心理学与生活', '讲课', 1, '9-10', '1-16周', '二教报告厅', '温如许'],
   ['大学英语', '讲课', 2, '1-2', '1-16周', '外语楼102', '孙俪文'],
   ['大学物理', '讲课', 2, '3-4', '1-8周,10-17周', '一教105', '赵敏行'],
@@ -23,6 +22,14 @@ const CLASSES = [
   ['金工实习', '实践', 4, '5-8', '7-12周', '钳工车间', '高峰'],
   ['概率论', '讲课', 5, '1-2', '1-16周', '一教208', '何平'],
   ['体育', '讲课', 5, '3-4', '1-16周', '网球场', '马骏'],
+];
+
+/** The term before, as rows under their headings. The portal shows it only on its page. */
+export const EARLIER_TERM = [
+  ['课程名称', '类型', '星期', '节次', '周次', '地点', '教师'],
+  ['高等数学', '讲课', '一', '1-2', '1-16', '一教101', '陈维'],
+  ['大学写作', '讲课', '三', '5-6', '1-12', '文科楼203', '温如许'],
+  ['化学实验', '实验', '四', '5-8', '3-10', '理科楼108', '何平'],
 ];
 
 const PERIODS = [
@@ -46,6 +53,11 @@ export function termFields({ key }) {
   return { XNM: from, XQM: TERM_CODES[half], XNMC: `${from}-${to}`, XQMMC: half };
 }
 
+export function termBefore({ key }) {
+  const [from, to, half] = key.split('-');
+  return { key: half === '2' ? `${from}-${to}-1` : `${from - 1}-${from}-2` };
+}
+
 export const timetableAnswer = (term) => ({
   xsxx: termFields(term),
   xsbjList: Object.entries(MARKS).map(([xsmc, xslxbj]) => ({ xsmc, xslxbj })),
@@ -59,6 +71,12 @@ export const timetableAnswer = (term) => ({
     xm,
   })),
   sjkList: [{ kcmc: '认识实习', jsxm: '唐慧', qsjsz: '18-19周', sfsjk: '1' }],
+});
+
+export const labsAnswer = () => ({
+  items: [
+    { kcmc: '物理实验', xmmc: '基础测量', xqj: '1', jcs: '5-8', zcd: '2-16周(双)', syfj: '理科楼210', jsxm: '赵敏行' },
+  ],
 });
 
 export const bellsAnswer = () => PERIODS.map(([qssj, jssj], index) => ({ jcmc: String(index + 1), qssj, jssj }));

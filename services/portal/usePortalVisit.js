@@ -8,12 +8,12 @@ import { clearAfterVisit, clearBeforeVisit } from './portalTraces';
  * One visit to the portal as it was at mounting, which lasts until unmounting.
  * Gives `{session, scripts, state}` once the web view is clean, and null before that.
  */
-export function usePortalVisit(portal, { onRead, onFail }) {
+export function usePortalVisit({ portal, byHand, onRead, onFail }) {
   const [visit, setVisit] = useState(null);
   const [state, setState] = useState(null);
   const read = useEffectEvent(onRead);
   const fail = useEffectEvent(onFail);
-  const [startingPortal] = useState(portal);
+  const [atMounting] = useState({ portal, byHand });
 
   useEffect(() => {
     let left = false;
@@ -21,13 +21,13 @@ export function usePortalVisit(portal, { onRead, onFail }) {
     function open() {
       const runId = newId();
       session = createImportSession({
-        portal: startingPortal,
+        portal: atMounting.portal,
         runId,
         onChange: setState,
-        onRead: (result, details) => read(result, details),
+        onRead: (result) => read(result),
         onFail: (code) => fail(code),
       });
-      setVisit({ session, scripts: pageScripts(runId) });
+      setVisit({ session, scripts: pageScripts({ runId, byHand: atMounting.byHand }) });
     }
     clearBeforeVisit().then(
       () => left || open(),
@@ -38,7 +38,7 @@ export function usePortalVisit(portal, { onRead, onFail }) {
       session?.close();
       clearAfterVisit();
     };
-  }, [startingPortal]);
+  }, [atMounting]);
 
   return visit && { ...visit, state };
 }

@@ -2,15 +2,20 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import * as v from 'valibot';
+import { storedSemester } from '../../schemas/timetable.js';
 import { anySession, BELLS, SEEDED, semester, session } from '../../timetable/__tests__/builders.js';
-import { entriesOf } from '../../timetable/entries.js';
+import { entriesOf, splitEntries } from '../../timetable/entries.js';
 import { applyImport, undoImport } from '../applyImport.js';
 import { carryOver } from '../carryOver.js';
-import { destinationFor } from '../destination.js';
+import { destinationFor, isMondayInDoubt } from '../destination.js';
 
-function imported(into, entries, result = {}) {
-  return applyImport({ semester: into, result, ...carryOver(entries, into, randomUUID), campusBells: BELLS });
+const reading = (entries, facts) => ({ ...splitEntries(entries), ...facts });
+function imported(into, entries, facts) {
+  const result = reading(entries, facts);
+  return applyImport({ semester: into, result, rows: carryOver(result, into, randomUUID), campusBells: BELLS });
 }
+const undone = (now, before, replacedIds = []) => undoImport({ semester: now, before, replacedIds });
 const edited = (term, change) => ({ ...term, sessions: term.sessions.map((one) => ({ ...one, ...change })) });
 const manual = (fields) => session({ id: randomUUID(), source: 'manual', notes: '', ...fields });
 const names = (term) => entriesOf(term).map(({ name }) => name);
@@ -47,9 +52,9 @@ test('notes of a session that goes stay with its course', () => {
 
 test('an entry that was left out stays out', () => {
   const entries = [session(), session({ name: 'Unwanted' })];
-  const { rows } = carryOver(entries, semester(), randomUUID);
+  const rows = carryOver(reading(entries), semester(), randomUUID);
   rows[1].leftOut = true;
-  const term = applyImport({ semester: semester(), result: {}, rows, removed: [], campusBells: BELLS });
+  const term = applyImport({ semester: semester(), result: {}, rows, campusBells: BELLS });
   assert.deepEqual(names(imported(term, entries)), ['Algebra']);
 });
 
@@ -61,7 +66,10 @@ test('an elective added from the catalogue is not doubled, and undo brings it ba
     after.sessions.map(({ source, notes }) => [source, notes]),
     [['import', 'front row']],
   );
-  assert.deepEqual(undoImport({ semester: after, before, replacedIds: [elective.id] }), before);
+  assert.deepEqual(undone(after, before, [elective.id]), before);
+
+  const addedAgain = { ...after, sessions: [...after.sessions, { ...elective, id: 'again' }] };
+  assert.deepEqual(names(undone(addedAgain, before, [elective.id])), [elective.name]);
 });
 
 test('later periods and weeks extend the semester, and undo keeps room for sessions added since', () => {
@@ -71,12 +79,8 @@ test('later periods and weeks extend the semester, and undo keeps room for sessi
   ]);
   assert.deepEqual([after.bells.length, after.weekCount], [14, 23]);
   const late = manual({ name: 'Late', startPeriod: 13, endPeriod: 13 });
-  const undone = undoImport({
-    semester: { ...after, sessions: [...after.sessions, late] },
-    before: semester(),
-    replacedIds: [],
-  });
-  assert.deepEqual([names(undone), undone.bells.length, undone.weekCount], [['Late'], 13, 20]);
+  const back = undone({ ...after, sessions: [...after.sessions, late] }, semester());
+  assert.deepEqual([names(back), back.bells.length, back.weekCount], [['Late'], 13, 20]);
 });
 
 test('the portal sets the term once, and the student’s later edits to it stand', () => {
@@ -96,5 +100,86 @@ test('another term goes to its own semester, unless the opened one is empty', ()
   assert.equal(destinationFor(result, autumn, [autumn]), null);
   assert.equal(destinationFor(result, autumn, [autumn, spring]), spring);
   assert.equal(destinationFor({ term: { key: '2020-2021-1' } }, spring, [autumn, spring]), spring);
-  assert.equal(destinationFor({}, autumn, [autumn, spring]), autumn);
+});
+
+test('an empty semester does not take a term that already has one', () => {
+  const autumn = semester({ sessions: [session()] });
+  const spring = semester({ id: 'spring', termKey: '2026-2027-2' });
+  assert.equal(destinationFor({ term: { key: autumn.termKey } }, spring, [autumn, spring]), autumn);
+});
+
+test('a timetable that names no term is another term’s when most of its courses are new', () => {
+  const courses = (...list) => list.map((name) => session({ name }));
+  const autumn = imported(semester(), courses('Sport', 'Algebra', 'Physics'));
+  const destination = (entries, opened) => destinationFor(reading(entries), opened, [opened]);
+  assert.equal(destination(courses('Sport', 'Optics', 'Statistics'), autumn), null);
+  assert.equal(destination(courses('Sport', 'Algebra', 'Statistics'), autumn), autumn);
+  const onlyManual = semester({ sessions: [manual({ name: 'Choir' })] });
+  assert.equal(destination(courses('Optics'), onlyManual), onlyManual);
+});
+
+test('the first Monday is in doubt when the portal gives none for a new term', () => {
+  const term = { key: '2026-2027-2' };
+  const results = [{ term }, { term, startMonday: '2027-03-01' }, { term: { key: '2026-2027-1' } }, {}];
+  assert.deepEqual(
+    results.map((result) => isMondayInDoubt(result, imported(semester(), [session()]))),
+    [true, false, false, false],
+  );
+  assert.equal(isMondayInDoubt({}, semester()), true);
+});
+
+test('earlier labs stay when the portal failed to give its lab list', () => {
+  const term = imported(semester(), [
+    session(),
+    session({ name: 'Dropped' }),
+    session({ name: 'Optics', type: 'lab' }),
+  ]);
+  assert.deepEqual(names(imported(term, [session()], { labsMissing: true })), ['Algebra', 'Optics']);
+  assert.deepEqual(names(imported(term, [session()])), ['Algebra']);
+});
+
+test('a time given to an unscheduled course carries over, even once the portal drops its weeks', () => {
+  const placement = { name: 'Placement', type: 'practice', weeks: [18], location: '', teacher: '' };
+  const term = imported(semester(), [placement]);
+  const time = { weekday: 4, startPeriod: 1, endPeriod: 4 };
+  const mine = { ...term, sessions: [{ ...term.unscheduled[0], ...time }], unscheduled: [] };
+  assert.deepEqual(imported(mine, [placement]), mine);
+  const later = imported(mine, [{ ...placement, weeks: [] }]);
+  assert.deepEqual([later.sessions[0].weekday, later.sessions[0].weeks], [4, [18]]);
+  v.assert(storedSemester, later);
+});
+
+const SPRING = {
+  term: { key: '2026-2027-2', name: 'Spring' },
+  startMonday: '2027-03-01',
+  bells: [{ start: '06:30', end: '07:15' }],
+};
+
+test('undoing at once gives back exactly what there was', () => {
+  const anyFacts = fc.constantFrom({}, SPRING, { labsMissing: true });
+  fc.assert(
+    fc.property(fc.array(anySession), anyFacts, fc.array(anySession), anyFacts, (first, facts, second, laterFacts) => {
+      const before = imported(semester({ weekCount: 8 }), first, facts);
+      before.sessions.forEach((one, index) => (one.notes = index % 3 ? `note ${index % 4}` : ''));
+      const after = imported(before, second, laterFacts);
+      v.assert(storedSemester, after);
+      assert.deepEqual(undone(after, before), before);
+    }),
+    SEEDED,
+  );
+});
+
+test('undo keeps the notes and the edits to the term that were made since', () => {
+  const before = imported(semester(), [session()]);
+  const after = imported(before, [session({ location: 'B202' }), session({ weekday: 5 })], SPRING);
+  after.sessions[0].notes = 'open book';
+  after.sessions[1].notes = 'bring a ruler';
+  const ownBell = { start: '07:50', end: '08:35' };
+  const back = undone({ ...after, name: 'Mine', weekCount: 18, bells: after.bells.with(1, ownBell) }, before);
+  assert.deepEqual(
+    back.sessions.map(({ location, notes }) => [location, notes]),
+    [['A101', 'open book\nbring a ruler']],
+  );
+  assert.deepEqual([back.name, back.weekCount, back.startMonday], ['Mine', 18, before.startMonday]);
+  assert.deepEqual(back.bells.slice(0, 2), [BELLS[0], ownBell]);
 });

@@ -20,6 +20,8 @@ export function required(value) {
   return value;
 }
 
+export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 async function readCapped(response, maxBytes) {
   const reader = response.body.getReader();
   const chunks = [];

@@ -16,15 +16,24 @@ export function frameDocuments() {
   return found;
 }
 
-const isShown = (element) => element.getClientRects().length > 0;
+const isShown = (element) => element.getClientRects().length > 0 && getComputedStyle(element).visibility === 'visible';
+
+function isOnShow({ defaultView: view }) {
+  return view === window || (isShown(view.frameElement) && isOnShow(view.parent.document));
+}
+
+/** Portals keep the tabs that were left in hidden frames, and those may hold another term or this week alone. */
+export function shownDocuments() {
+  const shown = [];
+  for (const doc of frameDocuments()) if (isOnShow(doc)) shown.push(doc);
+  return shown;
+}
 
 /**
  * Judged by the field's surroundings: sign-in forms hide the real field behind a decoy,
  * while signed-in pages hide a whole "change password" dialog.
  */
 export function isSignInPage(doc) {
-  const { frameElement } = doc.defaultView;
-  if (frameElement && !isShown(frameElement)) return false;
   for (const field of doc.querySelectorAll(PASSWORD_FIELDS)) {
     if (isShown(field) || isShown(field.parentElement)) return true;
   }

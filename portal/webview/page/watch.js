@@ -1,4 +1,12 @@
-import { frameDocuments, isSignInPage, knownAddresses, snapshot, timetableFingerprint } from './documents.js';
+import {
+  frameDocuments,
+  isSignInPage,
+  knownAddresses,
+  shownDocuments,
+  snapshot,
+  timetableFingerprint,
+} from './documents.js';
+import { keepFormsInView } from './popUps.js';
 import { followRoutes, routesFor } from './routes/index.js';
 
 const LOOK_EVERY_MS = 400;
@@ -48,11 +56,14 @@ export function watch(channel, settings) {
 
   async function look() {
     const docs = frameDocuments();
-    for (const doc of docs) {
+    const shown = shownDocuments();
+    for (const doc of docs) keepFormsInView(doc);
+    for (const doc of shown) {
       if (!isSignInPage(doc)) continue;
       tried = {};
       return enter('signIn');
     }
+    if (settings.byHand) return enter('browsing');
     const matches = untriedRoutes(docs);
     if (matches.length > 0) {
       enter('fetching');
@@ -60,7 +71,7 @@ export function watch(channel, settings) {
       return enter('browsing');
     }
     enter('browsing');
-    offerTimetables(docs);
+    offerTimetables(shown);
   }
 
   async function keepLooking() {
@@ -75,4 +86,5 @@ export function watch(channel, settings) {
   window.addEventListener('pageshow', (event) => event.persisted && forget());
   forget();
   keepLooking();
+  return { forget };
 }

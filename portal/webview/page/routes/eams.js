@@ -1,12 +1,11 @@
-import { required } from '../client.js';
+import { pause, required } from '../client.js';
 import { firstGroup, preset, scriptNumber } from './find.js';
 
 // Classic EAMS answers "请不要过快点击" to requests that follow each other more closely.
 const PAUSE_MS = 600;
-const pause = () => new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
 
 async function askForSemester(portal) {
-  await pause();
+  await pause(PAUSE_MS);
   return scriptNumber(await portal.post('dataQuery.action', { dataType: 'semesterCalendar' }), 'semesterId');
 }
 
@@ -14,7 +13,7 @@ export const eams = {
   name: 'eams',
   clue: /^(.*\/)(?:home(?:Ext)?|courseTableForStd)(?:!\w+)?\.action$/,
   async fetch(portal) {
-    await pause();
+    await pause(PAUSE_MS);
     const page = await portal.get('courseTableForStd.action');
     // The student's id comes first, then that of their class.
     const ids = required(firstGroup(page, /["']ids["']\s*,\s*["'](\d+)/));
@@ -22,7 +21,7 @@ export const eams = {
       firstGroup(page, /semesterCalendar\(\{[^}]{0,200}\bvalue\s*:\s*["'](\d+)/) ?? (await askForSemester(portal));
 
     portal.step('timetable');
-    await pause();
+    await pause(PAUSE_MS);
     const query = { ignoreHead: 1, 'setting.kind': 'std', startWeek: '', 'semester.id': required(semester), ids };
     return [await portal.post('courseTableForStd!courseTable.action', query)];
   },

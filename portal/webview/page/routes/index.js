@@ -1,11 +1,12 @@
 // A route is `{name, clue, fetch}`. `clue` matches an address that gives the product away, and its first group is the
-// portal's base. `fetch(portal, address)` gives the answers to read, with null for those that could not be had.
+// portal's base. `fetch(portal, address)` gives the answers to read, with null for those that could not be had,
+// or none at all where it has brought the timetable on screen instead.
 import { portalClient, RouteStopped } from '../client.js';
 import { chaoxing } from './chaoxing.js';
 import { chengfang, chengfangNew } from './chengfang.js';
 import { eams, eamsNew } from './eams.js';
 import { kingosoft, kingosoftOld } from './kingosoft.js';
-import { qiangzhi } from './qiangzhi.js';
+import { qiangzhi, qiangzhiSinglePage } from './qiangzhi.js';
 import { urpNew, urpOld } from './urp.js';
 import { wisedu, wiseduNew } from './wisedu.js';
 import { zhengfangNew, zhengfangOld } from './zhengfang.js';
@@ -15,6 +16,7 @@ const ROUTES = [
   zhengfangNew,
   zhengfangOld,
   qiangzhi,
+  qiangzhiSinglePage,
   wisedu,
   wiseduNew,
   eamsNew,
@@ -51,7 +53,8 @@ export async function followRoutes(matches, channel, settings) {
     try {
       const pages = [];
       for (const answer of await route.fetch(portal, address)) if (answer) pages.push(answer);
-      return channel.sendPages('route', pages, portal.labsMissing);
+      if (pages.length > 0) channel.sendPages('route', pages, portal.labsMissing);
+      return;
     } catch (error) {
       if (code === 'noRoute' && error instanceof RouteStopped) code = error.code;
     }

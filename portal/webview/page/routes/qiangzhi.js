@@ -1,6 +1,6 @@
+import { pause, required } from '../client.js';
 import { preset } from './find.js';
 
-// The single-page version under /Njw2017/ has no known route: it is read when the student opens its timetable.
 export const qiangzhi = {
   name: 'qiangzhi',
   clue: /^(.*\/)(?:framework\/xsMain|xskb\/xskb_list\.do)/,
@@ -20,5 +20,20 @@ export const qiangzhi = {
     const labs = await portal.labs(portal.get('syjx/toXskb.do', { xnxq01id }));
     portal.step('dates');
     return [timetable, labs, await portal.optional(portal.get('jxzl/jxzl_query', { xnxq01id }))];
+  },
+};
+
+// Time for the page to start up and take its sign-in from the address.
+const START_UP_MS = 1500;
+
+// Its requests carry a token, which this script does not touch. So the portal is sent to its own timetable page.
+export const qiangzhiSinglePage = {
+  name: 'qiangzhi-single-page',
+  clue: /^(.*\/Njw2017\/)(?:index\.html)?$/,
+  async fetch(_portal, address) {
+    required(address.split('#')[0] === location.href.split('#')[0]);
+    await pause(START_UP_MS);
+    location.hash = '/student/student-course-list/';
+    return [];
   },
 };

@@ -7,7 +7,7 @@ import { space } from '@/constants/tokens';
 import { undoLastImport } from '@/services/timetable/importActions';
 import { useSemester, useTimetable } from '@/services/timetable/timetableStore';
 
-export function UndoImportButton() {
+export function LastImportBanner() {
   const { t } = useTranslation();
   const [confirm, question] = useConfirm();
   const semester = useSemester(useTimetable(({ lastImport }) => lastImport?.before.id));
