@@ -38,7 +38,9 @@ export function useImportPlan(result, opened) {
     const startMonday = asksForMonday ? chosenMonday : result.startMonday;
     const termKey = termKeyRead(result) ?? (startMonday && termKeyOf(startMonday));
     const name = termKey ? formatTerm(t, termKey) : t('timetable.semester.add');
-    const before = isNew ? { ...stored, name, startMonday: startMonday ?? stored.startMonday } : stored;
+    const before = isNew
+      ? { ...stored, name, termKey: termKey ?? stored.termKey, startMonday: startMonday ?? stored.startMonday }
+      : stored;
     const rows = carried.map((row, index) => {
       // Ids of what was read depend on the destination, and its places in the list do not.
       const key = row.isGone ? row.entry.id : index;

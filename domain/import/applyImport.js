@@ -3,6 +3,7 @@ import { entriesOf, splitEntries } from '../timetable/entries.js';
 import { MAX_NOTES_LENGTH } from '../timetable/limits.js';
 import { termKeyOf } from '../timetable/semester.js';
 import { courseKey, importedEntries, manualEntries } from './courses.js';
+import { portalBells } from './portalBells.js';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const linesOf = ({ notes }) => (notes ? notes.split('\n') : []);
@@ -16,24 +17,22 @@ function extendedFor(semester, spareBells) {
 }
 
 // What the portal says of the term is taken when it is news, so that the student's later edits to it stand.
-function termFrom(result, semester) {
-  const said = {
-    termKey: result.term?.key,
-    name: result.term?.name,
-    startMonday: result.startMonday,
-    bells: result.bells,
-  };
+function termFrom({ term, startMonday, bells }, semester) {
+  // A bare code such as 2026-2027-1 is no better a name than the one that the semester has for that term.
+  const name = term?.name === semester.termKey ? null : term?.name;
+  const said = { termKey: term?.key, name, startMonday, bells };
   const earlier = semester.imported ?? {};
   const news = Object.fromEntries(
     Object.entries(said).filter(([field, value]) => value && !isSame(value, earlier[field])),
   );
   const imported = { ...earlier, ...news };
+  const newBell = (index) => !isSame(news.bells?.[index], earlier.bells?.[index]) && news.bells?.[index];
   return {
     imported,
     name: news.name ?? semester.name,
     startMonday: news.startMonday ?? semester.startMonday,
     termKey: imported.termKey ?? termKeyOf(news.startMonday ?? semester.startMonday),
-    bells: semester.bells.map((bell, index) => news.bells?.[index] ?? bell),
+    bells: semester.bells.map((bell, index) => newBell(index) || bell),
   };
 }
 
@@ -62,8 +61,12 @@ export function applyImport({ semester, result, rows, campusBells }) {
     ...inheritNotes(taken, [...removed, ...manual.filter(isDoubled)]),
     ...manual.filter((entry) => !isDoubled(entry)),
   ];
-  const spareBells = campusBells.map((bell, index) => result.bells?.[index] ?? bell);
-  return extendedFor({ ...semester, ...termFrom(result, semester), ...splitEntries(entries), leftOut }, spareBells);
+  const bells = result.bells && portalBells(result.bells, campusBells);
+  const spareBells = campusBells.map((bell, index) => bells?.[index] ?? bell);
+  return extendedFor(
+    { ...semester, ...termFrom({ ...result, bells }, semester), ...splitEntries(entries), leftOut },
+    spareBells,
+  );
 }
 
 // A value goes back only while it is still the one that the import set. Otherwise the student has edited it since.

@@ -93,6 +93,21 @@ test('the portal sets the term once, and the student’s later edits to it stand
   assert.deepEqual([again.name, again.bells], ['Mine', BELLS]);
 });
 
+test('a bare term code does not replace the semester’s name for that term', () => {
+  const nameAfter = (key) => imported(semester(), [session()], { term: { key, name: key } }).name;
+  assert.deepEqual([nameAfter('2026-2027-1'), nameAfter('2026-2027-2')], ['Autumn', '2026-2027-2']);
+});
+
+test('periods that the portal leaves out do not run into its own', () => {
+  const bells = [...BELLS.slice(0, 9), { start: '17:00', end: '17:45' }];
+  const term = imported(semester(), [session()], { bells });
+  assert.deepEqual(term.bells.slice(10), [
+    { start: '17:55', end: '18:40' },
+    { start: '18:50', end: '19:35' },
+  ]);
+  assert.deepEqual(undone(term, semester()).bells, semester().bells);
+});
+
 test('another term goes to its own semester, unless the opened one is empty', () => {
   const autumn = semester({ sessions: [session()] });
   const spring = semester({ id: 'spring', termKey: '2026-2027-2' });
