@@ -1,6 +1,6 @@
 // Local notifications. No push token is ever asked for. A channel is `{ id, name }`, which Android lists in its settings.
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -16,14 +16,22 @@ const openChannel = ({ id, name }) =>
 
 const contentOf = ({ title, body, url }) => ({ title, body, sound: true, data: { url } });
 
-/** 'granted', 'denied', 'undetermined' or, in a browser, 'unsupported'. Android says 'denied' before it has asked. */
-export const notificationPermission = async () => (await Notifications.getPermissionsAsync()).status;
+/** 'granted', 'undetermined' while the system would still ask, 'denied' or, in a browser, 'unsupported'. */
+export async function notificationPermission() {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android's own status is 'denied' even before it has asked.
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
+/** From Android 14 a new app's alarms are inexact until they are allowed in its settings. */
+export const mayComeLate = () => Platform.OS === 'android' && Platform.Version >= 34;
 
 /** Shows the system's question if it may still be asked, and gives the permission as it then stands. */
 export async function askNotificationPermission(channel) {
   // Android 13 asks only once the app has a channel.
   await openChannel(channel);
-  return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).status;
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return notificationPermission();
 }
 
 /** Shows `{ id, title, body, url }` at once. A tap opens the route `url`. */

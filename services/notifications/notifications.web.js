@@ -44,4 +44,6 @@ export function onNotificationTap(open) {
   return () => tapListeners.delete(open);
 }
 
+export const mayComeLate = () => false;
+
 export const openNotificationSettings = null;

@@ -43,11 +43,10 @@ export function syncReminders() {
   return lastRun;
 }
 
-/** Asks for the permission if the system still allows asking, and tells whether reminders can now be shown. */
+/** Asks for the permission if the system still allows asking. */
 export async function allowReminders() {
-  const permission = await askNotificationPermission(channel());
+  await askNotificationPermission(channel());
   await syncReminders();
-  return permission === 'granted';
 }
 
 /** Follows the plan and the language, and tops up on each return to the app. Gives a function to stop. */
