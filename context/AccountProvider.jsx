@@ -37,7 +37,7 @@ export function AccountProvider({ children }) {
       isAdmin: user?.role === 'admin',
       /** True when signed in. Otherwise opens sign-in, which comes back to the present screen. */
       requireSignIn() {
-        if (!user) router.push(SIGN_IN);
+        if (!user) router.navigate(SIGN_IN);
         return user !== null;
       },
     }),

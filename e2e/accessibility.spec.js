@@ -106,6 +106,7 @@ function tour(page, { semester, music, shortlist, code, article }) {
       ['privacy', 'What leaves this device'],
       ['account/reviews', music.name],
       ['account/password', 'New password'],
+      ['account/recovery-code', 'Current password'],
       ['account/delete', 'Delete account'],
       ['admin', 'Invitation codes'],
       ['admin?section=news', article.title],

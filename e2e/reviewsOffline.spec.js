@@ -1,4 +1,4 @@
-import { field, fillSignIn, revokeSession, signIn } from './support/account.js';
+import { field, fillSignIn, revokeSession, signIn, signOut } from './support/account.js';
 import { seedSemester } from './support/device.js';
 import { cutBackend, restoreBackend } from './support/network.js';
 import { electiveNamed, fillReview, reviewsOf, TWO_REVIEWS } from './support/reviews.js';
@@ -58,6 +58,42 @@ test('a queued review that is refused comes back as a draft, with the reason', a
   await expect(page.getByRole('article').first()).toContainText('It no longer exists. Your text is kept as a draft.');
   await button(page, 'Continue').click();
   await expect(field(page, 'Advice')).toHaveValue(ADVICE);
+});
+
+test('"Send now" says why a review still cannot go', async ({ page, campus }) => {
+  await writeOffline(page, campus);
+  await restoreBackend(page);
+  await page.route('**/review', (route) => route.fulfill({ status: 500 }));
+  await button(page, 'Send now').click();
+  await expect(shown(page, 'Not sent yet')).toBeVisible();
+  await expect(shown(page, 'The server has a problem')).toBeVisible();
+});
+
+test('a review that has arrived shows although the network goes right after', async ({ page, campus }) => {
+  const elective = await electiveNamed(campus, TWO_REVIEWS);
+  await signIn(page, campus.student);
+  await page.goto(`elective/${elective.id}`);
+  await button(page, 'Write review').click();
+  await fillReview(page, ADVICE);
+  await cutBackend(page);
+  await page.route('**/review', (route) => (route.request().method() === 'PUT' ? route.continue() : route.abort()));
+  await button(page, 'Post review').click();
+  await expect(page.getByRole('article').filter({ hasText: ADVICE })).toContainText('Delete');
+});
+
+test('a vote is not left in the copy that the next user of the device sees', async ({ page, campus }) => {
+  const elective = await electiveNamed(campus, TWO_REVIEWS);
+  const vote = page.getByRole('article').first().getByRole('checkbox');
+  const cached = () => page.evaluate(() => localStorage.getItem('campus.reads'));
+  await page.goto(`elective/${elective.id}`);
+  await vote.click();
+  await fillSignIn(page, campus.student);
+  await vote.click();
+  await expect.poll(cached).toContain('"voted":true');
+  await page.goto('me');
+  await signOut(page);
+  await expect.poll(cached).not.toContain('"voted":true');
+  expect(await cached()).toContain('"voted":false');
 });
 
 test('a waiting review that is taken back is never sent', async ({ page, campus }) => {

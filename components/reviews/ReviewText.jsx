@@ -7,6 +7,8 @@ import { momentAt } from '@/services/campus/now';
 import { Meter } from './Meter';
 import { assessmentName, scoreName, scoreTone, scoreWord } from './scores';
 
+const BLANK_LINES = /\n\s*\n/g;
+
 function Score({ score, value }) {
   const { t } = useTranslation();
   const tone = scoreTone(score, value);
@@ -41,7 +43,7 @@ export function ReviewText({ review }) {
           <Score key={score} score={score} value={review[score]} />
         ))}
       </Row>
-      <AppText selectable>{review.advice}</AppText>
+      <AppText selectable>{review.advice.replace(BLANK_LINES, '\n\n')}</AppText>
     </Column>
   );
 }

@@ -23,8 +23,16 @@ export const queryClient = new QueryClient({
 export const refreshReads = (...prefixes) =>
   Promise.all(prefixes.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 
+const accountOf = ({ queryKey }) => queryKey.at(-1)?.accountId;
+
+/** Changes the signed-in account's cached answers under a key. The copy that a stranger would see stays as it is. */
+export function changeOwnReads(queryKey, update) {
+  const isOwn = (query) => accountOf(query) !== undefined && !isAnothers(query);
+  queryClient.setQueriesData({ queryKey, predicate: isOwn }, (data) => data && update(data));
+}
+
 /** Whether a cached answer was given to an account other than the signed-in one. */
-export const isAnothers = ({ queryKey }) => ![undefined, signedInUser()?.id].includes(queryKey.at(-1)?.accountId);
+export const isAnothers = (query) => ![undefined, signedInUser()?.id].includes(accountOf(query));
 
 export function forgetOtherAccounts() {
   if (useSession.getState().ready) queryClient.removeQueries({ predicate: isAnothers });

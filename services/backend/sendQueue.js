@@ -53,8 +53,9 @@ function retryLater(item, error) {
 async function deliver(item) {
   if (!isQueued(item) || item.accountId !== signedInUser()?.id) return { outcome: 'waiting' };
   const isItem = ({ id }) => id === item.id;
+  let answer;
   try {
-    await backend.request(item.request);
+    answer = (await backend.request(item.request)).data;
   } catch (error) {
     if (!isQueued(item) || error.needsSignIn) return { outcome: 'waiting', error };
     if (error.transient) {
@@ -68,7 +69,7 @@ async function deliver(item) {
   }
   remove(isItem);
   refreshReads(...item.refresh);
-  return { outcome: 'sent' };
+  return { outcome: 'sent', answer };
 }
 
 function inTurn(key, job) {
@@ -80,12 +81,13 @@ function inTurn(key, job) {
 async function tryAgain(item) {
   const result = await inTurn(item.key, () => deliver(item));
   if (result.outcome !== 'waiting') announceLateOutcome({ title: item.title, ...result });
+  return result;
 }
 
 /**
  * Queues a request for the signed-in account, in place of any waiting one with its key, and tries it at once.
  * `draft` is `{key, values}`: it leaves the drafts now and returns to them on a refusal.
- * `refresh` lists the read keys that the request outdates. Gives `{outcome: 'sent' | 'waiting' | 'refused', error}`.
+ * `refresh` lists the read keys that the request outdates. Gives `{outcome: 'sent' | 'waiting' | 'refused', answer, error}`.
  */
 export async function send({ key, title, request, draft, refresh = [] }) {
   const item = { id: newId(), accountId: deviceOwnerId(), key, title, request, draft, refresh };
@@ -101,6 +103,9 @@ export async function send({ key, title, request, draft, refresh = [] }) {
 
 /** Tries everything that the signed-in account has waiting, whatever its backoff says. */
 export const flushQueue = () => Promise.all(stored().map(tryAgain));
+
+/** Tries the waiting send with this key, and gives what `send` gives. */
+export const retryNow = (key) => tryAgain(stored().find(ownUnder(key)));
 
 export const stopRetrying = () => retries.forEach(({ timer }) => clearTimeout(timer));
 

@@ -1,9 +1,9 @@
 // One person's review of one elective can be in three places at once: published, waiting to be sent, and a draft.
 import { backend } from '@/services/backend/client';
 import { discardDraft, keepOnlyDraft, readDraft, saveDraft, useDrafts } from '@/services/backend/drafts';
-import { refreshReads } from '@/services/backend/queryClient';
+import { changeOwnReads, refreshReads } from '@/services/backend/queryClient';
 import { useRead } from '@/services/backend/reads';
-import { send, useWaiting, withdraw } from '@/services/backend/sendQueue';
+import { retryNow, send, useWaiting, withdraw } from '@/services/backend/sendQueue';
 import { electivePath, readsChangedByReview, reviewKeys, useMyReviews } from './reviewReads';
 
 const PREFIX = 'review/';
@@ -52,15 +52,23 @@ export const saveReviewDraft = (elective, review) => saveDraft(keyOf(elective.id
 
 export const discardReviewDraft = (electiveId) => discardDraft(keyOf(electiveId));
 
+// The refresh that follows a change can be slow or fail, and the old version must not show meanwhile.
+const showPublished = (electiveId, review) => changeOwnReads(reviewKeys.own(electiveId), () => ({ review }));
+
 /** Gives the send queue's `{outcome, error}`. The route is an upsert, so a repeat changes nothing. */
-export const sendReview = (elective, review) =>
-  send({
+export async function sendReview(elective, review) {
+  const result = await send({
     key: keyOf(elective.id),
     title: elective.name,
     request: { method: 'put', path: pathOf(elective.id), body: review },
     draft: { key: keyOf(elective.id), values: withCourse(elective, review) },
     refresh: readsChangedByReview(elective.id),
   });
+  if (result.outcome === 'sent') showPublished(elective.id, result.answer);
+  return result;
+}
+
+export const retryReview = (electiveId) => retryNow(keyOf(electiveId));
 
 /** Turns a waiting review back into a draft. An earlier try may have arrived unanswered, hence the refresh. */
 export async function stopSending(electiveId) {
@@ -71,5 +79,6 @@ export async function stopSending(electiveId) {
 /** Needs the network. It is offered only while no newer version is waiting, which would bring the review back. */
 export async function deleteReview(electiveId) {
   await backend.delete(pathOf(electiveId));
+  showPublished(electiveId, null);
   await refreshReads(...readsChangedByReview(electiveId));
 }

@@ -2,7 +2,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { backend } from '@/services/backend/client';
 import { discardDraft, readDraft, saveDraft } from '@/services/backend/drafts';
-import { queryClient } from '@/services/backend/queryClient';
+import { changeOwnReads } from '@/services/backend/queryClient';
 import { reviewKeys } from './reviewReads';
 
 /** Changes a review where it stands in every cached list, so that the list does not reorder under the reader's thumb. */
@@ -11,10 +11,7 @@ function changeCached({ id, electiveId }, change) {
     ...page,
     items: page.items.map((item) => (item.id === id ? { ...item, ...change } : item)),
   });
-  queryClient.setQueriesData(
-    { queryKey: reviewKeys.list(electiveId) },
-    (list) => list && { ...list, pages: list.pages.map(inPage) },
-  );
+  changeOwnReads(reviewKeys.list(electiveId), (list) => ({ ...list, pages: list.pages.map(inPage) }));
 }
 
 /** `voted` and `helpfulCount` show a vote while it is on its way, and fall back if it fails. */

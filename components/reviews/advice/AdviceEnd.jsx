@@ -40,7 +40,7 @@ export function AdviceEnd({ read, isExplained, onClearFilters }) {
   return (
     <Column style={styles.end}>
       <NextStep read={read} onClearFilters={onClearFilters} />
-      {!isExplained && <OfflineBanner error={read.error} />}
+      {!isExplained && <OfflineBanner error={read.error} onRetry={read.data && read.refetch} />}
     </Column>
   );
 }

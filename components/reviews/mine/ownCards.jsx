@@ -13,8 +13,7 @@ import { useConfirm } from '@/components/common/useConfirm';
 import { useAccount } from '@/context/AccountProvider';
 import { themedStyles } from '@/context/theme';
 import { explainError } from '@/services/backend/explainError';
-import { flushQueue } from '@/services/backend/sendQueue';
-import { deleteReview, discardReviewDraft, stopSending } from '@/services/reviews/ownReview';
+import { deleteReview, discardReviewDraft, retryReview, stopSending } from '@/services/reviews/ownReview';
 import { writeReview } from '../links';
 import { ReviewDate, ReviewText } from '../ReviewText';
 import { HiddenNotice, RefusalNotice } from './notices';
@@ -55,9 +54,13 @@ export function WaitingCard({ elective, review, heading }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { user, requireSignIn } = useAccount();
-  const sending = useMutation({ mutationFn: flushQueue });
+  const sending = useMutation({
+    mutationFn: () => retryReview(elective.id),
+    onSuccess: ({ error }) =>
+      error?.transient && toast.error(t('reviews.mine.stillWaiting'), { description: explainError(error, t) }),
+  });
   return (
-    <Card role="article" flat edge="outline" style={[styles.card, styles.waiting]}>
+    <Card role="article" flat edge="outline" style={styles.card}>
       {heading}
       <Banner
         icon="time-outline"
@@ -103,8 +106,7 @@ export function DraftCard({ elective, review, refusal, heading }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   card: { paddingBottom: space.md },
-  waiting: { backgroundColor: colors.fill },
   actions: { justifyContent: 'flex-end' },
 }));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,13 +14,13 @@ import { ScoreField } from './ScoreField';
 import { TeacherField } from './TeacherField';
 import { TermField } from './TermField';
 
-/** `anchor` comes from useAnchors, so that a failed check can scroll to its field. */
-export function ReviewFields({ form, elective, anchor, onAdviceFocus }) {
+/** Every keystroke saves a draft and so redraws the screen, which the memo keeps from redrawing all the fields. */
+export const ReviewFields = memo(function ReviewFields({ form, elective, anchors }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const term = useWatch({ control: form.control, name: 'term' });
   const field = (name, as, props) => (
-    <View key={name} ref={anchor(name)}>
+    <View key={name} ref={anchors.anchor(name)}>
       {/* With a ref, a failed check would focus the advice and scroll away from an earlier error. */}
       <FormField form={form} name={name} as={as} ref={null} {...props} />
     </View>
@@ -34,10 +35,10 @@ export function ReviewFields({ form, elective, anchor, onAdviceFocus }) {
       <Card style={styles.group}>{SCORES.map((score) => field(score, ScoreField, { score }))}</Card>
       <Card style={styles.group}>
         {field('assessment', ChoiceField, { label: t('reviews.fields.assessment'), options: assessments })}
-        {field('advice', AdviceField, { onFocus: () => onAdviceFocus(true), onBlur: () => onAdviceFocus(false) })}
+        {field('advice', AdviceField, anchors.holdWhileFocused('advice'))}
       </Card>
     </>
   );
-}
+});
 
 const useStyles = themedStyles(({ space }) => ({ group: { gap: space.lg } }));

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { ReadState } from '@/components/backend/ReadState';
@@ -27,8 +26,7 @@ function ReviewForm({ elective, own, taken }) {
   const { t } = useTranslation();
   const leave = useLeave({ pathname: '/elective/[id]', params: { id: elective.id } });
   const { user, requireSignIn } = useAccount();
-  const { scrollRef, anchor, scrollTo } = useAnchors();
-  const isAdvising = useRef(false);
+  const anchors = useAnchors();
   const [confirm, question] = useConfirm();
   const { form, startOver } = useReviewForm(elective, own, taken);
   const { isSubmitting } = form.formState;
@@ -38,13 +36,13 @@ function ReviewForm({ elective, own, taken }) {
   async function post(review) {
     if (!requireSignIn()) return;
     const { outcome, error } = await sendReview(elective, review);
-    if (outcome === 'refused') return scrollTo('top');
+    if (outcome === 'refused') return anchors.scrollTo('top');
     if (outcome === 'sent') toast.success(t(isEdit ? 'reviews.write.saved' : 'reviews.write.posted'));
     else if (error?.transient) toast.info(t('reviews.write.queued'), { description: explainError(error, t) });
     leave();
   }
 
-  const submit = form.handleSubmit(post, (errors) => scrollTo(FIELD_ORDER.find((name) => errors[name])));
+  const submit = form.handleSubmit(post, (errors) => anchors.scrollTo(FIELD_ORDER.find((name) => errors[name])));
   const askToDiscard = async () => (await confirm(t('reviews.write.discard', { returnObjects: true }))) && startOver();
   const action = user ? (isEdit ? 'save' : 'post') : 'signInToPost';
 
@@ -59,9 +57,8 @@ function ReviewForm({ elective, own, taken }) {
       scroll={false}
       footer={<Button label={t(`reviews.write.${action}`)} busy={isSubmitting} onPress={submit} />}
     >
-      {/* The keyboard shrinks the page, and iOS does not by itself scroll a field of several lines clear of it. */}
-      <Body ref={scrollRef} onLayout={() => isAdvising.current && scrollTo('advice')}>
-        <Column gap="xs" ref={anchor('top')}>
+      <Body {...anchors.body}>
+        <Column gap="xs" ref={anchors.anchor('top')}>
           <AppText variant="title" role="heading" aria-level={2}>
             {elective.name}
           </AppText>
@@ -77,12 +74,7 @@ function ReviewForm({ elective, own, taken }) {
         {own.error?.transient && (
           <Banner icon="cloud-offline-outline" title={t('account.offline')} text={t('reviews.write.offline')} />
         )}
-        <ReviewFields
-          form={form}
-          elective={elective}
-          anchor={anchor}
-          onAdviceFocus={(isFocused) => (isAdvising.current = isFocused)}
-        />
+        <ReviewFields form={form} elective={elective} anchors={anchors} />
       </Body>
       {question}
     </Screen>

@@ -1,14 +1,24 @@
-import { useRef } from 'react';
+import { createRef, useState } from 'react';
 import { space } from '@/constants/tokens';
 
-/** Give `scrollRef` to a Body and `anchor(name)` as the ref of views inside it; `scrollTo(name)` brings one to the top. */
-export function useAnchors() {
-  const scrollRef = useRef(null);
-  const views = useRef({});
-  const anchor = (name) => (view) => void (views.current[name] = view);
+function createAnchors() {
+  const scroller = createRef();
+  const views = {};
+  let held;
   function scrollTo(name) {
-    const scroller = scrollRef.current;
-    views.current[name]?.measureLayout(scroller.getInnerViewRef(), (_x, y) => scroller.scrollTo({ y: y - space.lg }));
+    const { current } = scroller;
+    views[name]?.measureLayout(current.getInnerViewRef(), (_x, y) => current.scrollTo({ y: y - space.lg }));
   }
-  return { scrollRef, anchor, scrollTo };
+  return {
+    body: { ref: scroller, onLayout: () => held && scrollTo(held) },
+    anchor: (name) => (view) => void (views[name] = view),
+    scrollTo,
+    holdWhileFocused: (name) => ({ onFocus: () => (held = name), onBlur: () => (held = undefined) }),
+  };
 }
+
+/**
+ * Spread `body` on a Body and give `anchor(name)` as the ref of views inside it; `scrollTo(name)` brings one to the top.
+ * An input with the props of `holdWhileFocused(name)` stays in view when the keyboard shrinks the page.
+ */
+export const useAnchors = () => useState(createAnchors)[0];

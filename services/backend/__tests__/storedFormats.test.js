@@ -1,4 +1,5 @@
 // stored/ holds what each release wrote on a phone with a session, a draft, two waiting sends and a cached read.
+import { hash } from 'node:crypto';
 import { asAccount, device, launch, newAccount, standIn, until, withDeviceAndBackend } from './device';
 import release from './stored/0.1.0.json';
 
@@ -41,10 +42,27 @@ test('a phone of release 0.1.0 keeps its session, draft and cached reviews, and 
   expect(items).toMatchObject([{ advice: 'Bring an apron to every class.' }]);
 });
 
-test.each(['account', 'drafts', 'send-queue'])('a damaged %s store is set aside, and the app starts', async (name) => {
-  const damaged = JSON.stringify({ version: 1, state: { user: 'Words', drafts: 'Words', items: [null] } });
-  device.storage.set(`campus.${name}`, damaged);
-  const app = await launch();
-  expect(app.render(app.useUnsentReviews).current).toEqual({ waiting: [], drafts: [] });
-  expect([...device.storage].find(([key]) => key.startsWith(`campus.unreadable.${name}`))[1]).toBe(damaged);
+test.each(['account', 'drafts', 'send-queue', 'revocations'])(
+  'a damaged %s store is set aside, and the app starts',
+  async (name) => {
+    const damaged = JSON.stringify({
+      version: 1,
+      state: { user: 'Words', drafts: 'Words', items: [null], tokenHashes: 1 },
+    });
+    device.storage.set(`campus.${name}`, damaged);
+    const app = await launch();
+    expect(app.render(app.useUnsentReviews).current).toEqual({ waiting: [], drafts: [] });
+    expect([...device.storage].find(([key]) => key.startsWith(`campus.unreadable.${name}`))[1]).toBe(damaged);
+  },
+);
+
+test('a sign-out stored in format 1 is carried out', async () => {
+  const account = await newAccount();
+  device.storage.set(
+    'campus.revocations',
+    `{"version":1,"state":{"tokenHashes":["${hash('sha256', account.token)}"]}}`,
+  );
+  await launch();
+  await until(() => device.storage.get('campus.revocations').includes('[]'));
+  await expect(asAccount(account, 'get', '/account')).rejects.toMatchObject({ status: 401 });
 });
