@@ -24,12 +24,15 @@ async function checkContents(api) {
     const { body } = await api.post('/auth/signin', { username, password: 'correct horse battery' });
     return clientFor(api.url, body.token);
   };
-  const [mei, dean] = await Promise.all(['mei', 'dean'].map(signIn));
+  const [mei, bo, dean] = await Promise.all(['mei', 'bo', 'dean'].map(signIn));
 
   const elective = await first(api, '/electives?q=yinyue');
   assert.deepEqual([elective.name, elective.avgOverall, elective.reviewCount], ['音乐鉴赏', 5, 1]);
   const review = await first(api, `/electives/${elective.id}/reviews`);
   assert.deepEqual([review.advice, review.helpfulCount], ['Start the essay early.', 1]);
+  const seenByBo = await first(bo, `/electives/${elective.id}/reviews`);
+  assert.deepEqual([seenByBo.voted, seenByBo.reported], [true, true]);
+  assert.match((await first(dean, '/admin/reviews')).updatedAt, /^\d{4}-\d\d-\d\dT12:00/);
   const article = await first(api, '/news');
   assert.equal(article.title, 'Library hours');
   assert.equal((await api.get(`/media/${article.imageKeys[0]}`)).body.toString('latin1', 8, 12), 'WEBP');

@@ -6,10 +6,10 @@ import { requeueByReports } from './moderation.js';
 
 const reactTo = (db, reader, reviewId, react) =>
   changeReviews(db, reader, async (trx, revision) => {
-    const review = await trx('reviews').where({ id: reviewId, hiddenReason: null }).first('authorId');
+    const review = await trx('reviews').where({ id: reviewId, hiddenReason: null }).first('authorId', 'electiveId');
     if (!review) throw notFound('review');
     if (review.authorId === reader.id) throw new ApiError(409, 'ownReview', say('This is your own review'));
-    return react(trx, revision);
+    return react(trx, { reviewId, courseId: review.electiveId }, revision);
   });
 
 export async function recountVotes(trx, reviewId, revision) {
@@ -20,17 +20,17 @@ export async function recountVotes(trx, reviewId, revision) {
 }
 
 export const setVote = (db, reader, reviewId, voted) =>
-  reactTo(db, reader, reviewId, async (trx, revision) => {
-    const vote = { reviewId, voterId: reader.id };
+  reactTo(db, reader, reviewId, async (trx, target, revision) => {
+    const vote = { ...target, voterId: reader.id };
     await (voted ? trx('votes').insert(vote).onConflict().ignore() : trx('votes').where(vote).delete());
     return { helpfulCount: await recountVotes(trx, reviewId, revision), voted };
   });
 
 /** A reader has one report on a review. Sending it again changes its reason, but does not reopen a closed one. */
 export const reportReview = (db, reader, reviewId, { reason, note }) =>
-  reactTo(db, reader, reviewId, async (trx) => {
+  reactTo(db, reader, reviewId, async (trx, target) => {
     await trx('reports')
-      .insert({ reviewId, reporterId: reader.id, reason, note, open: true })
+      .insert({ ...target, reporterId: reader.id, reason, note, open: true })
       .onConflict(['reviewId', 'reporterId'])
       .merge(['reason', 'note']);
     await requeueByReports(trx, reviewId);

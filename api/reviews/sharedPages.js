@@ -5,16 +5,13 @@ import { listReviews } from './reading.js';
 
 const CACHE_MEGABYTES = 160;
 
-const involvement = fixedQuery((db, viewerId, electiveId) => {
-  // Written to start from the viewer's few rows: a join would start from the course's many.
-  const reacted = (table, column) =>
-    db(table)
-      .where(column, viewerId)
-      .whereRaw('(select "electiveId" from reviews where id = "reviewId") = ?', [electiveId])
-      .select(1);
-  const wrote = db('reviews').where({ authorId: viewerId, electiveId }).select(1);
-  return db.unionAll([wrote, reacted('votes', 'voterId'), reacted('reports', 'reporterId')]);
-});
+const involvement = fixedQuery((db, viewerId, electiveId) =>
+  db.unionAll([
+    db('reviews').where({ authorId: viewerId, electiveId }).select(1),
+    db('votes').where({ voterId: viewerId, courseId: electiveId }).select(1),
+    db('reports').where({ reporterId: viewerId, courseId: electiveId }).select(1),
+  ]),
+);
 
 /** Gives a function from an elective's id, a viewer and a query to the page of reviews that the viewer sees. */
 export function pageReader(db, mirror) {

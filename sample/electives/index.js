@@ -44,11 +44,11 @@ function reviewRows(course, electiveId, { reviewers, term, random }) {
   });
 }
 
-const votesFor = ({ id, authorId, helpfulCount }, reviewers) =>
+const votesFor = ({ id, electiveId, authorId, helpfulCount }, reviewers) =>
   reviewers
     .filter((reviewer) => reviewer.id !== authorId)
     .slice(0, helpfulCount)
-    .map((voter) => ({ reviewId: id, voterId: voter.id }));
+    .map((voter) => ({ reviewId: id, courseId: electiveId, voterId: voter.id }));
 
 async function seedTrouble(db, { author, readers, idOf, term, today }) {
   const scores = { term: termAfter(term.key, -1), teacher: '', overall: 1, grading: 1, workload: 3 };
