@@ -13,10 +13,36 @@ function remembered(keyOf) {
   return (text) => (text ? keys.memo(text) : '');
 }
 
+/** The characters whose reading is often guessed wrongly, as in 室内乐, or typed wrongly. */
+const TWO_READINGS = {
+  乐: ['le', 'yue'],
+  行: ['xing', 'hang'],
+  长: ['chang', 'zhang'],
+  重: ['zhong', 'chong'],
+  传: ['chuan', 'zhuan'],
+  调: ['diao', 'tiao'],
+  藏: ['cang', 'zang'],
+  弹: ['tan', 'dan'],
+  朝: ['chao', 'zhao'],
+  曾: ['zeng', 'ceng'],
+  单: ['dan', 'shan'],
+  解: ['jie', 'xie'],
+};
+const MOST_OTHER_KEYS = 3;
+
+/** The likeliest key, then one for each other reading of a character. */
 function spell(words, options) {
   if (!words.some(isHan)) return '';
+  const units = words.flatMap((word) => (isHan(word) ? [...word] : word));
   const syllables = words.flatMap((word) => (isHan(word) ? pinyin(word, { ...AS_TYPED, ...options }) : word));
-  return syllables.filter(isLatin).map(capitalised).join('');
+  const others = units.flatMap((unit, at) =>
+    (isHan(unit) ? (TWO_READINGS[unit] ?? []) : [])
+      .filter((other) => other !== syllables[at])
+      .map((other) => syllables.with(at, other)),
+  );
+  return [syllables, ...others.slice(0, MOST_OTHER_KEYS)]
+    .map((reading) => reading.filter(isLatin).map(capitalised).join(''))
+    .join(' ');
 }
 
 const titleKey = remembered((words) => spell(words));

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { activeFilters } from '@/domain/electives/filters';
 import { clearFilters, setFilter } from '@/services/catalogue/choices';
-import { formatFilter } from './labels';
+import { formatFilter, formatList } from './labels';
 
 const SUGGESTIONS = 3;
 
 /** Says why nothing was found, and offers the smallest change that finds something. */
 export function NoResults({ query, loosen, onClearSearch }) {
   const { t } = useTranslation();
+  const { ways, unfiltered } = loosen;
   const q = query.q.trim();
-  if (loosen.unfiltered === 0 && q) {
+  if (unfiltered === 0 && q) {
     return (
       <EmptyState
         icon="search"
@@ -20,32 +22,35 @@ export function NoResults({ query, loosen, onClearSearch }) {
       />
     );
   }
-  if (loosen.unfiltered === 0) {
+  if (unfiltered === 0) {
     return (
       <EmptyState icon="library-outline" title={t('electives.none.emptyTitle')} text={t('electives.none.emptyText')} />
     );
   }
+  const labelOf = (name) => formatFilter(t, query, name);
   return (
     <EmptyState
       icon="options-outline"
       title={t('electives.none.filtered')}
-      text={t(loosen.filters.length > 0 ? 'electives.none.loosenOne' : 'electives.none.loosenSeveral')}
+      text={t(ways[0].names.length === 1 ? 'electives.none.loosenOne' : 'electives.none.loosenSeveral')}
     >
-      {loosen.filters.slice(0, SUGGESTIONS).map(({ name, total }) => (
+      {ways.slice(0, SUGGESTIONS).map(({ names, total }) => (
         <Button
-          key={name}
+          key={names[0]}
           kind="soft"
           compact
-          label={t('electives.none.without', { filter: formatFilter(t, query, name), count: total })}
-          onPress={() => setFilter(name, undefined)}
+          label={t('electives.none.without', { filter: formatList(t, names.map(labelOf)), count: total })}
+          onPress={() => names.forEach((name) => setFilter(name, undefined))}
         />
       ))}
-      <Button
-        kind="text"
-        compact
-        label={t('electives.none.clearAll', { count: loosen.unfiltered })}
-        onPress={clearFilters}
-      />
+      {ways[0].names.length < activeFilters(query).length && (
+        <Button
+          kind="text"
+          compact
+          label={t('electives.none.clearAll', { count: unfiltered })}
+          onPress={clearFilters}
+        />
+      )}
     </EmptyState>
   );
 }

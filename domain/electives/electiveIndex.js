@@ -1,6 +1,9 @@
 // The catalogue held ready for searching, in the backend and on the device alike.
 import { NO_REVIEWS } from './ratings.js';
-import { createTextIndex } from './text/textIndex.js';
+import { textIndexSteps } from './text/fields.js';
+
+/** Up to this many changes, moving each row costs less than sorting afresh. */
+const FEW_CHANGES = 20;
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
@@ -22,7 +25,9 @@ export function createElectiveIndex(electives, { bells = [] } = {}) {
     totals: { reviewCount: 0, sumOverall: 0, sumGrading: 0 },
     // What each filter and each order reads of the listed rows. Made on first use, and each has an `update(row)`.
     columns: new Map(),
+    judged: null,
     text: null,
+    textSteps: textIndexSteps(listed.map((row) => row.elective)),
   };
 }
 
@@ -37,11 +42,23 @@ export function setSummary({ rowsById, totals, columns }, electiveId, summary) {
   if (!row.elective.archived) columns.forEach((column) => column.update(row));
 }
 
+/** Sets many summaries, each with its elective's `id`. If they are `full`, every other elective has no reviews. */
+export function setSummaries(index, summaries, { full }) {
+  if (full || summaries.length > FEW_CHANGES) index.columns.clear();
+  if (full) index.rowsById.forEach((row, id) => row.summary !== NO_REVIEWS && setSummary(index, id, NO_REVIEWS));
+  for (const summary of summaries) setSummary(index, summary.id, summary);
+}
+
 /** `{ elective, summary }`, or undefined. */
 export function findElective(index, electiveId) {
   const row = index.rowsById.get(electiveId);
   return row && { elective: row.elective, summary: row.summary };
 }
 
-/** Built on first use, because browsing and filtering need no words. Call it early to spare the first search. */
-export const textIndexOf = (index) => (index.text ??= createTextIndex(index.listed.map((row) => row.elective)));
+/** Indexes the words of a few more rows, and tells whether all are done. Browsing and filtering need no words. */
+export const prepareText = (index) => Boolean((index.text ??= index.textSteps.next().value));
+
+export function textIndexOf(index) {
+  while (!prepareText(index));
+  return index.text;
+}

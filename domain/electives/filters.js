@@ -1,9 +1,8 @@
 // A query's filters. Each is off while its value is missing, false or an empty list.
 import { createColumn, keepAllowed } from './columns.js';
-import { isInTerm, timeOfDayOf } from './meetings.js';
 import { assessmentOf, averageOf, GOOD_AVERAGE, hasFewReviews, LIGHT_WORKLOAD } from './ratings.js';
 
-const listOf = (value) => (Array.isArray(value) ? value : [value]);
+export const listOf = (value) => (Array.isArray(value) ? value : [value ?? []].flat());
 
 const isSet = (value) => (Array.isArray(value) ? value.length > 0 : value === 0 || Boolean(value));
 
@@ -53,16 +52,6 @@ export const activeFilters = (query) => FILTER_NAMES.filter((name) => isSet(quer
 export function isQuickFilterOn(query, { name, value }) {
   const [chosen, wanted] = [listOf(query[name]), listOf(value)];
   return chosen.length === wanted.length && wanted.every((item) => chosen.includes(item));
-}
-
-/** Tests whether an offering meets on a chosen weekday at a chosen time of day; undefined if neither is chosen. */
-export function offeringTest(query, bells, termKey) {
-  const [weekdays, times] = [listOf(query.weekday ?? []), listOf(query.timeOfDay ?? [])];
-  if (weekdays.length + times.length === 0) return undefined;
-  const isChosen = (meeting) =>
-    (weekdays.length === 0 || weekdays.includes(meeting.weekday)) &&
-    (times.length === 0 || times.includes(timeOfDayOf(meeting, bells)));
-  return (offering) => (!termKey || isInTerm(offering, termKey)) && offering.meetings.some(isChosen);
 }
 
 /** Narrows the positions by every filter that needs no offering. */

@@ -2,7 +2,7 @@
 import { periodTimes } from '../timetable/bells.js';
 import { sharePeriods } from '../timetable/conflicts.js';
 import { hasPeriods, isInTerm, overlapInTime } from './meetings.js';
-import { compactNameOf } from './text/words.js';
+import { isSameCourse, nameKeyOf } from './sameCourse.js';
 
 const UNKNOWN = { fit: 'unknown' };
 const EVERY_WEEK = -1;
@@ -21,7 +21,10 @@ export function createFitChecker(semester) {
     const times = periodTimes(semester.bells, session);
     byWeekday[session.weekday].push({ session, times, weeks: weekBits(session.weeks) });
   }
-  const taken = new Set([...semester.sessions, ...semester.unscheduled].map(compactNameOf));
+  const entries = [...semester.sessions, ...semester.unscheduled];
+  const held = new Set(entries.map((entry) => entry.electiveId ?? nameKeyOf(entry)));
+  const isTaking = (elective) =>
+    (held.has(elective.id) || held.has(nameKeyOf(elective))) && entries.some((entry) => isSameCourse(elective, entry));
 
   const meetsDuring = (meeting, busy) =>
     (hasPeriods(meeting) ? sharePeriods(meeting, busy.session) : overlapInTime(meeting, busy.times)) &&
@@ -41,9 +44,13 @@ export function createFitChecker(semester) {
     return [...new Set(clashing.map((busy) => busy.session))];
   }
 
-  function findPlace(elective, isWanted) {
+  /**
+   * `{ fit, offering }` for the best of an elective's offerings, or of those that `isWanted`. From best to worst the
+   * fit is 'taking', 'fits', 'unknown' or 'clashes'; only the second and the last come with an offering.
+   */
+  function placeOf(elective, isWanted) {
     // A course that is already in the timetable would otherwise clash with itself.
-    if (taken.has(compactNameOf(elective))) return { fit: 'taking' };
+    if (isTaking(elective)) return { fit: 'taking' };
     let best;
     for (const offering of elective.offerings) {
       if (!isInTerm(offering, semester.termKey) || (isWanted && !isWanted(offering))) continue;
@@ -52,17 +59,6 @@ export function createFitChecker(semester) {
       if (!best || fit === 'unknown') best = fit === 'unknown' ? UNKNOWN : { fit, offering };
     }
     return best ?? UNKNOWN;
-  }
-
-  const places = new WeakMap();
-
-  /**
-   * `{ fit, offering }` for the best of an elective's offerings, or of those that `isWanted`. From best to worst the
-   * fit is 'taking', 'fits', 'unknown' or 'clashes'; only the second and the last come with an offering.
-   */
-  function placeOf(elective, isWanted) {
-    const place = places.get(elective) ?? places.set(elective, findPlace(elective)).get(elective);
-    return !isWanted || (place.offering && isWanted(place.offering)) ? place : findPlace(elective, isWanted);
   }
 
   return { termKey: semester.termKey, placeOf, fitOfOffering, clashesOf };

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '../timetable/limits.js';
 import { ascending, range } from '../timetable/numbers.js';
 import { byStart, lastDayOf, nearestSemester } from '../timetable/semester.js';
 import { isInTerm, periodsOf } from './meetings.js';
-import { compactNameOf } from './text/words.js';
+import { isSameCourse } from './sameCourse.js';
 
 /**
  * The semester that the student is choosing for. Selection often opens before the running term ends, so this is
@@ -57,10 +57,10 @@ export function sessionsFor(elective, offering, semester) {
 }
 
 /** The semester without this course, so that its offerings can be tried against everything else. */
-export function without(semester, elective) {
-  const isOther = (course) => course.electiveId !== elective.id && compactNameOf(course) !== compactNameOf(elective);
-  return { ...semester, sessions: semester.sessions.filter(isOther) };
-}
+export const without = (semester, elective) => ({
+  ...semester,
+  sessions: semester.sessions.filter((session) => !isSameCourse(elective, session)),
+});
 
 /** The week in which to show an offering: one with a clash if it has any, and from this week on if possible. */
 export function tellingWeek(sessions, clashes, thisWeek) {

@@ -1,9 +1,10 @@
 // The one search, filter and ranking function. The backend answers `GET /electives` with it; the app runs it offline.
 import { keepAllowed } from './columns.js';
 import { textIndexOf } from './electiveIndex.js';
-import { activeFilters, keepPassing, offeringTest } from './filters.js';
+import { activeFilters, keepPassing } from './filters.js';
 import { firstByScore, positionsInOrder } from './order.js';
 import { BEST_GUESS, BEST_SCORE, scoreText } from './text/textIndex.js';
+import { offeringTest, splitByTime } from './timeFilters.js';
 
 const IS_MATCH = new Uint8Array(BEST_SCORE + 1).fill(1, 1);
 
@@ -17,27 +18,15 @@ function matchesOf(index, { q, sort = 'recommended' }) {
   return { positions: keepAllowed(positions, scores, IS_MATCH), scores, bestScore };
 }
 
-/** The positions that pass every filter. Under `fits`, those of unknown time are set apart. */
+/** The positions that pass every filter, in groups: under `fits`, those of unknown time may follow the rest. */
 function select(index, query, matches, checker) {
-  const isWanted = offeringTest(query, index.bells, checker?.termKey);
-  const placeAt = (position) => checker?.placeOf(index.listed[position].elective, isWanted);
-  const timeUnknown = [];
-  let positions = keepPassing(index, query, matches.positions);
-  if (isWanted) positions = positions.filter((at) => index.listed[at].elective.offerings.some(isWanted));
-  if (query.fits && checker) {
-    positions = positions.filter((position) => {
-      const { fit } = placeAt(position);
-      if (fit === 'unknown') timeUnknown.push(position);
-      return fit === 'fits' || fit === 'taking';
-    });
-  }
-  const groups = query.includeTimeUnknown ? [positions, timeUnknown] : [positions];
-  const total = groups.reduce((sum, group) => sum + group.length, 0);
-  return { groups, total, placeAt, timeUnknownCount: timeUnknown.length };
+  const { known, unknown } = splitByTime(index, query, keepPassing(index, query, matches.positions), checker);
+  const groups = query.includeTimeUnknown ? [known, unknown] : [known];
+  return { groups, total: groups.reduce((sum, group) => sum + group.length, 0), timeUnknownCount: unknown.length };
 }
 
 /**
- * Gives `{ items: [{ elective, summary, fit, offering }], total, timeUnknownCount }` for one page.
+ * Gives `{ items: [{ elective, summary, isGuess, fit, offering }], total, timeUnknownCount }` for one page.
  *
  * `query` holds any of `q`, `sort` (one of SORTS), the thresholds `minGrading`, `minOverall` and `maxWorkload`, the
  * switch `enoughReviews`, and `assessment`, `credit`, `department`, `category`, `weekday` and `timeOfDay`, each one
@@ -46,27 +35,38 @@ function select(index, query, matches, checker) {
  */
 export function searchElectives(index, query, { offset = 0, limit = 20, checker } = {}) {
   const matches = matchesOf(index, query);
-  const { groups, total, placeAt, timeUnknownCount } = select(index, query, matches, checker);
+  const { groups, total, timeUnknownCount } = select(index, query, matches, checker);
   const { scores, bestScore } = matches;
   const firstOf = (group, count) => (scores ? firstByScore(group, scores, bestScore, count) : group.slice(0, count));
   const first = groups.reduce((found, group) => [...found, ...firstOf(group, offset + limit - found.length)], []);
+  const isWanted = offeringTest(query, index.bells, checker?.termKey);
   const items = first.slice(offset).map((position) => {
     const { elective, summary } = index.listed[position];
-    return { elective, summary, ...placeAt(position) };
+    return { elective, summary, isGuess: scores?.[position] <= BEST_GUESS, ...checker?.placeOf(elective, isWanted) };
   });
   return { items, total, timeUnknownCount };
 }
 
 /**
- * For a query with no results: `filters` lists `{ name, total }` for each filter whose removal alone brings some
- * back, most first, and `unfiltered` counts what the text matches with no filter at all.
+ * For a query with no results: `ways` lists `{ names, total }` for each filter whose removal alone brings some back,
+ * most first, or else for one set that must go together. `unfiltered` counts what the text matches with no filter.
  */
 export function waysToLoosen(index, query, { checker } = {}) {
   const matches = matchesOf(index, query);
-  const totalOf = (loosened) => select(index, loosened, matches, checker).total;
-  const filters = activeFilters(query)
-    .map((name) => ({ name, total: totalOf({ ...query, [name]: undefined }) }))
-    .filter(({ total }) => total > 0)
-    .sort((a, b) => b.total - a.total);
-  return { filters, unfiltered: totalOf({}) };
+  const active = activeFilters(query);
+  function dropping(names) {
+    const loosened = { ...query, ...Object.fromEntries(names.map((name) => [name, undefined])) };
+    return { names, total: select(index, loosened, matches, checker).total };
+  }
+  function fewestDropped(way, name) {
+    const stricter = dropping(way.names.filter((other) => other !== name));
+    return stricter.total > 0 ? stricter : way;
+  }
+
+  const all = dropping(active);
+  if (all.total === 0) return { ways: [], unfiltered: 0 };
+  const single = active.map((name) => dropping([name])).filter(({ total }) => total > 0);
+  // From the last filter back, so that fitting the timetable is given up only if it must be.
+  const ways = single.length > 0 ? single : [active.reduceRight(fewestDropped, all)];
+  return { ways: ways.sort((a, b) => b.total - a.total), unfiltered: all.total };
 }

@@ -1,38 +1,37 @@
 import { byStart, lastDayOf } from '../timetable/semester.js';
-import { compactNameOf, wordsOf } from './text/words.js';
+import { evidenceFor, nameKeyOf } from './sameCourse.js';
 
-function isTaughtBy(elective, teacher) {
-  const names = wordsOf(teacher ?? '').filter((name) => name.length > 1);
-  return elective.offerings.some((offering) => wordsOf(offering.teacher).some((name) => names.includes(name)));
+/** Of the electives that share an entry's name, the one most likely to be it. Teachers change, so none is ruled out. */
+function likeliest(electives, entry) {
+  const likelihood = (elective) => 2 * evidenceFor(elective, entry) + !elective.archived;
+  return [...electives].sort((a, b) => likelihood(b) - likelihood(a))[0];
 }
 
-/** Of the electives that share a course's name, the one most likely to be it. */
-function likeliest(rows, course) {
-  const likelihood = ({ elective }) => 2 * isTaughtBy(elective, course.teacher) + !elective.archived;
-  return [...rows].sort((a, b) => likelihood(b) - likelihood(a))[0];
+/** The latest entry of each course in the semesters that have begun. */
+function entriesSoFar(semesters, today) {
+  const latest = new Map();
+  for (const semester of byStart(semesters).reverse()) {
+    if (semester.startMonday > today) continue;
+    for (const entry of [...semester.sessions, ...semester.unscheduled]) {
+      // One just added from the catalogue is a plan, not yet an experience.
+      if (entry.electiveId && today <= lastDayOf(semester)) continue;
+      if (!latest.has(nameKeyOf(entry))) latest.set(nameKeyOf(entry), { entry, semester, namesakes: [] });
+    }
+  }
+  return latest;
 }
 
 /**
  * The catalogue's courses, archived ones too, that appear in semesters which have begun, as
  * `{ elective, semester, teacher }`, latest semester first. A course taken twice is listed once.
  */
-export function coursesTaken(index, semesters, today) {
-  const courses = new Map();
-  for (const semester of byStart(semesters).reverse()) {
-    if (semester.startMonday > today) continue;
-    for (const course of [...semester.sessions, ...semester.unscheduled]) {
-      // One just added from the catalogue is a plan, not yet an experience.
-      if (course.electiveId && today <= lastDayOf(semester)) continue;
-      if (!courses.has(compactNameOf(course))) courses.set(compactNameOf(course), { course, semester, rows: [] });
-    }
+export function coursesTaken({ rowsById }, semesters, today) {
+  const entries = entriesSoFar(semesters, today);
+  if (entries.size > 0) rowsById.forEach(({ elective }) => entries.get(nameKeyOf(elective))?.namesakes.push(elective));
+  const taken = new Map();
+  for (const { entry, semester, namesakes } of entries.values()) {
+    const elective = rowsById.get(entry.electiveId)?.elective ?? likeliest(namesakes, entry);
+    if (elective && !taken.has(elective)) taken.set(elective, { elective, semester, teacher: entry.teacher });
   }
-  if (courses.size === 0) return [];
-  for (const row of index.rowsById.values()) courses.get(compactNameOf(row.elective))?.rows.push(row);
-  return [...courses.values()]
-    .filter(({ rows }) => rows.length > 0)
-    .map(({ course, semester, rows }) => ({
-      elective: likeliest(rows, course).elective,
-      semester,
-      teacher: course.teacher,
-    }));
+  return [...taken.values()];
 }

@@ -12,7 +12,14 @@ export async function readLarge(name) {
 export async function writeLarge(name, value) {
   const [draft, file] = [fileNamed(`${name}.draft`), fileNamed(name)];
   draft.create({ overwrite: true });
-  draft.write(JSON.stringify(value));
+  try {
+    draft.write(JSON.stringify(value));
+  } catch (error) {
+    // Half a draft would hold the last free space, which the student's own data needs more.
+    draft.delete();
+    throw error;
+  }
+  // Neither platform moves a file onto another.
   if (file.exists) file.delete();
   draft.move(file);
 }

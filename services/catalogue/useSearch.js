@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { textIndexOf } from '@/domain/electives/electiveIndex';
+import { prepareText } from '@/domain/electives/electiveIndex';
 import { searchElectives, waysToLoosen } from '@/domain/electives/search';
 import { useChoices } from './choices';
 import { useCatalogue } from './useCatalogue';
@@ -21,10 +21,14 @@ export function useSearch(q) {
   const [lengthened, setLengthened] = useState(null);
   const limit = lengthened?.query === query ? lengthened.limit : FIRST_PAGE;
 
-  // The words are indexed after the list has been drawn and before the first keystroke needs them.
+  // The words are indexed between frames, after the list has been drawn and before the first keystroke needs them.
   const index = catalogue?.index;
   useEffect(() => {
-    const timer = setTimeout(() => index && textIndexOf(index), WARM_UP_DELAY_MS);
+    let timer =
+      index &&
+      setTimeout(function step() {
+        if (!prepareText(index)) timer = setTimeout(step);
+      }, WARM_UP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [index]);
 

@@ -10,7 +10,7 @@ import { campusWith, importElectives, ok, reviewedBy, write } from './support.js
 test('the catalogue keeps its ETag through reviews and across servers, and loses it on an edit', async (t) => {
   const { api, id } = await campusWith(t, [{ name: '音乐鉴赏' }, { archived: true }]);
   const { body, headers } = await api.get('/catalogue');
-  assert.equal(body.items[0].searchKeys.name, 'YinYueJianShang');
+  assert.equal(body.items[0].searchKeys.name, 'YinYueJianShang YinLeJianShang');
   assert.deepEqual(
     body.items.map(({ archived, entered }) => [archived, entered]),
     [

@@ -99,13 +99,18 @@ test('a threshold lets through exactly the average that it names', () => {
 
 test('an empty result names the filters that would each bring courses back', () => {
   assert.deepEqual(waysToLoosen(index, { minGrading: 4, assessment: 'exam', credit: 2 }), {
-    filters: [
-      { name: 'assessment', total: 2 },
-      { name: 'minGrading', total: 1 },
+    ways: [
+      { names: ['assessment'], total: 2 },
+      { names: ['minGrading'], total: 1 },
     ],
     unfiltered: 4,
   });
-  assert.deepEqual(waysToLoosen(index, { q: 'zzz', credit: 2 }), { filters: [], unfiltered: 0 });
+  assert.deepEqual(waysToLoosen(index, { q: 'zzz', credit: 2 }), { ways: [], unfiltered: 0 });
+});
+
+test('where no one filter is enough, an empty result names those that must go together', () => {
+  const { ways } = waysToLoosen(index, { q: 'logic', minGrading: 4, minOverall: 4, assessment: 'paper' });
+  assert.deepEqual(ways, [{ names: ['minGrading', 'assessment'], total: 1 }]);
 });
 
 test('the filter choices come from the catalogue', () => {

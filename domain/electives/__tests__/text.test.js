@@ -32,6 +32,14 @@ const FINDS = {
   'an abbreviation, the usual reading first': ['高数', ['高等数学Ⅱ', '高级数理经济学']],
   'an abbreviation in pinyin': ['gaoshu', ['高等数学Ⅱ', '高级数理经济学']],
   'a Roman numeral typed in letters': ['高等数学II', ['高等数学Ⅱ']],
+  'a Roman numeral typed as a digit': ['高数2', ['高等数学Ⅱ']],
+  'a Roman numeral typed as a character': ['高等数学二', ['高等数学Ⅱ']],
+  'a teacher and a course with no space between': ['李娜音乐', ['音乐鉴赏']],
+  'a teacher as one addresses them': ['曾老师', ['音乐鉴赏']],
+  'a name with one wrong character': ['音乐欣赏', ['音乐鉴赏']],
+  'pinyin with one typo': ['yingyuejian', ['音乐鉴赏']],
+  'the start of a code': ['psyc 2', ['Social Psychology']],
+  'nothing for a part that a course lacks': ['高等数学1', []],
   'the other name': ['mathem', ['高等数学Ⅱ']],
   'a code in full width': ['ＡＲＴ１０１', ['音乐鉴赏']],
   'a code without its space': ['psyc201', ['Social Psychology']],
@@ -69,6 +77,22 @@ test('finds a long word through every single typo', () => {
 test('real pinyin comes before a chance mixture of initials', () => {
   const courses = indexOf([course('社会学', { summary: rated(30, 5) }), course('高等数学')]);
   assert.deepEqual(namesFound(courses, { q: 'shuxue' }), ['高等数学', '社会学']);
+});
+
+test('a character with two readings is found by either', () => {
+  const courses = indexOf([course('室内乐演奏', { teacher: '解明' })]);
+  for (const q of ['shineiyue', 'snyyz', 'xieming', 'jieming']) assert.equal(namesFound(courses, { q }).length, 1, q);
+});
+
+test('what was searched before never changes an answer', () => {
+  const courses = index.listed.map((row) => ({ ...row.elective, summary: row.summary }));
+  const typed = fc.constantFrom(...Object.values(FINDS).map(([q]) => q));
+  const holds = (q, length) => {
+    for (let i = 1; i < length; i++) namesFound(index, { q: q.slice(0, i) });
+    const query = { q: q.slice(0, length) };
+    assert.deepEqual(namesFound(index, query), namesFound(indexOf(courses), query));
+  };
+  fc.assert(fc.property(typed, fc.integer({ min: 1, max: 12 }), holds), { seed: 5, numRuns: 200 });
 });
 
 test('a blank text lists everything but the archived', () => {

@@ -42,6 +42,22 @@ test('a course already in the timetable does not clash with itself', () => {
   assert.equal(checker.placeOf(offered('ＣＡＬＣＵＬＵＳ', clashing)).fit, 'taking');
 });
 
+test('a namesake is not taken for the course in the timetable', () => {
+  const taught = (id, teacher, meetings) => course('Thesis Ⅱ', { id, offerings: [offering(meetings, { teacher })] });
+  const namesakes = [
+    taught('same teacher', '李娜,王芳', free.meetings),
+    taught('same time', '赵磊', [meeting(1, 3, 4)]),
+    taught('other', '赵磊', free.meetings),
+  ];
+  function fitsBeside(entry) {
+    const { placeOf } = createFitChecker(semester([{ ...meeting(1, 3, 4), ...entry }]));
+    return namesakes.map((elective) => placeOf(elective).fit);
+  }
+  assert.deepEqual(fitsBeside({ name: 'Thesis (二)', teacher: '王芳' }), ['taking', 'taking', 'fits']);
+  assert.deepEqual(fitsBeside({ name: 'Thesis Ⅱ', electiveId: 'other' }), ['fits', 'clashes', 'taking']);
+  assert.deepEqual(fitsBeside({ name: 'Renamed', electiveId: 'other' }), ['fits', 'clashes', 'taking']);
+});
+
 test('an offering clashes exactly when the timetable would flag it after adding', () => {
   const weeks = fc.array(fc.integer({ min: 1, max: 25 }), { minLength: 1 }).map(ascending);
   const meetings = fc
@@ -67,6 +83,8 @@ test('the offering that fits must be the one on the chosen weekday', () => {
   const index = indexOf([offered('Film', clashing, free)]);
   assert.deepEqual(namesFound(index, { fits: true, weekday: 1 }, { checker }), []);
   assert.deepEqual(namesFound(index, { fits: true, weekday: 2 }, { checker }), ['Film']);
+  const busier = createFitChecker(semester(free.meetings));
+  assert.deepEqual(namesFound(index, { fits: true, weekday: 2 }, { checker: busier }), []);
 });
 
 test('an offering becomes sessions, or says why it cannot', () => {

@@ -1,4 +1,5 @@
 // How closely one typed word matches one catalogue word.
+import { isHan } from './words.js';
 
 export const NONE = 0;
 /** A typo or an abbreviation: what the student probably meant. */
@@ -8,14 +9,16 @@ const INSIDE = 3;
 const START = 4;
 const WHOLE = 5;
 
+/** The fewest letters worth finding in the middle of a word: "art" may be, "ar" is not. */
+const MIN_INSIDE = 3;
+
 const CAPITAL_OFFSET = 32;
 const LOWER_A = 97;
 const [U, V] = [117, 118];
 
-/** `minInside` is the shortest text worth finding in the middle of a word: "art" may be, "ar" is not. */
-export function literalCloseness(typed, word, minInside) {
+export function literalCloseness(typed, word) {
   if (word.startsWith(typed)) return word.length === typed.length ? WHOLE : START;
-  return typed.length >= minInside && word.includes(typed) ? INSIDE : NONE;
+  return (typed.length >= MIN_INSIDE || isHan(typed)) && word.includes(typed) ? INSIDE : NONE;
 }
 
 /** A guess if `word` starts with `typed`, given one wrong, missing, extra or swapped letter. */
@@ -34,6 +37,16 @@ export function typoCloseness(typed, word) {
   const resumes = (typedSkip, wordSkip) => word.startsWith(typed.slice(at + typedSkip), at + wordSkip);
   const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
   return resumes(1, 1) || resumes(0, 1) || resumes(1, 0) || (swapped && resumes(2, 2)) ? GUESS : NONE;
+}
+
+/** A guess if `word` holds `typed` but for one character, as 心理学 does 心里学. */
+export function wrongCharacterCloseness(typed, word) {
+  for (let start = 0; start + typed.length <= word.length; start++) {
+    let wrong = 0;
+    for (let at = 0; at < typed.length && wrong < 2; at++) if (typed[at] !== word[start + at]) wrong++;
+    if (wrong < 2) return GUESS;
+  }
+  return NONE;
 }
 
 /**
