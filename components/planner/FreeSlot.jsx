@@ -9,7 +9,7 @@ import { dropIndex, reorderSlot } from '@/domain/planner/reorder';
 import { lengthOf } from '@/domain/planner/spans';
 import { clockTimeOf } from '@/domain/time/clock';
 import { formatDuration, joinFacts } from '@/helpers/format';
-import { saveItems, useTasks } from '@/services/planner/planStore';
+import { saveItems, usePlan } from '@/services/planner/planStore';
 import { PlanItemCard } from './PlanItemCard';
 import { SlotItem } from './SlotItem';
 
@@ -18,7 +18,6 @@ export function FreeSlot({ slot, onAdd, onOpen }) {
   const { t } = useTranslation();
   const { space } = useTheme();
   const styles = useStyles();
-  const tasks = useTasks();
   const heights = useRef({});
   const { items } = slot;
   const hours = `${clockTimeOf(slot.from)}–${clockTimeOf(slot.to)}`;
@@ -26,12 +25,15 @@ export function FreeSlot({ slot, onAdd, onOpen }) {
 
   function move(from, to) {
     if (from === to) return;
-    const result = reorderSlot(slot, from, to, tasks);
+    const result = reorderSlot(slot, from, to, usePlan.getState().tasks);
     if (result.refusal) toast.error(t(`planner.refusal.${result.refusal}`));
     else saveItems(result.items);
   }
 
-  const rowHeights = () => items.map(({ id }) => heights.current[id] + space.sm);
+  // Unlike its id, an item's rank among the ids lets the next day reuse its view, and it too survives a reordering.
+  const ids = items.map(({ id }) => id).sort();
+  const keyOf = ({ id }) => ids.indexOf(id);
+  const rowHeights = () => items.map((item) => heights.current[keyOf(item)] + space.sm);
 
   return (
     <Column gap="sm" role="group" aria-label={title} style={[styles.slot, items.length > 0 && styles.filled]}>
@@ -45,12 +47,12 @@ export function FreeSlot({ slot, onAdd, onOpen }) {
       {items.length > 1 &&
         items.map((item, index) => (
           <SlotItem
-            key={item.id}
+            key={keyOf(item)}
             item={item}
             isFirst={index === 0}
             isLast={index === items.length - 1}
             onOpen={onOpen}
-            onLayout={({ nativeEvent }) => (heights.current[item.id] = nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => (heights.current[keyOf(item)] = nativeEvent.layout.height)}
             onDrop={(distance) => move(index, dropIndex(rowHeights(), index, distance))}
             onStep={(step) => move(index, index + step)}
           />

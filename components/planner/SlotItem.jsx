@@ -14,8 +14,9 @@ import { useDrag } from './useDrag';
 export function SlotItem({ item, isFirst, isLast, onOpen, onDrop, onStep, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [showsSteps, setShowsSteps] = useState(false);
-  const drag = useDrag({ onDrop: (_dx, dy) => onDrop(dy), onTap: () => setShowsSteps(!showsSteps) });
+  const [tappedId, setTappedId] = useState(null);
+  const showsSteps = tappedId === item.id;
+  const drag = useDrag({ onDrop: (_dx, dy) => onDrop(dy), onTap: () => setTappedId(showsSteps ? null : item.id) });
   const step = { kind: 'soft', compact: true };
   const grip = (
     <GestureDetector gesture={drag.gesture}>

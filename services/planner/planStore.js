@@ -10,8 +10,6 @@ export const usePlan = createStore({ name: 'planner', initial: EMPTY_PLAN, schem
 
 export const usePlanItems = () => usePlan((plan) => plan.items);
 
-export const useTasks = () => usePlan((plan) => plan.tasks);
-
 /** All that decides which time is free, as it stands now. */
 export const getSchedule = () => ({ calendar: getCalendar(), items: usePlan.getState().items, now: getNow() });
 
