@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { campusPortal, typedPortal } from '@/portal/webview/hosts';
 import { backendUrl } from '@/services/campus/backendUrl';
 import { useCampus } from '@/services/campus/campusStore';
-import { askAddressAgain, saveTypedAddress, usePortalStore } from '@/services/portal/portalStore';
+import { askAddressAgain, changeAddress, saveTypedAddress, usePortalStore } from '@/services/portal/portalStore';
 import { AddressPrompt } from './AddressPrompt';
 import { PortalVisit } from './PortalVisit';
 
@@ -33,7 +33,7 @@ export function PortalSignIn({ byHand, onByHand, onRead, onFail }) {
       onRead={onRead}
       onFail={fail}
       onRestart={() => setAttempt(attempt + 1)}
-      onChangeAddress={campus.portal ? undefined : askAddressAgain}
+      onChangeAddress={campus.portal ? undefined : changeAddress}
     />
   );
 }

@@ -21,5 +21,9 @@ export const saveTypedAddress = (url) =>
 
 export const askAddressAgain = () => usePortalStore.setState({ asksAgain: true });
 
+/** Also the way to take back a host that was trusted by mistake. */
+export const changeAddress = () =>
+  usePortalStore.setState(({ typed }) => ({ asksAgain: true, typed: { ...typed, hosts: [] } }));
+
 export const rememberHost = (host) =>
   usePortalStore.setState(({ typed }) => ({ typed: { ...typed, hosts: [...typed.hosts, host] } }));

@@ -235,6 +235,7 @@ test.each([
   ['iOS', 'onLoadingError', { code: -1202, description: '此服务器的证书无效' }, 'certificate'],
   ['Android', 'onLoadingError', { code: 3, description: 'SSL error: Hostname mismatch' }, 'certificate'],
   ['Android, after a redirect', 'onLoadSubResourceError', { url: 'https://cas.example.edu/' }, 'certificate'],
+  ['Android’s renderer gone', 'onRenderProcessGone', { didCrash: true }, 'crashed'],
   ['no network', 'onLoadingError', { code: -2, description: 'net::ERR_NAME_NOT_RESOLVED' }, 'unreachable'],
 ])('a page that cannot load ends the visit with its cause: %s', async (_case, name, details, cause) => {
   await open();
@@ -319,4 +320,14 @@ test('a typed address is asked for once, and again after it fails', async () => 
   await typeAddress('jw.example.edu');
   await screen.findByTestId('web-view');
   expect(webView().source.uri).toBe('https://jw.example.edu/');
+});
+
+test('changing the address takes back the hosts that were trusted', async () => {
+  usePortalStore.setState({ typed: { url: PORTAL.url, hosts: ['mistake.test'] } });
+  await open(null);
+  expect(mayLoad('https://mistake.test/')).toBe(true);
+  press('Change the portal’s address');
+  await typeAddress(PORTAL.url);
+  await screen.findByTestId('web-view');
+  expect(mayLoad('https://mistake.test/')).toBe(false);
 });
