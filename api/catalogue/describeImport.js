@@ -1,4 +1,7 @@
 // An import's report, as the command line prints it.
+import { WORDING } from '../../domain/catalogue/timeColumns.js';
+import { formatRun, summariseWeeks } from '../../domain/timetable/numbers.js';
+
 const MAX_LISTED = 20;
 const LONGEST_VALUE = 60;
 
@@ -14,6 +17,22 @@ const describeChange = ({ field, from, to, term, added, removed }) =>
 
 const describeCourse = ({ code, name, changes }) =>
   `${code} ${name}${changes ? `: ${changes.map(describeChange).join('; ')}` : ''}`;
+
+function describeMeeting({ weekday, startPeriod, endPeriod, start, end, weeks }) {
+  const time = start ? `${start}-${end}` : `periods ${formatRun(startPeriod, endPeriod)}`;
+  const { text, parity = '' } = summariseWeeks(weeks);
+  return `${WORDING.en.days[weekday - 1]} ${time} ${text && `weeks ${text} ${parity}`}`.trim();
+}
+
+function describeAdded({ code, name, credit, creditMax, offeringCount, offering }) {
+  const facts = [
+    credit !== null && `credit ${formatRun(credit, creditMax ?? credit)}`,
+    offeringCount > 0 && counted(offeringCount, 'offering'),
+    offering?.teacher,
+    offering?.meetings.map(describeMeeting).join('; '),
+  ];
+  return [`${code} ${name}`, ...facts].filter(Boolean).join(' | ');
+}
 
 const describeNote = ({ sheet, row, sentence, value }) =>
   `${sheet ? `${quoted(sheet)} ` : ''}row ${row}: ${sentence}${value ? `: ${quoted(value)}` : ''}`;
@@ -41,7 +60,7 @@ export function describeOutcome({ lists, rowCount, wantedRowCount, courseCount, 
   const rows = `${wantedRowCount < rowCount ? `${wantedRowCount} of ` : ''}${counted(rowCount, 'row')}`;
   const totals = ['added', 'changed', 'unchanged', 'archived'].map((name) => `${lists[name].length} ${name}`);
   return [
-    ...section('Added', lists.added, describeCourse),
+    ...section('Added', lists.added, describeAdded),
     ...section('Changed', lists.changed, describeCourse),
     ...section('Not changed, because an administrator entered it', lists.kept, describeCourse),
     ...section('Archived', lists.archived, describeCourse),

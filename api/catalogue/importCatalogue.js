@@ -1,28 +1,7 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import { readingOptions } from '../../domain/catalogue/importOptions.js';
 import { ImportRefused } from '../../domain/catalogue/ImportRefused.js';
-import { MAX_READING_SECONDS } from '../../domain/catalogue/limits.js';
 import { say } from '../../domain/schemas/validate.js';
 import { changeCatalogue, readElectives } from '../electives/store.js';
 import { planImport } from './planImport.js';
-
-/** A large file takes seconds to read, so a thread does it while the server goes on answering students. */
-export async function readCatalogueFile(bytes, options) {
-  const workerData = { bytes, options: readingOptions(options) };
-  const thread = new Worker(new URL('./readingThread.js', import.meta.url), { workerData });
-  const signal = AbortSignal.timeout(MAX_READING_SECONDS * 1000);
-  try {
-    const [{ read, refusal }] = await once(thread, 'message', { signal });
-    if (refusal) throw new ImportRefused(...refusal);
-    return read;
-  } catch (error) {
-    if (!signal.aborted) throw error;
-    throw new ImportRefused(say('Reading the file took longer than the limit'), `${MAX_READING_SECONDS} s`);
-  } finally {
-    thread.terminate();
-  }
-}
 
 function reportOf({ courses, refused, offeringFields, warnings, ...reading }, lists) {
   const terms = new Set(courses.flatMap(({ offerings }) => offerings.map(({ term }) => term)));

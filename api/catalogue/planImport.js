@@ -5,6 +5,12 @@ import { mergeCourse } from './mergeCourse.js';
 
 const labelOf = ({ code, name }) => ({ code, name });
 
+/** Enough of a new course to see whether the file was read rightly. */
+function sampleOf({ code, name, credit = null, creditMax = null, offerings }) {
+  const offering = offerings.find(({ timeText }) => timeText) ?? offerings[0] ?? null;
+  return { code, name, credit, creditMax, offeringCount: offerings.length, offering };
+}
+
 /** A code that has lost its leading zeros or its space must not part a course from its reviews. */
 const looseKey = ({ code, name }) => `${codeKey(code).replace(/^0+| /g, '')} ${name}`;
 
@@ -38,7 +44,7 @@ export function planImport(stored, { courses, offeringFields, refused }, { archi
 
   courses.forEach((course, index) => {
     if (!matches[index]) {
-      if (save(course, course)) lists.added.push({ ...labelOf(course), offeringCount: course.offerings.length });
+      if (save(course, course)) lists.added.push(sampleOf(course));
       return;
     }
     const { elective, changes, kept } = mergeCourse(matches[index], course, offeringFields);

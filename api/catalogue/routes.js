@@ -4,7 +4,8 @@ import { ImportRefused } from '../../domain/catalogue/ImportRefused.js';
 import { bytesIn, MAX_FILE_MEGABYTES } from '../../domain/catalogue/limits.js';
 import { text } from '../../domain/schemas/fields.js';
 import { ApiError } from '../http/errors.js';
-import { applyImport, previewImport, readCatalogueFile } from './importCatalogue.js';
+import { applyImport, previewImport } from './importCatalogue.js';
+import { readCatalogueFile } from './readCatalogueFile.js';
 
 const MAX_LISTED = 200;
 

@@ -2,7 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { checkFileSize } from '../../domain/catalogue/ImportRefused.js';
 import { describeOutcome, describeReading, describeRefusals } from '../catalogue/describeImport.js';
-import { applyImport, checkImportable, previewImport, readCatalogueFile } from '../catalogue/importCatalogue.js';
+import { applyImport, checkImportable, previewImport } from '../catalogue/importCatalogue.js';
+import { readCatalogueFile } from '../catalogue/readCatalogueFile.js';
 import { withDatabase } from './withDatabase.js';
 
 const print = (lines) => console.log(lines.join('\n'));

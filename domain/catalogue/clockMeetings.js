@@ -2,6 +2,7 @@
 import { scanTimes } from '../notation/meetings.js';
 import { halfWidth } from '../notation/spelling.js';
 import { clockTimeOf } from '../time/clock.js';
+import { pickWeeks } from './parity.js';
 import { readWeekdays } from './weekdays.js';
 
 const CLOCK = '(\\d{1,2})(?:[:.]?([0-5]\\d)(?::\\d\\d)?)? ?(?:([ap])(?:\\.?m\\.?)?(?![a-z]))?';
@@ -39,7 +40,9 @@ function daysBeside(words, take) {
 }
 
 function meetingsOfLine(line, is24Hour) {
-  const weeks = scanTimes(line).find((time) => time.weeks)?.weeks ?? [];
+  const times = scanTimes(line);
+  const otherWords = times.flatMap(({ before = '', after }) => [before, after]).join(' ');
+  const weeks = pickWeeks(times.find((time) => time.weeks)?.weeks, times.length > 0 ? otherWords : line);
   const ranges = [...line.matchAll(CLOCK_RANGE)].filter((range) => readRange(range, is24Hour));
   const gaps = [...ranges, { index: line.length }].map(({ index }, at) =>
     wordsOf(line.slice(at && ranges[at - 1].index + ranges[at - 1][0].length, index)),
@@ -49,11 +52,15 @@ function meetingsOfLine(line, is24Hour) {
     const before = daysBeside(gaps[at], (words, count) => words.slice(-count));
     if (before.length > 0) days = before;
     else if (ranges.length === 1) days = daysBeside(gaps[1], (words, count) => words.slice(0, count));
+    if (days.length === 0 || !weeks) return null;
     return days.map((weekday) => ({ weekday, ...readRange(range, is24Hour), weeks }));
   });
 }
 
-export const readClockMeetings = (text, is24Hour) =>
-  halfWidth(text)
+/** Empty if a range has no day or unknown weeks, since part of a schedule would pass for all of it. */
+export function readClockMeetings(text, is24Hour) {
+  const meetings = halfWidth(text)
     .split(/[;\n]/)
     .flatMap((line) => meetingsOfLine(line, is24Hour));
+  return meetings.includes(null) ? [] : meetings;
+}

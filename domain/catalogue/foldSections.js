@@ -36,14 +36,16 @@ function offeringsOf(rows) {
 }
 
 function foldCourse(rows) {
-  const stated = COURSE_FIELDS.map((field) => [field, commonest(rows.map(({ course }) => course[field]))]);
+  // A lab or tutorial of no credit goes with a section that has the course's, and that one describes the course.
+  const credited = rows.filter(({ course }) => course.credit?.highest > 0);
+  const leading = credited.length > 0 ? credited : rows;
+  const valueOf = (field, sections) => commonest(sections.map(({ course }) => course[field]));
+  const stated = COURSE_FIELDS.map((field) => [field, valueOf(field, leading) ?? valueOf(field, rows)]);
   const course = Object.fromEntries(stated.filter(([, value]) => value));
-  const credits = rows.map((row) => row.course.credit).filter(Boolean);
+  const credits = leading.map((row) => row.course.credit).filter(Boolean);
   if (credits.length > 0) {
     const highest = Math.max(...credits.map((credit) => credit.highest));
-    // A lab or tutorial section of no credit goes with a section that has the course's.
-    const counted = credits.filter((credit) => credit.highest > 0 || highest === 0);
-    course.credit = Math.min(...counted.map(({ lowest }) => lowest));
+    course.credit = Math.min(...credits.map(({ lowest }) => lowest));
     course.creditMax = highest > course.credit ? highest : null;
   }
   const otherName = rows.find((row) => row.course.name !== course.name);

@@ -52,7 +52,7 @@ const PART_HEADINGS = {
   lastWeek: '结束周 终止周 endweek',
   parity: '单双周 dsz',
   // These say which course a row is when the file has nothing better.
-  looseCode: 'course 课程 课程序号 编号 id',
+  looseCode: 'subjectcode course 课程 课程序号 编号 id',
 };
 
 // For a heading that is in neither list, its telling words.

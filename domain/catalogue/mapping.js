@@ -12,10 +12,10 @@ const WORKING_DAYS = 5;
 
 function mostly(rows, index, holds) {
   const cells = rows.map((row) => row.cells[index]).filter(Boolean);
-  return cells.filter(holds).length > cells.length * 0.8;
+  return cells.filter(holds).length > cells.length * 0.7;
 }
 
-const like = (pattern) => (cell) => pattern.test(cell);
+const like = (pattern) => (cell) => pattern.test(cell.normalize('NFKC'));
 
 // Where no heading names these, their cells still give them away.
 const TELLTALES = {
@@ -23,8 +23,10 @@ const TELLTALES = {
   weekday: (cell) => /^(星期|周).$|^[a-z]{3,6}day$/i.test(cell) && readWeekdays(cell).length === 1,
   weeks: like(/^第?\d{1,2}-[\d,-]{1,40}周/),
 };
-const FACULTY = /faculty|school|arts|science|engineering|studies|business|law|medicine/i;
 const NOT_A_CLASS = /考|exam|final|office/i;
+
+const SUBJECT_CODE = /^[A-Z][A-Z\d&/_ -]{0,9}$/;
+const SUBJECT = /^\p{Script=Latin}.{0,39}$/u;
 
 /** A course number such as 101 names a course only together with its subject. */
 function findCode(find, rows) {
@@ -32,8 +34,10 @@ function findCode(find, rows) {
   const [code, subject] = [find('code'), find('subject')];
   if (code !== undefined && !isCourseNumber(code)) return [code];
   const number = [find('number'), code].find((index) => index !== undefined && isCourseNumber(index));
-  if (number !== undefined && subject !== undefined && mostly(rows, subject, like(/^[A-Z][A-Z\d&/_ -]{0,9}$/))) {
-    return [subject, number];
+  if (number !== undefined && subject !== undefined) {
+    const countOf = (...indexes) => new Set(rows.map(({ cells }) => indexes.map((at) => cells[at]).join())).size;
+    const needsSubject = number !== code || countOf(subject, number) > countOf(number);
+    if (mostly(rows, subject, like(needsSubject ? SUBJECT : SUBJECT_CODE))) return [subject, number];
   }
   if (code !== undefined) return [code];
   if (mostly(rows, find('name'), splitCodeAndName)) return [find('name')];
@@ -43,6 +47,7 @@ function findCode(find, rows) {
 /** A file can repeat a column for each meeting: 上课时间1, 上课时间2. */
 const unnumbered = (heading) => heading?.replace(/(?<=\S)[ #.]{0,2}\d{1,3}$/, '');
 
+const FACULTY = /faculty|school|arts|science|engineering|studies|business|law|medicine/i;
 const MOST_FACULTIES = 30;
 
 /** Some headings mean one thing here and another there. Their cells, and the other columns, decide. */
@@ -57,12 +62,13 @@ function settleDoubts(single, find, { columns, rows }) {
   const hasPeriodRanges = mostly(rows, single.section, like(/^(\d{1,2}-\d{1,2};?)+$/));
   if (single.periods === undefined && single.weekday !== undefined && hasPeriodRanges) move('section', 'periods');
   // 节数 is the periods themselves, unless another column says where they start.
-  if (single.periods === single.periodCount)
+  if (single.periods === single.periodCount) {
     single[find('firstPeriod') === undefined ? 'periodCount' : 'periods'] = undefined;
+  }
   if (find('lastPeriod') !== undefined) single.periodCount = undefined;
   // xq is a term only beside a year. Elsewhere it is a campus or a weekday.
-  if (find('year') !== undefined && mostly(rows, find('termNumber'), like(/^[1-3]$/)))
-    single.term ??= find('termNumber');
+  const termNumber = find('termNumber');
+  if (find('year') !== undefined && mostly(rows, termNumber, like(/^[1-3]$/))) single.term ??= termNumber;
 }
 
 export function recognise({ columns, rows }) {
@@ -75,6 +81,7 @@ export function recognise({ columns, rows }) {
     single[field] ??= [...columns.keys()].find((index) => isFree(index) && mostly(sample, index, isTelltale));
   }
   const wholeOrParts = (field, ...parts) => (single[field] === undefined ? parts.map(find) : [single[field]]);
+  const isDate = (index) => mostly(sample, index, like(/^\d{1,4}([-/.])\d\d?\1\d{1,4}$/));
   const days = [...columns.keys()].filter((index) => readWeekdays(columns[index]).length === 1);
   return {
     ...Object.fromEntries(Object.entries(single).map(([field, index]) => [field, [index]])),
@@ -83,6 +90,8 @@ export function recognise({ columns, rows }) {
     // An export from a web page can hold the caption of a link in place of the section's number.
     section: mostly(sample, single.section, like(/\w/)) ? [single.section] : [],
     location: [find('building'), single.location],
+    start: isDate(single.start) ? [] : [single.start],
+    end: isDate(single.end) ? [] : [single.end],
     time: [...columns.keys()].filter((index) => unnumbered(columns[index]) === unnumbered(columns[single.time])),
     periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
     weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],

@@ -2,28 +2,36 @@
 import { scanTimes } from '../notation/meetings.js';
 import { periodRuns } from '../notation/periods.js';
 import { halfWidth } from '../notation/spelling.js';
+import { PARITY, pickWeeks } from './parity.js';
+import { readWeekdays } from './weekdays.js';
 
-const WEEKDAY = '(?:星期|周|(?<![\\u4e00-\\u9fa5]))([一二三四五六日])';
+const DAY = '[一二三四五六日]';
+const WEEKDAY = `(?:星期|周)(${DAY})`;
+const BARE_WEEKDAY = new RegExp(`(?<![\\u4e00-\\u9fa5])${DAY}(?= ?第?\\d{1,2}(?![\\d:]))`, 'g');
+const SEVERAL_DAYS = new RegExp(
+  `${WEEKDAY}(?:(?:[,/]${DAY}){1,6}|[-~至到](?:星期|周)?${DAY})(?![\\u4e00-\\u9fa5](?<!第))`,
+  'g',
+);
 const NUMBERS = '\\d{1,2}(?:(?:[,~]|--?)\\d{1,2}){0,16}';
 // `三7-8`, `周三 7-8双周` and `周三7-8,周五…` name periods, where `周三 1-16周` and `周三 7:30` do not.
 const SHORTHAND = new RegExp(
   `${WEEKDAY} ?(${NUMBERS})(?![\\d:.~-]|,\\d| ?[大小]?节|(?:\\([单双]\\))?\\(?周(?![一二三四五六日])|[单双]?周 ?第?${NUMBERS}节)`,
   'g',
 );
-const PARITY = /^\(?([单双])(?:周|(?![\u4e00-\u9fa5]))\)? ?/;
 
-/** A 单 or 双 after the periods picks from the weeks. With no weeks to pick from, they are unknown: null. */
-function weeksOf({ weeks = [], after }) {
-  const [, parity] = PARITY.exec(after) ?? [];
-  const picked = parity ? weeks.filter((week) => week % 2 === Number(parity === '单')) : weeks;
-  return parity && picked.length === 0 ? null : picked;
-}
+const eachDay = (days) =>
+  readWeekdays(days)
+    .map((weekday) => `周${'一二三四五六日'[weekday - 1]}`)
+    .join();
 
-const timesIn = (text) => scanTimes(halfWidth(text).replace(SHORTHAND, '周$1第$2节'));
+const timesIn = (text) =>
+  scanTimes(
+    halfWidth(text).replace(SEVERAL_DAYS, eachDay).replace(BARE_WEEKDAY, '周$&').replace(SHORTHAND, '周$1第$2节'),
+  );
 
 /** Empty unless every time in the text is whole, since part of a schedule would pass for all of it. */
 export function readPeriodMeetings(text) {
-  const times = timesIn(text).map((time) => ({ ...time, weeks: weeksOf(time) }));
+  const times = timesIn(text).map((time) => ({ ...time, weeks: pickWeeks(time.weeks, time.after) }));
   if (!times.every(({ weekday, periods, weeks }) => weekday && periods?.length > 0 && weeks)) return [];
   return times.flatMap(({ weekday, periods, weeks }) => periodRuns(periods).map((run) => ({ weekday, ...run, weeks })));
 }

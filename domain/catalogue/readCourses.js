@@ -44,7 +44,8 @@ function readRows(table, mapping, { only, term, fileName }) {
     }
     return { ...course, place };
   });
-  return { wantedRowCount: wanted.length, courses, refused, warnings: distinct(warnings, wordsOf) };
+  const rowsStateTerms = sections.every(({ statesTerm }) => statesTerm);
+  return { wantedRowCount: wanted.length, rowsStateTerms, courses, refused, warnings: distinct(warnings, wordsOf) };
 }
 
 /**
@@ -64,7 +65,7 @@ export function readCourses(sheets, { map = {}, only = [], term = null, fileName
     skippedSheets: table.skippedSheets,
     rowCount: table.rows.length,
     ...(unmapped.length > 0
-      ? { wantedRowCount: 0, courses: [], refused: [], warnings: [] }
+      ? { wantedRowCount: 0, rowsStateTerms: true, courses: [], refused: [], warnings: [] }
       : readRows(table, mapping, { only, term, fileName })),
   };
 }

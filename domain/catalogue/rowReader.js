@@ -51,8 +51,8 @@ function refusalOf({ code, name }) {
 }
 
 /**
- * Gives a function from a row's cells and its sheet's titles to `{ course, offering, section, warnings }`, to `{ refusal, code }`,
- * or to null for a row of totals.
+ * Gives a function from a row's cells and its sheet's titles to `{ course, offering, section, statesTerm, warnings }`,
+ * to `{ refusal, code }`, or to null for a row of totals.
  */
 export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileName }) {
   const wording = /\p{Script=Han}/u.test(columns.join()) ? WORDING.zh : WORDING.en;
@@ -61,7 +61,6 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
   const is24Hour = rows.some(({ cells }) => clockColumns.some((index) => PAST_NOON.test(cells[index])));
   const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour }));
   const [termOf, creditOf, roomsOf] = [readTerm, readCredit, roomsIn].map(remembering);
-
   const termOfTitles = remembering((titles) => [...titles, fileName].map(parseTermKey).find(Boolean) ?? null);
 
   return (cells, titles) => {
@@ -129,6 +128,6 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
       timeText: fitted('timeText', oneLine(timeText.replace(/;?\n+/g, '; '))),
       meetings,
     };
-    return { course, offering, section: lineOf('section'), warnings };
+    return { course, offering, section: lineOf('section'), statesTerm: Boolean(termOf(termText)), warnings };
   };
 }

@@ -46,7 +46,8 @@ function splitAtHeader({ name, rows }) {
   const { index, score } = findHeader(numbered.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => cells));
   // In a header of two tiers, most headings are merged down into the lower one, which has the details.
   const tiers = numbered.slice(index, index + 2).filter(({ cells, own }, at) => at === 0 || cells !== own);
-  const headings = tiers.at(-1).cells;
+  const width = Math.max(...tiers.map(({ cells }) => cells.length));
+  const headings = Array.from({ length: width }, (_, at) => tiers.at(-1).cells[at] || (tiers[0].cells[at] ?? ''));
   const isHeader = (cells) => tiers.some((tier) => tier.cells.every((heading, at) => heading === (cells[at] ?? '')));
   const titles = [...numbered.slice(0, index).map(({ cells }) => cells.join(' ')), name];
   const body = numbered.slice(index + 1).filter(({ cells }) => !isHeader(cells));

@@ -48,11 +48,14 @@ function periodText(cell, wording, count) {
 
 const MAY_LIMIT_WEEKS = /[\d一二三四五六七八九十半]|^[单双]周?$|^odd|^even/i;
 
+// A column that marks odd and even weeks by a number has no agreed code.
+const CODED_PARITY = /\d-\d+周?-[12]$/;
+
 /** Null where the cell says something of the weeks that cannot be read. */
 function weekText(cell, wording) {
   const text = undated(cell);
   const weeks = /^[01]{8,}$/.test(text) ? weeksOfBits(text, 1) : parseWeeks(text);
-  if (weeks.length === 0 || DATE.test(text)) return MAY_LIMIT_WEEKS.test(text) ? null : '';
+  if (weeks.length === 0 || DATE.test(text) || CODED_PARITY.test(text)) return MAY_LIMIT_WEEKS.test(text) ? null : '';
   if (/周|week/i.test(text.replace(/[单双全]周/, ''))) return text;
   const runs = runsOf(weeks).map((run) => formatRun(...run));
   return wording.weeks(runs.join(','));

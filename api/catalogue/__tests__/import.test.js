@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { runCommand, scratchFolder } from '../../__tests__/support/commandLine.js';
 import { standInFor } from '../../__tests__/support/standIn.js';
 import { isPostgres } from '../../db/dialect.js';
-import { applyImport, readCatalogueFile } from '../importCatalogue.js';
+import { applyImport } from '../importCatalogue.js';
+import { readCatalogueFile } from '../readCatalogueFile.js';
 import { csvOf, HEADER, TABLE } from './support/files.js';
 
 const LISTS = ['added', 'changed', 'unchanged', 'kept', 'missing', 'archived', 'refused'];
@@ -86,6 +88,55 @@ test('what an administrator entered stays until they release it', async (t) => {
   assert.deepEqual([name, credit], ['中国园林艺术', 4]);
 });
 
+test('no run of imports alters a review or a value that an administrator entered', async (t) => {
+  const { api, admin, send, elective } = await campusWith(t, TABLE);
+  const { id } = await elective('AR101');
+  await (await api.signedIn('student')).put(`/electives/${id}/review`, REVIEW);
+  const offerings = [{ term: '2026-2027-1', teacher: '白露', timeText: '周五1-2节' }];
+  await admin.patch(`/admin/electives/${id}`, { credit: 4, department: '', offerings });
+  async function entered() {
+    const { credit, creditMax, department, offerings: all } = (await api.get(`/electives/${id}`)).body;
+    const reviews = (await api.get(`/electives/${id}/reviews`)).body.items.map(({ advice }) => advice);
+    return { credit, creditMax, department, reviews, offerings: all.filter(({ term }) => term === '2026-2027-1') };
+  }
+  const before = await entered();
+  assert.deepEqual([before.credit, before.reviews, before.offerings.length], [4, [REVIEW.advice], 1]);
+  const choices = [
+    ['2026-2027-1', '2026-2027-2', ''],
+    ['AR101', 'ar101', 'AS110'],
+    ['园林'],
+    [''],
+    ['文学院'],
+    ['1-2', '5'],
+  ];
+  const row = fc.tuple(...choices.map((cells) => fc.constantFrom(...cells))).map((cells) => [...cells, '何以宁']);
+  for (const [rows, archives] of fc.sample(fc.tuple(fc.array(row, { minLength: 1, maxLength: 3 }), fc.boolean()), {
+    seed: 4,
+    numRuns: 8,
+  })) {
+    assert.equal((await send('import', [HEADER, ...rows], `archiveMissing=${archives}`)).status, 200);
+    assert.deepEqual(await entered(), before);
+  }
+});
+
+test('under a small heap, a file past a limit or past the memory is refused with its cause', async (t) => {
+  const data = scratchFolder(t);
+  const file = join(data, 'courses');
+  const files = [
+    [`[${'{},'.repeat(2_000_000)}{}]`, /more objects and lists than the limit/],
+    [`code,name\n${'A1,Art\n'.repeat(500_000)}`, /more rows than the limit/],
+    [`code,name,${'a,'.repeat(50)}\n${`A1,Art,${'ab,'.repeat(50)}\n`.repeat(45_000)}`, /too little memory/],
+  ];
+  for (const [text, cause] of files) {
+    writeFileSync(file, text);
+    const { code, stderr } = await runCommand(['catalogue', 'import', file, '--data', data], {
+      NODE_OPTIONS: '--max-old-space-size=64',
+    });
+    assert.match(stderr, cause);
+    assert.equal(code, 1);
+  }
+});
+
 test('archiving is a choice, keeps reviews, and ends when the course is back in the file', async (t) => {
   const { api, importing, elective } = await campusWith(t, TABLE);
   const { id } = await elective('MA201');
@@ -147,7 +198,9 @@ test('the command previews, imports, and says which column it needs', async (t) 
   const unmapped = await run();
   assert.equal(unmapped.code, 1);
   assert.match(unmapped.stdout, /Not used: 识别.*--map code=COLUMN/s);
-  assert.match((await run('--map', 'code=识别', '--dry-run')).stdout, /3 courses in 4 rows: 3 added.*\nDry run/);
+  const { stdout: preview } = await run('--map', 'code=识别', '--dry-run');
+  assert.match(preview, /3 courses in 4 rows: 3 added.*\nDry run/);
+  assert.ok(preview.includes('AR101 中国园林艺术 | credit 2 | 2 offerings | 林望舒 | Wed periods 10-11 weeks 1-4'));
   assert.match(
     (await run('--map', 'code=识别', '--only', '开课类型=公选课')).stdout,
     /2 courses in 3 of 4 rows: 2 added/,

@@ -13,12 +13,19 @@ function checkDepth(depth) {
   if (depth > MAX_JSON_DEPTH) throw new ImportRefused(say('The JSON is nested deeper than the limit'), MAX_JSON_DEPTH);
 }
 
+/** An object costs far more memory than the two bytes that can write it. */
+function checkContainerCount(text) {
+  const opening = /[[{]/g;
+  for (let count = 1; opening.test(text); count += 1) {
+    if (count > MAX_JSON_CONTAINERS) {
+      throw new ImportRefused(say('The JSON has more objects and lists than the limit'), MAX_JSON_CONTAINERS);
+    }
+  }
+}
+
 /** One document, or one on each line. */
 function parseDocument(text) {
-  // An object costs far more memory than the two bytes that can write it.
-  if (text.length - text.replace(/[[{]/g, '').length > MAX_JSON_CONTAINERS) {
-    throw new ImportRefused(say('The JSON has more objects and lists than the limit'), MAX_JSON_CONTAINERS);
-  }
+  checkContainerCount(text);
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -71,8 +71,12 @@ test('clock times are read with or without AM and PM', () => {
     ['Mon 25:00-26:00', []],
     ['10:00-11:30', []],
     ['Mon 9-11', []],
+    ['Mon 9:00-9:50; 13:00-13:50', []],
+    ['MW 9:00-9:50 even weeks', []],
+    ['周三 18:30-20:05 单周', []],
   ]);
   assert.deepEqual(readTimeText('1-3周 周三 18:30-20:05')[0].weeks, [1, 2, 3]);
+  assert.deepEqual(readTimeText('周三 18:30-20:05 单周 1-3周')[0].weeks, [1, 3]);
 });
 
 test("a registrar's shorthand for periods is read, and half a schedule is not", () => {
@@ -87,6 +91,10 @@ test("a registrar's shorthand for periods is read, and half a schedule is not", 
     ['周一5--6双周; 周三1-2 1-4周', ['1 5-6 2,4', '3 1-2 1,2,3,4']],
     ['周三 1-3周 5-6节 双创楼', ['3 5-6 1,2,3']],
     ['周三 1-5单周 5-6节', ['3 5-6 1,3,5']],
+    ['周一1-2节 三3-4节', ['1 1-2 ', '3 3-4 ']],
+    ['周一、三 1-2节', ['1 1-2 ', '3 1-2 ']],
+    ['周二至周四第5节', ['2 5-5 ', '3 5-5 ', '4 5-5 ']],
+    ['周一3-4节 一教301', ['1 3-4 ']],
     ['一3-4 三7-8单', []],
     ['周一1-2节; 星期三另定', []],
   ]);

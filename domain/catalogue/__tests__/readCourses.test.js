@@ -85,6 +85,16 @@ test('weeks that cannot be read leave the time as text, and never mean the whole
   );
 });
 
+test('a column of odd and even weeks counts where it is in words', () => {
+  const lines = [
+    '课程号|课程名|上课时间|周次|单双周',
+    'A1|a|周一1-2节|1-4|双',
+    'B1|b|周一1-2节|1-4|1',
+    'C1|c|周一1-2节|1-2|全',
+  ];
+  assert.deepEqual(offeringsIn(lines).map(timesOf), [['1:1-2:2,4'], [], ['1:1-2:1,2']]);
+});
+
 test('an early hour is in the morning where the file uses the 24-hour clock', () => {
   const lines = ['code|name|days|start|end', 'PE1|Rowing|M|6:00|6:50'];
   assert.equal(offeringsIn(lines)[0].meetings[0].start, '18:00');
@@ -102,9 +112,12 @@ test('"Faculty" is a teacher where it lists people, and else a department', () =
   assert.deepEqual(mappingOf('Arts', 'Science').department, ['Faculty']);
 });
 
-test('a lab of no credit does not make a range, and a ditto mark repeats the cell above', () => {
-  const [course] = read(['code|name|credit|section|teacher', 'A1|Art|3|1|Ida', '"|"|0|2|同上']).courses;
-  assert.deepEqual([course.credit, course.creditMax, course.offerings.map((one) => one.teacher)], [3, null, ['Ida']]);
+test('a lab of no credit neither names its course nor makes a range, and a ditto mark repeats the cell above', () => {
+  const [course] = read(['code|name|credit|section|teacher', 'A1|Art|3|1|Ida', '"|A lab|0|2|同上']).courses;
+  assert.deepEqual(
+    [course.name, course.credit, course.creditMax, course.offerings.map((one) => one.teacher)],
+    ['Art', 3, null, ['Ida']],
+  );
 });
 
 test('rooms are taken from a column of times and places', () => {
@@ -127,6 +140,7 @@ test('headings are known with notes, in two languages and as pinyin initials', (
     '课程代码(必填)|*课程名称',
     '课程编号 Course Code|课程名称\nTitle',
     'KCH|KCMC',
+    'Subject Code|Subject Name',
     'course_code|courseName',
   ]) {
     assert.deepEqual(codesOf([header, 'AR101|园林']), ['AR101'], header);
@@ -171,6 +185,7 @@ test("the term is the row's, else the one named, else the title's, else the file
     unread.warnings.map(({ value }) => value),
     ['Block C'],
   );
+  assert.deepEqual([unread.rowsStateTerms, read(['code|name|term', 'A1|Art|Fall 2026']).rowsStateTerms], [false, true]);
   assert.throws(() => read(lines, { term: 'next' }), /Write the term/);
 });
 
@@ -204,6 +219,17 @@ test('a code in two columns needs both, and loses the point that a data frame ad
   const { courses, refused } = read(['Subject|Number|Title', 'GEO|100.0|<b>Rocks</b>', 'GEO||Caves']);
   assert.deepEqual([courses[0].code, courses[0].name, courses.length], ['GEO 100', 'Rocks', 1]);
   assert.deepEqual([refused[0].row, refused[0].sentence], [3, 'The course code is missing']);
+});
+
+test('a subject in any spelling completes a number that is no code alone', () => {
+  assert.deepEqual(codesOf(['Subject|Number|Title', 'géo.|100|Rocks', 'ＡＲＴ|100|Clay']), ['géo. 100', 'ART 100']);
+  assert.deepEqual(codesOf(['Dept|Code|Title', 'Music|100|Song', 'Art|100|Clay']), ['Music 100', 'Art 100']);
+  assert.deepEqual(codesOf(['Dept|Code|Title', 'Music|100|Song', 'Art|200|Clay']), ['100', '200']);
+});
+
+test('dates are not start and end times', () => {
+  const { mapping } = read(['code|name|Start|End', 'A1|Art|2026-09-01|12/18/2026']);
+  assert.deepEqual(Object.keys(mapping), ['code', 'name']);
 });
 
 test('an unlisted heading is known by its words, unless they speak of something else', () => {
