@@ -30,6 +30,11 @@ async function pick(page, label, files) {
 const pickCatalogue = (page, buffer, label = 'Choose a file') =>
   pick(page, label, { name: 'courses', mimeType: 'application/octet-stream', buffer });
 
+function endSessionAt(page, address) {
+  const json = { error: { code: 'signInNeeded', message: 'Sign in' } };
+  return page.route(address, (route) => route.fulfill({ status: 401, json }), { times: 1 });
+}
+
 const electiveByCode = async (campus, code) =>
   (await campus.call('GET', '/catalogue')).items.find((one) => one.code === code);
 
@@ -50,8 +55,12 @@ test('an article with an image is drafted, published, unpublished and deleted', 
   await field(page, 'Title').fill('Library hours');
   await field(page, 'Text').fill('Open until midnight in exam weeks.');
   const image = sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } });
-  await pick(page, 'Add images', { name: 'door.png', mimeType: 'image/png', buffer: await image.png().toBuffer() });
+  await pick(page, 'Add images', [
+    { name: 'torn.png', mimeType: 'image/png', buffer: Buffer.from('no picture') },
+    { name: 'door.png', mimeType: 'image/png', buffer: await image.png().toBuffer() },
+  ]);
   await expect(button(page, 'Remove image 1')).toBeEnabled();
+  await expect(shown(page, /^Choose a whole JPEG/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
@@ -79,14 +88,25 @@ test('an article outlasts a failed call and an ended session, and is saved once'
   await button(page, 'New article').click();
   await field(page, 'Title').fill('Water cut');
   await field(page, 'Text').fill('On Tuesday morning.');
-  const json = { error: { code: 'signInNeeded', message: 'Sign in' } };
-  await page.route('**/publish', (route) => route.fulfill({ status: 401, json }), { times: 1 });
+  await endSessionAt(page, '**/publish');
   await button(page, 'Publish').click();
   await signIn(page, campus.admin);
   await expect(field(page, 'Text')).toHaveValue('On Tuesday morning.');
   await button(page, 'Publish').click();
   await expect(card(page, 'Water cut')).toHaveCount(1);
   await expect(card(page, 'Water cut')).toContainText('Published');
+});
+
+test('a sheet keeps what was typed through an ended session', async ({ page, campus }) => {
+  await openConsole(page, campus.admin, 'Reviews');
+  await button(page, 'Hide').first().click();
+  await field(page, 'Reason').fill('It names a classmate');
+  await endSessionAt(page, '**/hide');
+  await button(sheet(page), 'Hide').click();
+  await signIn(page, campus.admin);
+  await expect(field(page, 'Reason')).toHaveValue('It names a classmate');
+  await button(sheet(page), 'Hide').click();
+  await expect(shown(page, 'Review hidden')).toBeVisible();
 });
 
 test('a file is mapped, narrowed, previewed and imported', async ({ page, campus }) => {
@@ -112,6 +132,9 @@ test('a file is mapped, narrowed, previewed and imported', async ({ page, campus
 
   await expect(button(page, 'Import 2 changes')).toBeEnabled();
   await expect(card(page, 'Refused rows')).toContainText('Row 6 · The course code is missing');
+  await expect(card(page, 'To be added')).toContainText(
+    /2 credits · 2 offerings\s林望舒 · Wed 10-11 · Weeks 1-4 · 文楼101/,
+  );
   await expect(card(page, 'Warnings')).toContainText('kept as text');
   await expectAccessible(page);
   expect(await electiveByCode(campus, 'AR101')).toBeUndefined();
@@ -161,7 +184,8 @@ test('a reported review is hidden with a reason and restored, and the count foll
   const count = async () => (await campus.call('GET', `/electives/${reported.electiveId}`)).reviewCount;
   const before = await count();
   const review = card(page, reported.elective.name).filter({ hasText: reported.advice });
-  await openConsole(page, campus.admin, 'Reviews');
+  await openConsole(page, campus.admin);
+  await shown(page, '2 are waiting for you').click();
   await button(review, 'Hide').click();
   await field(page, 'Reason').fill('It names a classmate');
   await button(sheet(page), 'Hide').click();

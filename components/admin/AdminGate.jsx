@@ -6,13 +6,13 @@ import { Loading } from '@/components/common/Loading';
 import { Screen } from '@/components/common/Screen';
 import { useAccount } from '@/context/AccountProvider';
 
-/** Shows its screen to administrators only. One that `holdsWork` outlasts an expired session, so nothing typed is lost. */
-export function AdminGate({ holdsWork, children }) {
+/** Shows its screen to administrators only. The screen outlasts an expired session, so nothing typed is lost. */
+export function AdminGate({ children }) {
   const { t } = useTranslation();
   const { ready, user, isAdmin } = useAccount();
   const [wasAdmitted, setAdmitted] = useState(false);
   if (isAdmin && !wasAdmitted) setAdmitted(true);
-  if (isAdmin || (holdsWork && wasAdmitted && !user)) return children;
+  if (isAdmin || (wasAdmitted && !user)) return children;
   return (
     <Screen title={t('admin.title')}>
       {!ready && <Loading />}

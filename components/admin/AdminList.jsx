@@ -1,10 +1,10 @@
 import { FlatList } from 'react-native';
 import { OfflineBanner } from '@/components/backend/OfflineBanner';
-import { ReadState } from '@/components/backend/ReadState';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Loading } from '@/components/common/Loading';
 import { Column } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
+import { AdminReadState } from './AdminReadState';
 
 /** A paged read as cards, under its controls (`children`). `empty` has EmptyState's props. */
 export function AdminList({ read, items = read.items, renderItem, empty, children }) {
@@ -24,7 +24,11 @@ export function AdminList({ read, items = read.items, renderItem, empty, childre
           {items.length > 0 && <OfflineBanner error={read.error} onRetry={read.refetch} />}
         </Column>
       }
-      ListEmptyComponent={<ReadState read={read}>{() => <EmptyState {...empty} />}</ReadState>}
+      ListEmptyComponent={
+        <AdminReadState read={read}>
+          <EmptyState {...empty} />
+        </AdminReadState>
+      }
       ListFooterComponent={read.isFetchingNextPage ? <Loading /> : null}
     />
   );

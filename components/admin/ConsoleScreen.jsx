@@ -5,6 +5,7 @@ import { Screen } from '@/components/common/Screen';
 import { SettingCard } from '@/components/common/SettingCard';
 import { SplitView } from '@/components/common/SplitView';
 import { useIsWide } from '@/helpers/useIsWide';
+import { useAdminList } from '@/services/admin/reads';
 import { AdminGate } from './AdminGate';
 import { ElectiveList } from './catalogue/ElectiveList';
 import { FeedbackInbox } from './FeedbackInbox';
@@ -22,26 +23,34 @@ const SECTIONS = [
   { name: 'invites', icon: 'key-outline', Content: InviteList },
 ];
 
-/** The menu beside a section on a wide window; on a narrow one, either of them. */
-export function ConsoleScreen({ section }) {
+function Menu({ open, onChoose }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
-  const open = SECTIONS.find(({ name }) => name === section) ?? (isWide ? SECTIONS[0] : null);
-  const choose = (name) => (isWide ? router.setParams({ section: name }) : router.push(`/admin?section=${name}`));
-  const menu = (
+  const waiting = useAdminList('reviews', { view: 'waiting' }).data?.pages[0].waiting;
+  const summaryOf = (name) =>
+    name === 'reviews' && waiting > 0 ? t('admin.reviews.waiting', { count: waiting }) : t(`admin.${name}.summary`);
+  return (
     <Body>
       {SECTIONS.map(({ name, icon }) => (
         <SettingCard
           key={name}
           icon={icon}
           title={t(`admin.${name}.title`)}
-          text={t(`admin.${name}.summary`)}
+          text={summaryOf(name)}
           selected={name === open?.name}
-          onPress={() => choose(name)}
+          onPress={() => onChoose(name)}
         />
       ))}
     </Body>
   );
+}
+
+/** The menu beside a section on a wide window; on a narrow one, either of them. */
+export function ConsoleScreen({ section }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const open = SECTIONS.find(({ name }) => name === section) ?? (isWide ? SECTIONS[0] : null);
+  const choose = (name) => (isWide ? router.setParams({ section: name }) : router.push(`/admin?section=${name}`));
+  const menu = <Menu open={open} onChoose={choose} />;
   const content = open && <open.Content />;
   return (
     <AdminGate>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { ReadState } from '@/components/backend/ReadState';
 import { Screen } from '@/components/common/Screen';
 import { useAdminRecord } from '@/services/admin/reads';
 import { AdminGate } from './AdminGate';
+import { AdminReadState } from './AdminReadState';
 
 function Loader({ resource, id, title, children }) {
   const read = useAdminRecord(resource, id);
@@ -11,7 +11,7 @@ function Loader({ resource, id, title, children }) {
   if (record || !id) return children(record);
   return (
     <Screen title={title}>
-      <ReadState read={read}>{() => null}</ReadState>
+      <AdminReadState read={read} />
     </Screen>
   );
 }
@@ -19,7 +19,7 @@ function Loader({ resource, id, title, children }) {
 /** Calls `children` with the record as it was first read, or with nothing for a new one. Later reads cannot close the form. */
 export function RecordLoader(props) {
   return (
-    <AdminGate holdsWork>
+    <AdminGate>
       <Loader {...props} />
     </AdminGate>
   );

@@ -1,6 +1,7 @@
 // Each takes i18next's `t`.
+import { formatWhen } from '@/components/electives/labels';
 import { range } from '@/domain/timetable/numbers';
-import { formatDate, formatTerm } from '@/helpers/format';
+import { formatDate, formatTerm, formatWeeks, joinFacts } from '@/helpers/format';
 import { getToday, momentAt } from '@/services/campus/now';
 
 /** The campus date of a server's timestamp. */
@@ -21,3 +22,8 @@ export function termOptions(t, current) {
 
 export const fieldName = (t, { field, term }) =>
   field === 'offerings' ? t('admin.offeringsOf', { term: termName(t, term) }) : t(`admin.fields.${field}`);
+
+export const describeMeetings = (t, meetings) =>
+  meetings
+    .map((meeting) => joinFacts(formatWhen(t, { meetings: [meeting] }), formatWeeks(t, meeting.weeks)))
+    .join('; ');

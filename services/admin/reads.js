@@ -1,5 +1,6 @@
 // The console works online only. Nothing that it reads is kept on the device, or once its screen has closed.
 import { keepPreviousData } from '@tanstack/react-query';
+import { signedInUser, useSession } from '@/services/account/session';
 import { usePagedRead, useRead } from '@/services/backend/reads';
 
 const PAGE_SIZE = 50;
@@ -10,13 +11,16 @@ export const adminPath = (resource, id) => `/admin/${resource}${id ? `/${encodeU
 
 const unkept = (resource) => ({ key: adminKey(resource), scope: 'account', meta: { keep: false }, gcTime: 0 });
 
-export const useAdminList = (resource, params, path = adminPath(resource)) =>
-  usePagedRead({
+/** The last list stays in view while a changed search or filter loads, but not once the session has ended. */
+export function useAdminList(resource, params, path = adminPath(resource)) {
+  const isSignedIn = useSession((session) => signedInUser(session) !== null);
+  return usePagedRead({
     ...unkept(resource),
     path,
     params: { ...params, limit: PAGE_SIZE },
-    placeholderData: keepPreviousData,
+    placeholderData: isSignedIn ? keepPreviousData : undefined,
   });
+}
 
 export const useAdminRecord = (resource, id) =>
   useRead({

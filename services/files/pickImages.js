@@ -7,7 +7,8 @@ export async function pickImages(limit, maxBytes) {
     mediaTypes: ['images'],
     allowsMultipleSelection: true,
     selectionLimit: limit,
-    // An iPhone then hands over JPEG in place of HEIC, which the server cannot decode.
+    // The server cannot decode HEIC. Android converts it to JPEG at any quality below 1, and iOS in this mode.
+    quality: 0.9,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   return Promise.all((assets ?? []).map((asset) => takeBytes(asset, maxBytes)));

@@ -16,8 +16,9 @@ import { goBack } from '@/helpers/goBack';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { saveElective } from '@/services/admin/changes';
 import { RecordLoader } from '../RecordLoader';
-import { fieldName, optionsOf } from '../words';
+import { optionsOf } from '../words';
 import { OfferingsField } from './OfferingsField';
+import { ProtectedFields } from './ProtectedFields';
 
 const BLANK = {
   code: '',
@@ -40,22 +41,11 @@ const changesIn = (values, original) =>
     Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name])),
   );
 
-/** The marks that an import heeds. The two ends of a credit range share one chip. */
-function enteredOptions(t, entered) {
-  const marks = entered.filter((mark) => mark !== 'code' && mark !== 'creditMax');
-  return marks.map((value) => {
-    const [field, term] = value.split(':');
-    return { value, label: fieldName(t, { field, term }) };
-  });
-}
-
 function ElectiveForm({ heading, elective = BLANK }) {
   const { t } = useTranslation();
   const form = useSchemaForm(electiveSchema, elective);
-  const [kept, setKept] = useState(elective.entered);
-  const released = elective.entered.filter((mark) => !kept.includes(mark === 'creditMax' ? 'credit' : mark));
+  const [released, setReleased] = useState([]);
   const { question, allowLeaving } = useDiscardGuard(form.formState.isDirty || released.length > 0);
-  const entered = enteredOptions(t, elective.entered);
   const field = (name) => ({ form, name, label: t(`admin.fields.${name}`) });
 
   const save = useSubmit(form, async (values) => {
@@ -99,16 +89,7 @@ function ElectiveForm({ heading, elective = BLANK }) {
         value={form.watch('archived')}
         onValueChange={(archived) => form.setValue('archived', archived, { shouldDirty: true })}
       />
-      {entered.length > 0 && (
-        <ChoiceField
-          multiple
-          label={t('admin.catalogue.entered')}
-          hint={t('admin.catalogue.enteredHint')}
-          options={entered}
-          value={kept}
-          onChange={setKept}
-        />
-      )}
+      <ProtectedFields entered={elective.entered} released={released} onChange={setReleased} />
       {question}
     </Screen>
   );

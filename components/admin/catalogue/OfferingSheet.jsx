@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/common/FormField';
 import { SelectField } from '@/components/common/SelectField';
-import { formatWhen } from '@/components/electives/labels';
 import { readTimeText } from '@/domain/catalogue/times';
 import { offeringSchema } from '@/domain/schemas/elective';
-import { formatWeeks, joinFacts } from '@/helpers/format';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { FormSheet } from '../FormSheet';
-import { termOptions } from '../words';
+import { describeMeetings, termOptions } from '../words';
 
 function describeReading(t, timeText, meetings) {
   if (meetings.length === 0) return t(timeText ? 'admin.offerings.timeUnread' : 'admin.offerings.timeHint');
-  const times = meetings.map((meeting) =>
-    joinFacts(formatWhen(t, { meetings: [meeting] }), formatWeeks(t, meeting.weeks)),
-  );
-  return t('admin.offerings.timeRead', { times: times.join('; ') });
+  return t('admin.offerings.timeRead', { times: describeMeetings(t, meetings) });
 }
 
 export function OfferingSheet({ title, offering, onSave, onClose }) {

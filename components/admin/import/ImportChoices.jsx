@@ -28,10 +28,10 @@ export function ImportChoices({ report, choices, onChange }) {
       <SettingCard
         icon="funnel-outline"
         title={t('admin.import.rows')}
-        text={only.values.length > 0 ? `${only.column}: ${formatList(t, only.values)}` : t('admin.import.allRows')}
+        text={only.values.length > 0 ? `${only.column}: ${formatList(t, only.values)}` : t('admin.import.rowsHint')}
         onPress={() => setSheet('rows')}
       />
-      {(term !== null || report.terms.includes(null) || !report.mapping.term) && (
+      {!report.rowsStateTerms && (
         <SelectField
           label={t('admin.fields.term')}
           hint={t('admin.import.termHint')}

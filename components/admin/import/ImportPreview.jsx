@@ -4,11 +4,11 @@ import { Badge } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Stack';
-import { formatList } from '@/components/electives/labels';
+import { formatCredit, formatList } from '@/components/electives/labels';
 import { joinFacts } from '@/helpers/format';
 import { translateSentence } from '@/services/backend/explainError';
 import { ShortList } from '../ShortList';
-import { fieldName, termName } from '../words';
+import { describeMeetings, fieldName, termName } from '../words';
 
 // What needs a second look comes first.
 const TONES = {
@@ -36,11 +36,18 @@ function describeChange(t, change) {
   return t('admin.import.change', { name, from: formatValue(t, field, from), to: formatValue(t, field, to) });
 }
 
+/** One offering as it was understood, so that a misread column shows before the import. */
+const describeAdded = (t, { offeringCount, offering, ...course }) => [
+  joinFacts(formatCredit(t, course), offeringCount > 0 && t('admin.offeringCount', { count: offeringCount })),
+  offering && joinFacts(offering.teacher, describeMeetings(t, offering.meetings), offering.location),
+];
+
 /** A course's or a row's heading and details. */
-function linesOf(t, { sentence, sheet, row, value, code, name, changes = [], offeringCount }) {
+function linesOf(t, item) {
+  const { sentence, sheet, row, value, code, name, changes = [] } = item;
   if (sentence) return [joinFacts(sheet, t('admin.import.row', { row }), translateSentence(t, sentence)), value];
-  const offerings = offeringCount > 0 ? [t('admin.offeringCount', { count: offeringCount })] : [];
-  return [joinFacts(code, name), [...offerings, ...changes.map((change) => describeChange(t, change))].join('\n')];
+  const details = 'offering' in item ? describeAdded(t, item) : changes.map((change) => describeChange(t, change));
+  return [joinFacts(code, name), details.filter(Boolean).join('\n')];
 }
 
 function ListCard({ name, list: { count, items } }) {

@@ -24,7 +24,7 @@ export function ImportScreen() {
   }
 
   return (
-    <AdminGate holdsWork>
+    <AdminGate>
       {file ? (
         <FileImport key={file.id} file={file} onChooseAnother={choose} />
       ) : (

@@ -21,23 +21,33 @@ export function ImagesField({ value: keys, onChange, error, busy, onBusy }) {
   const styles = useStyles();
   const [failure, setFailure] = useState('');
 
+  const explain = (cause) => setFailure(cause.kind ? explainError(cause, t) : t('admin.unreadableFile'));
+
   async function add() {
     setFailure('');
-    const added = new Set(keys);
+    const added = [...keys];
     try {
       const images = await pickImages(MAX_IMAGES - keys.length, MAX_IMAGE_BYTES);
       onBusy(true);
       for (const bytes of images) {
-        if (added.size === MAX_IMAGES || !bytes) {
-          setFailure(t('admin.news.imagesLeftOut', LIMITS));
-        } else {
-          onChange([...added.add(await uploadImage(bytes))]);
-        }
+        if (added.length === MAX_IMAGES || !bytes) setFailure(t('admin.news.imagesLeftOut', LIMITS));
+        else await upload(bytes, added);
       }
     } catch (cause) {
-      setFailure(cause.kind ? explainError(cause, t) : t('admin.unreadableFile'));
+      explain(cause);
     }
     onBusy(false);
+  }
+
+  /** One file that is no image does not hold up the others. */
+  async function upload(bytes, added) {
+    try {
+      added.push(await uploadImage(bytes));
+      onChange([...added]);
+    } catch (cause) {
+      if (cause.kind !== 'refused') throw cause;
+      explain(cause);
+    }
   }
 
   return (
