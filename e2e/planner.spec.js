@@ -106,6 +106,13 @@ test('a chunk can be dragged to free time, but not onto a class, an item or past
   await expect(slot(page, '08:00–22:00').getByText('Essay')).toBeVisible();
 });
 
+test('a proposal opens at its first chunk, however late in the day', async ({ page }) => {
+  await openPlanner(page, [anItem('Trip', '08:00', '20:30')]);
+  await splitEssay(page, { minutes: '60', day: '3 Mar 2026', time: '12:00' });
+  await expect(page.getByTestId('chunk')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Tue 3 Mar', { exact: true })).toBeInViewport();
+});
+
 test('items in a slot are reordered by drag, or by buttons, and keep their lengths', async ({ page }) => {
   await openPlanner(page, [anItem('Read', '10:00', '10:30'), anItem('Write', '10:30', '12:00', 1)]);
   await drag(page, button(page, 'Reorder Read'), 0, 70);

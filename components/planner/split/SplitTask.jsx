@@ -67,7 +67,7 @@ export function SplitTask() {
     </>
   );
   return (
-    <Screen title={t('planner.split.title')} footer={footer} wide={Boolean(proposal)}>
+    <Screen title={t('planner.split.title')} footer={footer} scroll={!proposal}>
       {proposal ? (
         <Proposal proposal={proposal} onChange={(chunks) => setProposal({ ...proposal, chunks })} />
       ) : (
