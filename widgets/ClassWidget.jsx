@@ -7,8 +7,10 @@ import { joinFacts } from '@/helpers/format';
 
 const FILL = 'match_parent';
 const SHARE = { flex: 1, width: 0 };
-const HEADING_HEIGHT = typeScale.label.lineHeight;
-const ROW_HEIGHT = typeScale.label.lineHeight + typeScale.small.lineHeight + space.xs;
+// Android gives a line the height of its font, and the Chinese one is the tallest.
+export const LINE_PER_FONT_SIZE = 1.45;
+const HEADING_HEIGHT = typeScale.label.fontSize * LINE_PER_FONT_SIZE;
+const ROW_HEIGHT = (typeScale.label.fontSize + typeScale.small.fontSize) * LINE_PER_FONT_SIZE + space.xs;
 
 function Line({ look: { kit, colors }, text, variant = 'caption', color = 'muted', lines = 1 }) {
   const { fontSize, fontWeight } = typeScale[variant];

@@ -1,9 +1,9 @@
 import { Text, useWindowDimensions, View } from 'react-native';
 import { FONT_FAMILY } from '@/constants/fontFamily';
 import { themedStyles, useTheme } from '@/context/theme';
-import { ClassWidget } from '@/widgets/ClassWidget';
+import { ClassWidget, LINE_PER_FONT_SIZE } from '@/widgets/ClassWidget';
 
-const CELL = 80;
+const CELL = 88;
 
 const filled = (length) => (length === 'match_parent' ? '100%' : length);
 
@@ -12,7 +12,10 @@ const kit = {
     <View style={{ ...style, width: filled(style.width), height: filled(style.height) }}>{children}</View>
   ),
   Label: ({ text, maxLines, style }) => (
-    <Text numberOfLines={maxLines} style={{ ...style, fontFamily: FONT_FAMILY }}>
+    <Text
+      numberOfLines={maxLines}
+      style={{ ...style, fontFamily: FONT_FAMILY, lineHeight: style.fontSize * LINE_PER_FONT_SIZE }}
+    >
       {text}
     </Text>
   ),
