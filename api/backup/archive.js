@@ -32,6 +32,12 @@ async function inScratchFolder(parent, work) {
   }
 }
 
+/** Reaches the disk first, or a power cut could leave an empty file where the last good backup was. */
+function moveIntoPlace(finished, destination) {
+  writeFileSync(finished, '', { flag: 'a', flush: true });
+  renameSync(finished, destination);
+}
+
 function withSqlite(file, work) {
   const sqlite = new Sqlite(file, { fileMustExist: true });
   try {
@@ -58,7 +64,7 @@ export async function writeBackup(dataDir, file) {
     writeFileSync(join(folder, MANIFEST), JSON.stringify({ format: FORMAT, version: VERSION, createdAt: nowIso() }));
     const archive = join(folder, 'archive');
     await tar.create({ file: archive, cwd: folder, gzip: { level: 1 }, portable: true, mode: 0o600 }, CONTENTS);
-    renameSync(archive, file);
+    moveIntoPlace(archive, file);
   });
 }
 
@@ -78,15 +84,18 @@ async function unpack(file, folder) {
   }
 }
 
+// A new disk comes with lost+found, and a restore that was killed leaves its hidden scratch folder.
+const isData = (name) => name !== 'lost+found' && !name.startsWith('.');
+
 export async function restoreBackup(file, dataDir) {
-  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
-  if (existsSync(dataDir) && readdirSync(dataDir).length > 0) {
+  if (!existsSync(file)) throw new Error(`There is no file at ${file}.`);
+  if (existsSync(dataDir) && readdirSync(dataDir).some(isData)) {
     throw new Error(`${dataDir} already holds data. Restore into an empty folder with --data.`);
   }
   await inScratchFolder(dataDir, async (folder) => {
     if ((await unpack(file, folder)) > FORMAT) throw new Error(`${file} was written by a newer campus-planner.`);
     // Opening it migrates it, or refuses it, before it takes its place.
     await (await openDatabase({ dataDir: folder })).destroy();
-    renameSync(join(folder, DATABASE_FILE), join(dataDir, DATABASE_FILE));
+    moveIntoPlace(join(folder, DATABASE_FILE), join(dataDir, DATABASE_FILE));
   });
 }

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { campusSchema } from '../../domain/schemas/campus.js';
 import { decodeText } from '../../domain/text/decodeText.js';
@@ -7,6 +7,7 @@ import { checked } from '../http/errors.js';
 const PACKAGED = fileURLToPath(new URL('../../campus.json', import.meta.url));
 
 export function readCampus(file = PACKAGED) {
+  if (!existsSync(file)) throw new Error(`There is no file at ${file}.`);
   const bytes = readFileSync(file);
   try {
     return checked(campusSchema, JSON.parse(decodeText(bytes)));

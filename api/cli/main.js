@@ -71,6 +71,9 @@ program
   .addOption(dataOption())
   .action(run('./backup.js', 'restore'));
 
+// The database says who wrote each review, so no file that a command makes is for the machine's other users.
+process.umask(0o077);
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -9,8 +9,13 @@ import { SqliteClient } from './SqliteClient.js';
 export const DATABASE_FILE = 'campus.sqlite';
 
 const MIGRATIONS = fileURLToPath(new URL('./migrations', import.meta.url));
-// Without the second setting, an error's message would carry the query's values into the log.
-const COMMON = { migrations: { directory: MIGRATIONS }, compileSqlOnError: false };
+const COMMON = {
+  migrations: { directory: MIGRATIONS },
+  // An error's message would otherwise carry the query's values into the log.
+  compileSqlOnError: false,
+  // Knex would print the stack of each connection failure that it also throws.
+  log: { warn() {} },
+};
 
 async function connectPostgres(url) {
   const { types } = await import('pg');
@@ -31,7 +36,7 @@ async function refuseNewerDatabase(db) {
   const known = readdirSync(MIGRATIONS);
   const applied = await db('knex_migrations').pluck('name');
   if (applied.some((name) => !known.includes(name))) {
-    throw new Error('This database was written by a newer campus-planner. Upgrade before opening it.');
+    throw new Error('it was written by a newer campus-planner. Upgrade first.');
   }
 }
 
@@ -53,7 +58,8 @@ export async function openDatabase({ url, dataDir } = {}) {
     return db;
   } catch (error) {
     await db.destroy();
-    throw error;
+    const where = url ? 'DATABASE_URL' : dataDir;
+    throw new Error(`Cannot open the database at ${where}: ${error.message || error.code}`, { cause: error });
   }
 }
 

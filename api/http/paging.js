@@ -6,7 +6,7 @@ const USUAL_PAGE = 20;
 const LARGEST_PAGE = 100;
 
 /** A number in a query string, under a number's rules. */
-export const queryNumber = (rules) => v.pipe(v.string(), v.transform(Number), rules);
+export const queryNumber = (rules) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.transform(Number), rules);
 
 export const cursorText = text(64);
 export const cursorNumber = wholeNumber(0, 2 ** 31 - 1);

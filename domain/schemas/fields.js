@@ -7,7 +7,10 @@ import { say } from './validate.js';
 // PostgreSQL cannot store NUL, and nobody types it.
 const printable = v.check((text) => !text.includes('\0'));
 
-export const text = (max) => v.pipe(v.string(), v.trim(), v.maxLength(max), printable);
+// A field's length limit can cut an emoji in two, and neither database can store the half that is left.
+const wholeCharacters = v.transform((text) => text.replace(/[\ud800-\udfff]/gu, ''));
+
+export const text = (max) => v.pipe(v.string(), wholeCharacters, v.trim(), v.maxLength(max), printable);
 
 export const requiredText = (max) => v.pipe(text(max), v.nonEmpty());
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import * as tar from 'tar';
@@ -30,6 +30,7 @@ test('a restored backup has every row, media included, and may replace an older 
   await backup();
   await mei.post('/feedback', { id: 'later', text: 'Written after the first backup' });
   assert.equal((await backup()).code, 0);
+  mkdirSync(join(restored, 'lost+found'), { recursive: true });
   assert.equal((await restore()).code, 0);
   assert.deepEqual(await everyRow(await opened(t, restored)), await everyRow(api.db));
 });

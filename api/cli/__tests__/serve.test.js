@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { clientFor } from '../../__tests__/support/client.js';
@@ -36,6 +36,7 @@ test('a real campus starts empty on loopback, and gets its first administrator f
   assert.equal(body.user.role, 'admin');
   assert.match((await runCommand(['admin', 'create', 'Dean', '--data', data], ADMIN)).stderr, /username is taken/);
   assert.match((await runCommand(['serve', '--data', data, '--port', new URL(server.url).port])).stderr, /is in use/);
+  assert.equal(statSync(join(data, 'campus.sqlite')).mode & 0o077, 0);
   assert.equal(await server.stop(), 0);
 });
 
@@ -48,16 +49,18 @@ test('mistakes end with one line that names the cause', async (t) => {
   await db.destroy();
   const mistakes = [
     [['serve', '--campus', campusFile], {}, /timeZone: Give a time zone/],
+    [['serve', '--campus', join(data, 'typo.json')], {}, /no file at .*typo/],
+    [['serve'], { DATABASE_URL: `postgres:///real?host=${data}` }, /Cannot open the database at DATABASE_URL/],
     [['serve', '--port', 'eighty'], {}, /A port is a number/],
     [['serve', '--port', '0'], {}, /written by a newer campus-planner/],
     [['admin', 'create', 'dean'], {}, /Set CAMPUS_ADMIN_PASSWORD/],
     [['admin', 'create', 'dean'], { CAMPUS_ADMIN_PASSWORD: 'short' }, /password: Use at least 8/],
   ];
   for (const [args, env, message] of mistakes) {
-    const { code, stderr } = await runCommand([...args, '--data', data], env);
+    const { code, stdout, stderr } = await runCommand([...args, '--data', data], env);
     assert.equal(code, 1);
     assert.match(stderr, message);
-    assert.doesNotMatch(stderr, /\n\s+at /);
+    assert.doesNotMatch(stdout + stderr, /\n\s+at /);
   }
 });
 

@@ -117,3 +117,14 @@ test('my reviews lists only mine, newest first, until they are deleted', async (
   assert.deepEqual(await codes(), ['E1', 'E3']);
   assert.equal((await ok(api.get(`/electives/${ids[1]}`))).reviewCount, 1);
 });
+
+test('a term that no calendar has had is refused, and half an emoji is dropped', async (t) => {
+  const { api, id } = await campusWith(t);
+  const author = await api.signedIn();
+  for (const term of ['2999-3000-1', '2025-1999-1']) {
+    const { body } = await author.put(`/electives/${id}/review`, { ...A_REVIEW, term });
+    assert.deepEqual(body.error.fields, { term: 'Choose a term' });
+  }
+  const { advice } = await write(author, id, { advice: 'Cut short 😀😀'.slice(0, -1) });
+  assert.equal(advice, 'Cut short 😀');
+});
