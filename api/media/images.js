@@ -1,6 +1,8 @@
 import { say } from '../../domain/schemas/validate.js';
 import { randomSecret } from '../accounts/secrets.js';
+import { nowIso } from '../db/instants.js';
 import { ApiError } from '../http/errors.js';
+import { dropAbandonedImages } from './unusedImages.js';
 
 const MAX_PIXELS = 64_000_000;
 const STORED_SIZE = { width: 1600, height: 8000, fit: 'inside', withoutEnlargement: true };
@@ -36,6 +38,7 @@ async function reencode(upload) {
 
 export async function storeImage(db, upload) {
   const imageKey = `${randomSecret(16)}.webp`;
-  await db('media').insert({ imageKey, bytes: await reencode(upload) });
+  await db('media').insert({ imageKey, bytes: await reencode(upload), uploadedAt: nowIso() });
+  await dropAbandonedImages(db);
   return imageKey;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { say } from '../../domain/schemas/validate.js';
 import { nowIso } from '../db/instants.js';
 import { notFound, refuseField } from '../http/errors.js';
+import { dropUnusedImages } from '../media/unusedImages.js';
 
 export const presentArticle = (row) => ({ ...row, imageKeys: JSON.parse(row.imageKeys) });
 
@@ -18,13 +19,6 @@ async function storedContent(db, content) {
     throw refuseField(400, 'invalid', 'imageKeys', say('An image is no longer there. Add it again'));
   }
   return { ...content, imageKeys: JSON.stringify(imageKeys) };
-}
-
-async function dropUnusedImages(trx, imageKeys) {
-  for (const imageKey of imageKeys) {
-    const users = trx('articles').where('imageKeys', 'like', `%"${imageKey}"%`).select('id');
-    await trx('media').where({ imageKey }).whereNotExists(users).delete();
-  }
 }
 
 const changing = (db, id, change) =>
@@ -47,10 +41,7 @@ export async function createArticle(db, content) {
 export const editArticle = (db, id, content) =>
   changing(db, id, async (trx, before) => {
     const after = await update(trx, id, await storedContent(trx, content));
-    await dropUnusedImages(
-      trx,
-      before.imageKeys.filter((imageKey) => !after.imageKeys.includes(imageKey)),
-    );
+    await dropUnusedImages(trx, before.imageKeys);
     return after;
   });
 

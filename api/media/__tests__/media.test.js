@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_IMAGE_BYTES } from '../../../domain/schemas/news.js';
-import { plainImage } from '../../__tests__/support/examples.js';
+import { ARTICLE, plainImage } from '../../__tests__/support/examples.js';
 import { standInFor } from '../../__tests__/support/standIn.js';
+import { daysFromNow } from '../../db/instants.js';
 
 test('a photo is stored upright and smaller, without its metadata, and every server serves it', async (t) => {
   const api = await standInFor(t);
@@ -45,4 +46,20 @@ test('what is not a whole image of a bearable size is refused, and nothing is st
     assert.equal((await admin.post('/media', bytes, { 'Content-Type': 'image/png' })).status, status);
   }
   assert.deepEqual(await api.db('media'), []);
+});
+
+test('an upload clears out images that no article took up within a week', async (t) => {
+  const api = await standInFor(t);
+  const admin = await api.signedIn('admin');
+  const upload = async () => (await admin.post('/media', await plainImage().png().toBuffer())).body.imageKey;
+  const [shown, abandoned, recent] = [await upload(), await upload(), await upload()];
+  await admin.post('/admin/news', { ...ARTICLE, imageKeys: [shown] });
+  await api.db('media').update({ uploadedAt: daysFromNow(-8) });
+  await api
+    .db('media')
+    .where({ imageKey: recent })
+    .update({ uploadedAt: daysFromNow(-6) });
+
+  const statusOf = async (imageKey) => (await api.get(`/media/${imageKey}`)).status;
+  assert.deepEqual(await Promise.all([shown, abandoned, recent, await upload()].map(statusOf)), [200, 404, 200, 200]);
 });
