@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { accountRoutes } from './accounts/routes.js';
 import { campusRoutes } from './campus/routes.js';
 import { electiveRoutes } from './electives/routes.js';
@@ -36,6 +37,7 @@ export function allRoutes(context) {
       path: '/openapi.json',
       summary: 'This document',
       access: 'public',
+      answer: v.looseObject({ openapi: v.string() }),
       handle: () => (document ??= openApiDocument(routes)),
     },
   ];

@@ -3,9 +3,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { encodeCursor } from '../http/paging.js';
-import { ARTICLE, plainImage, REVIEW, TIMETABLE } from './support/examples.js';
 import { populate } from './support/populate.js';
 import { startStandIn } from './support/standIn.js';
+import { validInput } from './support/validInput.js';
 
 const SEED = Number(process.env.WRONG_INPUT_SEED ?? 8);
 const NEVER = 1e9;
@@ -15,51 +15,7 @@ const api = await startStandIn({
 });
 after(api.close);
 const campus = await populate(api);
-
-// One value for each field name that any route takes.
-const VALID = {
-  ...ARTICLE,
-  ...REVIEW,
-  semester: { ...TIMETABLE.semester, bells: (await api.get('/campus')).body.bells },
-  sessions: TIMETABLE.sessions,
-  id: 'feedback-id',
-  text: 'Hello',
-  status: 'read',
-  imageKeys: [campus.imageKey],
-  fromDate: '2026-11-06',
-  toDate: null,
-  note: 'A note',
-  reason: 'spam',
-  username: 'bo',
-  password: 'not the password',
-  currentPassword: 'not the password',
-  newPassword: 'another password',
-  inviteCode: campus.invite.code,
-  recoveryCode: 'ABCD',
-  tokenHash: 'ab'.repeat(32),
-  lectureAlerts: true,
-  maxUses: 3,
-  expiresAt: '2999-01-01T00:00:00Z',
-  code: 'NEW1',
-  name: 'Pottery',
-  credit: 1,
-  offerings: [
-    { term: REVIEW.term, timeText: '周一1-2节', meetings: [{ weekday: 1, startPeriod: 1, endPeriod: 2, weeks: [1] }] },
-  ],
-  release: ['name'],
-};
-const FILES = [await plainImage().png().toBuffer(), Buffer.from('code,name,credit\nP1,Pottery,2\n')];
-const KNOWN_IDS = {
-  electives: campus.elective.id,
-  reviews: campus.review.id,
-  news: campus.article.id,
-  media: campus.imageKey,
-  shifts: campus.shift.id,
-  shares: campus.share.code,
-  subscriptions: campus.share.code,
-  feedback: campus.feedback.id,
-  invites: campus.invite.code,
-};
+const { bodyFor, files, knownIdFor, routes } = await validInput(api, campus);
 
 const awkwardText = fc.oneof(
   fc.constantFrom(
@@ -99,16 +55,16 @@ function spoiled(value) {
 function bodies({ body }) {
   const bytes = fc.uint8Array({ maxLength: 60 }).map(Buffer.from);
   if (body === 'bytes') {
-    const cut = fc.tuple(fc.constantFrom(...FILES), fc.nat(100), bytes);
+    const cut = fc.tuple(fc.constantFrom(...Object.values(files)), fc.nat(100), bytes);
     return cut.map(([file, length, tail]) => Buffer.concat([file.subarray(0, length), tail]));
   }
-  const valid = Object.fromEntries(Object.keys(body?.entries ?? {}).map((name) => [name, VALID[name]]));
+  const valid = bodyFor({ body });
   const deep = fc.constant(Buffer.from(`{"${Object.keys(valid)[0]}":${'['.repeat(12_000)}${']'.repeat(12_000)}}`));
   return fc.oneof({ arbitrary: spoiled(valid), weight: 10 }, bytes, deep);
 }
 
 function addresses({ path, query }) {
-  const known = KNOWN_IDS[path.match(/(\w+)\/:/)?.[1]];
+  const known = knownIdFor({ path });
   // The URL parser would take an id of dots for a step up the path.
   const id = fc.oneof(
     { arbitrary: fc.constant(known), weight: 3 },
@@ -133,9 +89,6 @@ async function callerFor({ access, path }) {
       ? campus.mei
       : campus.bo;
 }
-
-// Deletions go last, so that the other routes still find what the known ids name.
-const routes = api.app.locals.routes.toSorted((a, b) => (a.method === 'delete') - (b.method === 'delete'));
 
 for (const route of routes) {
   test(`${route.method} ${route.path} answers wrong input with a clear refusal, never a failure`, () => {

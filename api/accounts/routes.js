@@ -7,6 +7,7 @@ import {
   signInSchema,
   signUpSchema,
 } from '../../domain/schemas/account.js';
+import * as shapes from '../http/shapes.js';
 import { bearerToken } from './authenticate.js';
 import { changePassword, recover, renewRecoveryCode, signIn, signUp } from './credentials.js';
 import { deleteAccount } from './deleteAccount.js';
@@ -25,6 +26,7 @@ export const accountRoutes = ({ db }) => [
     body: signUpSchema,
     limits: GUESS_LIMITS,
     status: 201,
+    answer: shapes.signUp,
     handle: ({ body }) => signUp(db, body),
   },
   {
@@ -34,6 +36,7 @@ export const accountRoutes = ({ db }) => [
     access: 'public',
     body: signInSchema,
     limits: GUESS_LIMITS,
+    answer: shapes.signIn,
     handle: ({ body }) => signIn(db, body),
   },
   {
@@ -43,6 +46,7 @@ export const accountRoutes = ({ db }) => [
     access: 'public',
     body: recoverySchema,
     limits: GUESS_LIMITS,
+    answer: shapes.signUp,
     handle: ({ body }) => recover(db, body),
   },
   {
@@ -69,6 +73,7 @@ export const accountRoutes = ({ db }) => [
     path: '/account',
     summary: 'The signed-in user',
     access: 'user',
+    answer: shapes.user,
     handle: ({ user }) => presentUser(user),
   },
   {
@@ -77,6 +82,7 @@ export const accountRoutes = ({ db }) => [
     summary: "Record the user's choice about lecture alerts",
     access: 'user',
     body: preferencesSchema,
+    answer: shapes.user,
     async handle({ user, body }) {
       await db('users').where({ id: user.id }).update(body);
       return presentUser({ ...user, ...body });
@@ -98,6 +104,7 @@ export const accountRoutes = ({ db }) => [
     access: 'user',
     body: passwordProofSchema,
     limits: GUESS_LIMITS,
+    answer: shapes.only('recoveryCode'),
     handle: ({ user, body }) => renewRecoveryCode(db, user, body),
   },
   {

@@ -1,4 +1,6 @@
+import { campusSchema } from '../../domain/schemas/campus.js';
 import { ApiError } from '../http/errors.js';
+import * as shapes from '../http/shapes.js';
 
 export const campusRoutes = ({ db, campus }) => [
   {
@@ -6,6 +8,7 @@ export const campusRoutes = ({ db, campus }) => [
     path: '/campus',
     summary: "The university's name, time zone, bell times and portal",
     access: 'public',
+    answer: campusSchema,
     handle: () => campus,
   },
   {
@@ -13,6 +16,7 @@ export const campusRoutes = ({ db, campus }) => [
     path: '/health',
     summary: 'Whether the database answers',
     access: 'public',
+    answer: shapes.only('status'),
     async handle() {
       await db.raw('select 1').catch(() => {
         throw new ApiError(503, 'unavailable', 'The database does not answer');

@@ -4,6 +4,7 @@ import { ImportRefused } from '../../domain/catalogue/ImportRefused.js';
 import { bytesIn, MAX_FILE_MEGABYTES } from '../../domain/catalogue/limits.js';
 import { text } from '../../domain/schemas/fields.js';
 import { ApiError } from '../http/errors.js';
+import * as shapes from '../http/shapes.js';
 import { applyImport, previewImport } from './importCatalogue.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
 
@@ -41,6 +42,7 @@ export function catalogueImportRoutes({ db }) {
     query: importQuery,
     body: 'bytes',
     maxBytes: bytesIn(MAX_FILE_MEGABYTES),
+    answer: shapes.importReport,
     async handle({ query, body }) {
       try {
         const read = await readCatalogueFile(body, query);

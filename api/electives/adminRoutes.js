@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { createTextIndex, scoreText } from '../../domain/electives/text/textIndex.js';
 import { electiveEditSchema, electiveSchema } from '../../domain/schemas/elective.js';
 import { notFound } from '../http/errors.js';
+import * as shapes from '../http/shapes.js';
 import { oncePer } from '../oncePer.js';
 import { addElective, editElective } from './editing.js';
 import { cursorAfter, querySwitch, searchFields } from './listing.js';
@@ -40,6 +41,7 @@ export function adminElectiveRoutes(db, mirror) {
       summary: 'Electives by code, archived ones too',
       access: 'admin',
       query: v.object({ ...searchFields, archived: querySwitch }),
+      answer: shapes.searchOf(shapes.editedElective),
       async handle({ query }) {
         await mirror.catchUp();
         const found = matching(mirror.index, query);
@@ -53,6 +55,7 @@ export function adminElectiveRoutes(db, mirror) {
       path: '/admin/electives/:id',
       summary: 'An elective, with the values that administrators entered',
       access: 'admin',
+      answer: shapes.editedElective,
       handle: ({ params }) => latest(params.id),
     },
     {
@@ -63,6 +66,7 @@ export function adminElectiveRoutes(db, mirror) {
       body: electiveSchema,
       maxBytes: MAX_ELECTIVE_BYTES,
       status: 201,
+      answer: shapes.editedElective,
       handle: async ({ body }) => latest(await addElective(db, body)),
     },
     {
@@ -72,6 +76,7 @@ export function adminElectiveRoutes(db, mirror) {
       access: 'admin',
       body: electiveEditSchema,
       maxBytes: MAX_ELECTIVE_BYTES,
+      answer: shapes.editedElective,
       async handle({ params, body }) {
         await editElective(db, params.id, body);
         return latest(params.id);

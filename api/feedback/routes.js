@@ -3,6 +3,7 @@ import { FEEDBACK_STATUSES, feedbackSchema } from '../../domain/schemas/feedback
 import { nowIso } from '../db/instants.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { pageFields, pageOf } from '../http/paging.js';
+import * as shapes from '../http/shapes.js';
 
 // The sender is stored only so that deleting the account removes the message.
 const SHOWN = ['id', 'text', 'status', 'createdAt'];
@@ -23,6 +24,7 @@ export const feedbackRoutes = ({ db }) => [
     access: 'user',
     body: feedbackSchema,
     status: 201,
+    answer: shapes.feedback,
     handle: ({ user, body }) => receive(db, user.id, body),
   },
   {
@@ -31,6 +33,7 @@ export const feedbackRoutes = ({ db }) => [
     summary: 'The feedback inbox, newest first',
     access: 'admin',
     query: v.object({ status: v.optional(status), ...pageFields() }),
+    answer: shapes.listOf(shapes.feedback),
     handle: ({ query: { limit, cursor, ...match } }) =>
       pageOf(db('feedback').where(match).select(SHOWN), { limit, cursor }, { columns: ['createdAt', 'id'] }),
   },
@@ -40,6 +43,7 @@ export const feedbackRoutes = ({ db }) => [
     summary: 'Mark feedback as read or new',
     access: 'admin',
     body: v.object({ status }),
+    answer: shapes.feedback,
     async handle({ params, body }) {
       const [changed] = await db('feedback').where('id', params.id).update(body).returning(SHOWN);
       if (!changed) throw notFound('feedback');

@@ -8,6 +8,7 @@
  *   maxBytes  the body's limit, where the usual one is too small
  *   limits    names of rate limits; a student's writes are always limited
  *   status    of a success, if not 200
+ *   answer    a valibot schema for a success's JSON, or the type of what `handle` sends by itself; none for 204
  *   handle({ params, query, body, user }, req, res)
  *
  * `handle` returns the answer: a value, or a JsonAnswer that it keeps, or nothing for 204. It may instead send by itself.

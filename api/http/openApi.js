@@ -34,6 +34,12 @@ function parameters({ path, query }) {
   ];
 }
 
+function success({ status = 200, answer }) {
+  if (!answer) return { 204: { description: 'Done' } };
+  const content = typeof answer === 'string' ? { [answer]: {} } : asJson(jsonSchema(answer));
+  return { [status]: { description: 'Done', content } };
+}
+
 const operation = (route) => ({
   summary: route.summary,
   tags: [route.access === 'admin' ? 'admin' : route.path.split('/')[1]],
@@ -43,7 +49,7 @@ const operation = (route) => ({
     content: route.body === 'bytes' ? { 'application/octet-stream': {} } : asJson(jsonSchema(route.body)),
   },
   responses: {
-    [route.status ?? '2XX']: { description: 'Done' },
+    ...success(route),
     default: { description: 'Refused', content: asJson({ $ref: '#/components/schemas/Error' }) },
   },
 });

@@ -3,6 +3,7 @@ import { inviteSchema } from '../../domain/schemas/account.js';
 import { plainCode } from '../../domain/schemas/codes.js';
 import { notFound } from '../http/errors.js';
 import { pageFields, pageOf } from '../http/paging.js';
+import * as shapes from '../http/shapes.js';
 import { createInvite } from './queries.js';
 
 export const inviteRoutes = ({ db }) => [
@@ -12,6 +13,7 @@ export const inviteRoutes = ({ db }) => [
     summary: 'Invitation codes, newest first',
     access: 'admin',
     query: v.object(pageFields()),
+    answer: shapes.listOf(shapes.invite),
     handle: ({ query }) => pageOf(db('invites'), query, { columns: ['createdAt', 'code'] }),
   },
   {
@@ -21,6 +23,7 @@ export const inviteRoutes = ({ db }) => [
     access: 'admin',
     body: inviteSchema,
     status: 201,
+    answer: shapes.invite,
     handle: ({ body }) => createInvite(db, body),
   },
   {

@@ -1,5 +1,6 @@
 import { MAX_IMAGE_BYTES } from '../../domain/schemas/news.js';
 import { notFound } from '../http/errors.js';
+import * as shapes from '../http/shapes.js';
 import { storeImage } from './images.js';
 
 export const mediaRoutes = ({ db }) => [
@@ -8,6 +9,7 @@ export const mediaRoutes = ({ db }) => [
     path: '/media/:imageKey',
     summary: 'An image, as WebP',
     access: 'public',
+    answer: 'image/webp',
     async handle({ params }, req, res) {
       const image = await db('media').where('imageKey', params.imageKey).first('bytes');
       if (!image) throw notFound('image');
@@ -24,6 +26,7 @@ export const mediaRoutes = ({ db }) => [
     body: 'bytes',
     maxBytes: MAX_IMAGE_BYTES,
     status: 201,
+    answer: shapes.only('imageKey'),
     handle: async ({ body }) => ({ imageKey: await storeImage(db, body) }),
   },
 ];

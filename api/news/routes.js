@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ARTICLE_STATUSES, articleSchema, NEWS_CATEGORIES } from '../../domain/schemas/news.js';
 import { pageFields, pageOf } from '../http/paging.js';
+import * as shapes from '../http/shapes.js';
 import {
   articleWhere,
   createArticle,
@@ -23,6 +24,7 @@ export const newsRoutes = ({ db }) => [
     summary: 'Published articles, newest first',
     access: 'public',
     query: v.object({ category: v.optional(v.picklist(NEWS_CATEGORIES)), ...pageFields() }),
+    answer: shapes.listOf(shapes.article),
     handle: ({ query }) => articlePage(db('articles'), { ...query, status: 'published' }, 'publishedAt'),
   },
   {
@@ -31,6 +33,7 @@ export const newsRoutes = ({ db }) => [
     summary: 'Ids of articles that devices should drop, latest first',
     access: 'public',
     query: v.object(pageFields()),
+    answer: shapes.listOf(shapes.withdrawal),
     handle: ({ query }) => pageOf(db('withdrawals'), query, { columns: ['withdrawnAt', 'id'] }),
   },
   {
@@ -38,6 +41,7 @@ export const newsRoutes = ({ db }) => [
     path: '/news/:id',
     summary: 'A published article',
     access: 'public',
+    answer: shapes.article,
     handle: ({ params }) => articleWhere(db('articles'), { id: params.id, status: 'published' }),
   },
   {
@@ -46,6 +50,7 @@ export const newsRoutes = ({ db }) => [
     summary: 'Articles in any state, newest first',
     access: 'admin',
     query: v.object({ status: v.optional(v.picklist(ARTICLE_STATUSES)), ...pageFields() }),
+    answer: shapes.listOf(shapes.article),
     handle: ({ query }) => articlePage(db('articles'), query, 'createdAt'),
   },
   {
@@ -55,6 +60,7 @@ export const newsRoutes = ({ db }) => [
     access: 'admin',
     ...CONTENT,
     status: 201,
+    answer: shapes.article,
     handle: ({ body }) => createArticle(db, body),
   },
   {
@@ -62,6 +68,7 @@ export const newsRoutes = ({ db }) => [
     path: '/admin/news/:id',
     summary: 'An article in any state',
     access: 'admin',
+    answer: shapes.article,
     handle: ({ params }) => articleWhere(db('articles'), { id: params.id }),
   },
   {
@@ -70,6 +77,7 @@ export const newsRoutes = ({ db }) => [
     summary: 'Edit an article, leaving its state as it is',
     access: 'admin',
     ...CONTENT,
+    answer: shapes.article,
     handle: ({ params, body }) => editArticle(db, params.id, body),
   },
   {
@@ -77,6 +85,7 @@ export const newsRoutes = ({ db }) => [
     path: '/admin/news/:id/publish',
     summary: 'Publish an article',
     access: 'admin',
+    answer: shapes.article,
     handle: ({ params }) => publishArticle(db, params.id),
   },
   {
@@ -84,6 +93,7 @@ export const newsRoutes = ({ db }) => [
     path: '/admin/news/:id/unpublish',
     summary: 'Withdraw an article',
     access: 'admin',
+    answer: shapes.article,
     handle: ({ params }) => unpublishArticle(db, params.id),
   },
   {

@@ -5,6 +5,7 @@ import { campusToday } from '../campus/today.js';
 import { mirrorOf } from '../electives/CatalogueMirror.js';
 import { refuseField } from '../http/errors.js';
 import { pageFields } from '../http/paging.js';
+import * as shapes from '../http/shapes.js';
 import { moderationQueue, queueQuery, settleReview } from './moderation.js';
 import { reportReview, setVote } from './reactions.js';
 import { ownReview, ownReviews, reviewsQuery } from './reading.js';
@@ -23,6 +24,7 @@ const authorRoutes = ({ db, campus }) => [
     path: '/electives/:id/review',
     summary: 'Your review of an elective, or null',
     access: 'user',
+    answer: shapes.reviewIfAny,
     handle: async ({ params, user }) => ({ review: await ownReview(db, user, params.id) }),
   },
   {
@@ -31,6 +33,7 @@ const authorRoutes = ({ db, campus }) => [
     summary: 'Write your review of an elective, or edit it',
     access: 'user',
     body: reviewSchema,
+    answer: shapes.review,
     handle({ params, body, user }) {
       const today = campusToday(campus);
       refuseUnknownTerm(body.term, today);
@@ -50,6 +53,7 @@ const authorRoutes = ({ db, campus }) => [
     summary: 'Your reviews, newest first',
     access: 'user',
     query: v.object(pageFields()),
+    answer: shapes.listOf(shapes.ownReview),
     handle: ({ query, user }) => ownReviews(db, user, query),
   },
 ];
@@ -61,6 +65,7 @@ const readerRoutes = (db, pageFor) => [
     summary: "An elective's reviews",
     access: 'optional',
     query: reviewsQuery,
+    answer: shapes.listOf(shapes.markedReview),
     handle: ({ params, query, user }) => pageFor(params.id, user, query),
   },
   {
@@ -68,6 +73,7 @@ const readerRoutes = (db, pageFor) => [
     path: '/reviews/:id/vote',
     summary: 'Mark a review as helpful',
     access: 'user',
+    answer: shapes.vote,
     handle: ({ params, user }) => setVote(db, user, params.id, true),
   },
   {
@@ -75,6 +81,7 @@ const readerRoutes = (db, pageFor) => [
     path: '/reviews/:id/vote',
     summary: 'Take back a helpful mark',
     access: 'user',
+    answer: shapes.vote,
     handle: ({ params, user }) => setVote(db, user, params.id, false),
   },
   {
@@ -94,6 +101,7 @@ const moderatorRoutes = (db) => [
     summary: 'The moderation queue, reported reviews first',
     access: 'admin',
     query: queueQuery,
+    answer: shapes.moderationQueue,
     handle: ({ query }) => moderationQueue(db, query),
   },
   {
@@ -102,6 +110,7 @@ const moderatorRoutes = (db) => [
     summary: 'Hide a review, with a reason that its author sees',
     access: 'admin',
     body: hidingSchema,
+    answer: shapes.moderatedReview,
     handle: ({ params, body, user }) => settleReview(db, user, params.id, { hiddenReason: body.reason }),
   },
   {
@@ -109,6 +118,7 @@ const moderatorRoutes = (db) => [
     path: '/admin/reviews/:id/restore',
     summary: 'Show a hidden review again',
     access: 'admin',
+    answer: shapes.moderatedReview,
     handle: ({ params, user }) => settleReview(db, user, params.id, { hiddenReason: null }),
   },
   {
@@ -116,6 +126,7 @@ const moderatorRoutes = (db) => [
     path: '/admin/reviews/:id/dismiss',
     summary: 'Leave a review as it is, and close its reports',
     access: 'admin',
+    answer: shapes.moderatedReview,
     handle: ({ params, user }) => settleReview(db, user, params.id),
   },
 ];

@@ -3,6 +3,7 @@ import { plainCode } from '../../domain/schemas/codes.js';
 import { shareSchema } from '../../domain/schemas/share.js';
 import { USUAL_PERIODS } from '../../domain/timetable/limits.js';
 import { pageFields, pageOf } from '../http/paging.js';
+import * as shapes from '../http/shapes.js';
 import { createShare, deactivateShare, readShare, syncSubscription, updateShare } from './queries.js';
 
 const TIMETABLE = { body: shareSchema, maxBytes: 512 * 1024 };
@@ -25,6 +26,7 @@ export function shareRoutes({ db, campus }) {
       summary: "The caller's active codes",
       access: 'user',
       query: v.object(pageFields()),
+      answer: shapes.listOf(shapes.ownShare),
       handle: ({ user, query }) =>
         pageOf(db('shares').where({ ownerId: user.id }).select('code', 'semesterId', 'updatedAt'), query, {
           columns: ['updatedAt', 'code'],
@@ -37,6 +39,7 @@ export function shareRoutes({ db, campus }) {
       access: 'user',
       ...TIMETABLE,
       status: 201,
+      answer: shapes.only('code'),
       handle: ({ user, body }) => createShare(db, user.id, withBells(body)),
     },
     {
@@ -44,6 +47,7 @@ export function shareRoutes({ db, campus }) {
       path: '/shares/:code',
       summary: 'A shared timetable; 410 once its code is deactivated',
       ...BY_CODE,
+      answer: shapes.sharedTimetable,
       handle: ({ params }) => readShare(db, plainCode(params.code)),
     },
     {
@@ -52,6 +56,7 @@ export function shareRoutes({ db, campus }) {
       summary: "Replace the timetable under one of the caller's codes",
       ...BY_CODE,
       ...TIMETABLE,
+      answer: shapes.only('code'),
       handle: (input) => updateShare(db, owned(input), withBells(input.body)),
     },
     {
@@ -66,6 +71,7 @@ export function shareRoutes({ db, campus }) {
       path: '/subscriptions/:code',
       summary: 'Subscribe or refresh, giving the timetable; 410 once its code is deactivated',
       ...BY_CODE,
+      answer: shapes.sharedTimetable,
       handle: (input) => syncSubscription(db, subscribed(input)),
     },
     {

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { instant } from '../../domain/schemas/fields.js';
 import { shiftSchema } from '../../domain/schemas/shift.js';
 import { pageFields } from '../http/paging.js';
+import * as shapes from '../http/shapes.js';
 import { changeShift, createShift, listShifts } from './queries.js';
 
 export const shiftRoutes = ({ db }) => [
@@ -11,6 +12,7 @@ export const shiftRoutes = ({ db }) => [
     summary: 'Make-up days; with since, those added, edited or withdrawn after it',
     access: 'public',
     query: v.object({ since: v.optional(instant), ...pageFields() }),
+    answer: shapes.listOf(shapes.shift),
     handle: ({ query }) => listShifts(db, query),
   },
   {
@@ -20,6 +22,7 @@ export const shiftRoutes = ({ db }) => [
     access: 'admin',
     body: shiftSchema,
     status: 201,
+    answer: shapes.shift,
     handle: ({ body }) => createShift(db, body),
   },
   {
@@ -28,6 +31,7 @@ export const shiftRoutes = ({ db }) => [
     summary: 'Edit a make-up day',
     access: 'admin',
     body: shiftSchema,
+    answer: shapes.shift,
     handle: ({ params, body }) => changeShift(db, params.id, body),
   },
   {
