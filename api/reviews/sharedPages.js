@@ -3,7 +3,7 @@ import { fixedQuery } from '../db/fixedQuery.js';
 import { answerCache } from '../http/answerCache.js';
 import { listReviews } from './reading.js';
 
-const CACHE_MEGABYTES = 160;
+const CACHE_MEGABYTES = 96;
 
 const involvement = fixedQuery((db, viewerId, electiveId) =>
   db.unionAll([
@@ -15,7 +15,7 @@ const involvement = fixedQuery((db, viewerId, electiveId) =>
 
 /** Gives a function from an elective's id, a viewer and a query to the page of reviews that the viewer sees. */
 export function pageReader(db, mirror) {
-  const cached = answerCache(CACHE_MEGABYTES);
+  const cached = answerCache(CACHE_MEGABYTES, { packed: true });
   return async (electiveId, viewer, query) => {
     const isInvolved = viewer && (await involvement(db, viewer.id, electiveId)).length > 0;
     if (isInvolved) return listReviews(db, electiveId, viewer, query);

@@ -44,6 +44,16 @@ test('a page keeps its place while reviews arrive, and its cursor fits no other 
   assert.deepEqual(await refusal(api.get(`${path}&sort=helpful&cursor=${nextCursor}`)), [400, 'invalid']);
 });
 
+test('a remembered page reads the same with and without gzip', async (t) => {
+  const { api, id } = await campusWith(t);
+  const advice = '作业不多，老师讲得很清楚。'.repeat(50);
+  await reviewedBy(api, id, [{ advice }]);
+  for (const encoding of ['identity', 'gzip', 'identity']) {
+    const { headers, body } = await api.get(`/electives/${id}/reviews`, { 'Accept-Encoding': encoding });
+    assert.deepEqual([headers.get('Content-Encoding') ?? 'identity', body.items[0].advice], [encoding, advice]);
+  }
+});
+
 test('a reader has one vote on a review, and can take it back', async (t) => {
   const { api, id } = await campusWith(t);
   const [review] = await reviewedBy(api, id, [{}]);
