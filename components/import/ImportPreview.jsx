@@ -20,6 +20,8 @@ export function ImportPreview({ result, opened, onOtherTerm }) {
   const isWide = useIsWide();
   const [wantsGrid, setWantsGrid] = useState(false);
   const [refusals, setRefusals] = useState(0);
+  // A second tap while the screen slides away would leave nothing to undo.
+  const [isConfirmed, setConfirmed] = useState(false);
   const plan = useImportPlan(result, opened);
   // Getting back here would take another sign-in.
   const { question, allowLeaving } = useDiscardGuard(true);
@@ -31,6 +33,7 @@ export function ImportPreview({ result, opened, onOtherTerm }) {
       setRefusals(refusals + 1);
       return setWantsGrid(false);
     }
+    setConfirmed(true);
     allowLeaving();
     confirmImport(plan.before, plan.after);
     openTimetable(plan.after.id);
@@ -72,7 +75,7 @@ export function ImportPreview({ result, opened, onOtherTerm }) {
               {t(obstacle)}
             </AppText>
           )}
-          <Button label={t('import.confirm')} disabled={count === 0} onPress={confirm} />
+          <Button label={t('import.confirm')} disabled={count === 0 || isConfirmed} onPress={confirm} />
         </>
       }
     >
