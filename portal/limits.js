@@ -5,6 +5,7 @@ export const MAX_DEPTH = 512;
 export const MAX_TABLE_DEPTH = 24;
 export const MAX_SPAN = 1000;
 export const MAX_TABLE_SLOTS = 500_000;
+export const MAX_TABLE_TEXT = 300_000;
 export const MAX_ELEMENTS = 250_000;
 export const MAX_ENTRIES = 10_000;
 export const MAX_CHANGES = 300;

@@ -1,6 +1,7 @@
 import { findOne } from './html/query.js';
 import { bounded, MAX_CHANGES, PageRefused } from './limits.js';
 import { READERS } from './readers/index.js';
+import { plainTable } from './readers/plainTable.js';
 import { openSource } from './source/openSource.js';
 import { assemble } from './timetable/assemble.js';
 import { termOfPage } from './timetable/calendar.js';
@@ -8,10 +9,21 @@ import { applyChanges } from './timetable/changes.js';
 
 const asksForPassword = ({ root }) => findOne(root, ({ attributes }) => attributes.type?.toLowerCase() === 'password');
 
+/** A product's page that shows no entry in the product's markup is empty only if its tables are. */
+function withPlainEntries(found, page) {
+  if (!page || found.entries?.length !== 0) return found;
+  return { ...found, entries: plainTable.readHtml(page)?.entries ?? [] };
+}
+
 function readSource({ json, page }) {
   for (const { family, readJson, readHtml } of READERS) {
     const found = json ? readJson?.(json) : readHtml?.(page);
-    if (found) return { ...found, family, term: found.term ?? (page && found.entries ? termOfPage(page) : null) };
+    if (found)
+      return {
+        ...withPlainEntries(found, page),
+        family,
+        term: found.term ?? (page && found.entries ? termOfPage(page) : null),
+      };
   }
   return { signIn: Boolean(page && asksForPassword(page)) };
 }
@@ -23,7 +35,7 @@ function kindOf({ sessions, unscheduled, unread }, isRecognised) {
 
 /**
  * Reads the pages and responses of one import into one timetable:
- * `{ kind, family, sessions, unscheduled, unread, term, startMonday, bells, bellsInferred, signIn }`.
+ * `{ kind, family, sessions, unscheduled, unread, term, startMonday, bells, bellsInferred, weeksAssumed, signIn }`.
  * Throws `PageRefused` for a text past one of the limits.
  */
 export function readPages(texts) {

@@ -34,7 +34,7 @@ function verdictOf({ kind, family, signIn, unread }) {
 }
 
 function report(result) {
-  const { term, startMonday, bells, bellsInferred } = result;
+  const { term, startMonday, bells, bellsInferred, weeksAssumed } = result;
   const bellLines = (bells ?? []).flatMap((bell, index) =>
     bell ? [line(index + 1, `${bell.start}-${bell.end}`)] : [],
   );
@@ -42,6 +42,7 @@ function report(result) {
     verdictOf(result),
     ...(term ? [`Term: ${term.key}`] : []),
     ...(startMonday ? [`First Monday: ${startMonday}`] : []),
+    ...(weeksAssumed ? ['Some classes give no week numbers, so a term of 16 weeks was assumed.'] : []),
     ...section('Sessions', result.sessions.map(sessionLine)),
     ...section(
       'Unscheduled',
@@ -67,5 +68,7 @@ async function bytesOf(file) {
 export async function readPage(file, { json }) {
   const result = readSavedFile(await bytesOf(file));
   console.log(json ? JSON.stringify(result, null, 2) : report(result));
-  if (result.kind === 'not-a-timetable') process.exitCode = 1;
+  if (result.kind !== 'not-a-timetable') return;
+  if (json) console.error(verdictOf(result));
+  process.exitCode = 1;
 }

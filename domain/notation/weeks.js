@@ -3,7 +3,10 @@ import { numbersIn, plainNotation } from './spelling.js';
 const WEEKS_IN_A_YEAR = 53;
 // Periods, counts such as 共9周, and words for "every week" stand among the weeks without being any.
 const NOT_WEEKS = /[[(][\d,\- ]{1,60}小?节[\])]|\d{1,2}(?:-\d{1,2})?小?节(?:\/周)?|共 ?\d{1,2} ?周|单双周?/g;
-const TOKEN = /\d+(?:-\d+)*|\([单双]\)|[单双]|odd|even|周 ?[,;]|[,;]/g;
+const TOKEN = /\d+(?:-\d+)*|\([单双]\)|[单双]|odd|even|周上?\)? ?(?:[,;]|(?= 第?\d))|[,;]/g;
+// These need a last week that the text does not give, or take some of its weeks away again.
+const QUALIFIED = /后\d+周|周(?:起(?![止讫])|开始|[以之]后)|除|不含|停课/;
+const WEEKS_BY_WORD = { 全: '1-16', 每: '1-16', 单: '1-16单', 双: '1-16双', 后八: '9-16' };
 
 /**
  * `(单)`, `odd` and a leading 单 bind to one range: `1-3周(单),4-16周`, `1-8,双10-16`.
@@ -19,7 +22,7 @@ function rangesOf(tokens) {
       ranges.push({ text: token, parity: leadingParity });
       leadingParity = undefined;
       followsRange = true;
-    } else if (/[,;]/.test(token)) {
+    } else if (/[,;周]/.test(token)) {
       if (token !== ',') listStart = ranges.length;
       followsRange = false;
     } else if (followsRange) {
@@ -39,8 +42,7 @@ const parityOf = (token) => (/单|odd/.test(token) ? 1 : 0);
 /** The weeks that text such as `1-8,10`, `第5-17周|单周` or `2-14 even` names, ascending. Empty if unreadable. */
 export function parseWeeks(text) {
   const plain = plainNotation(text);
-  // 后八周 counts back from an end that the text does not give.
-  if (/后\d+周/.test(plain)) return [];
+  if (QUALIFIED.test(plain)) return [];
   const tokens = plain
     .replace(/前(?=\d+周)/g, '1-')
     .replace(NOT_WEEKS, ' ')
@@ -48,6 +50,13 @@ export function parseWeeks(text) {
     .match(TOKEN);
   return numbersIn(rangesOf(tokens ?? []), WEEKS_IN_A_YEAR);
 }
+
+/** The weeks that a 单 or 双 stated apart from them leaves. All of them with no such mark. */
+export const weeksPicked = (weeks, mark) => (mark ? weeks?.filter((week) => week % 2 === parityOf(mark)) : weeks);
+
+/** The weeks of a 16-week term that a word with no numbers names: 全周, 单周, 双周 or 后八周. Else empty. */
+export const weeksOfWord = (text) =>
+  parseWeeks(WEEKS_BY_WORD[/^([全每单双]|后八)周(?:上课?)?$/.exec(text.trim())?.[1]]);
 
 /** The weeks that a string of 0s and 1s marks, where its first character stands for `firstWeek`. */
 export function weeksOfBits(bits, firstWeek) {

@@ -18,6 +18,7 @@ describe('a page past a limit is refused', () => {
     ['tooWide', 'one span', table('', row('<td rowspan="99999999"></td>'))],
     ['tooWide', 'many spans', table('', row('<td colspan="1000"></td>').repeat(600))],
     ['tooMany', 'elements', `<div>${'<br>'.repeat(250_001)}`],
+    ['tooMany', 'text in tables', table('', row('1节,'.repeat(100_001)))],
     ['tooMany', 'entries', JSON.stringify({ kbList: Array(10_001).fill({}) })],
     ['tooMany', 'sessions', list(['name', 'time'], ...courses(1001))],
     ['tooMany', 'pasted text', 'a\tb\n'.repeat(60_000)],

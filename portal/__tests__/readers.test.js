@@ -60,6 +60,7 @@ describe('other pages are not timetables', () => {
     'a grid that was never drawn': UNDRAWN_EAMS_PAGE,
     'bells alone': [{ jcmc: '1', qssj: '08:00', jssj: '08:45' }],
     'an error': { code: 500, msg: 'error' },
+    'a response that was cut short': `{"kbList":[${'{"kcmc":"光学"},'.repeat(2000)}`,
     nothing: '',
   };
   for (const [name, source] of Object.entries(others)) {

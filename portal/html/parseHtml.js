@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 import { Parser } from 'htmlparser2';
-import { budget, MAX_DEPTH, MAX_ELEMENTS, MAX_TABLE_DEPTH, PageRefused } from '../limits.js';
+import { budget, MAX_DEPTH, MAX_ELEMENTS, MAX_TABLE_DEPTH, MAX_TABLE_TEXT, PageRefused } from '../limits.js';
 
 const NOT_SHOWN = new Set(['script', 'style']);
 
@@ -16,6 +16,7 @@ export function parseHtml(html) {
   const openTables = [];
   const scripts = [];
   const countElement = budget(MAX_ELEMENTS, 'tooMany');
+  const countTableText = budget(MAX_TABLE_TEXT, 'tooMany');
   let lastText = '';
 
   function startTable(element) {
@@ -56,7 +57,9 @@ export function parseHtml(html) {
       const last = children.length - 1;
       if (last >= 0 && typeof children[last] === 'string') children[last] += text;
       else children.push(text);
-      if (isShown && text.trim()) lastText = text;
+      const length = isShown ? text.trim().length : 0;
+      if (length > 0) lastText = text;
+      if (openTables.length > 0) countTableText(length);
     },
     onclosetag() {
       if (open.length > 1 && open.pop().tag === 'table') openTables.pop();

@@ -5,16 +5,22 @@ import { withoutMarkup } from '../html/text.js';
 import { field, fieldsInLine, recordsIn } from '../source/json.js';
 import { bellOf } from '../timetable/bells.js';
 import { firstMondayFromStart, termOf } from '../timetable/calendar.js';
+import { roomIn } from '../timetable/tidy.js';
+
+const PARITIES = new Map([
+  ['1', '单'],
+  ['2', '双'],
+]);
 
 function entryOf(row) {
   const [name, teacher, location] = [row.kcmc, row.tmc, row.croommc].map((value) => withoutMarkup(field(value)));
   return {
     name,
     teacher,
-    location,
+    location: location && roomIn(field(row.jxlmc), location),
     weekday: Number(field(row.xingqi)),
     periods: parsePeriods(field(row.djc, row.xjc)),
-    weeks: parseWeeks(field(row.zcstr, row.zc)),
+    weeks: parseWeeks(field(row.zcstr, `${field(row.zc)} ${PARITIES.get(field(row.zctype)) ?? ''}`)),
     text: fieldsInLine(name, row.zcstr, row.xingqi, row.djc, location),
   };
 }

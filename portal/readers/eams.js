@@ -10,7 +10,7 @@ import { unlistedIn } from '../timetable/tidy.js';
 
 const EQUALS = '\\s{0,9}=\\s{0,9}';
 const STATEMENT = [
-  `\\bactTeachers${EQUALS}(?=\\[)|new TaskActivity\\s?(?=\\()`,
+  `\\bactTeachers${EQUALS}(?=\\[)|(?:new Task|\\.new)Activity\\s?(?=\\()`,
   `\\bindex${EQUALS}(?:(\\d+)\\s{0,9}\\*\\s{0,9}unitCount\\s{0,9}\\+\\s{0,9}(\\d+)|(\\d+)(?=;\\s{0,40}table))`,
   '\\b(\\w{1,30})\\s{0,9}(\\+?)=\\s{0,9}("[^"\\n]{0,200}")\\s?;',
 ].join('|');
@@ -22,18 +22,23 @@ const courseName = (name) => name.slice(0, MAX_FIELD_LENGTH).replace(LESSON_CODE
 
 function activityOf(call, { teachers, variables, firstWeek }) {
   const literals = call.map((code) => (/^["']/.test(code) ? stringsIn(code).join('') : undefined));
-  const values = call.map((code, index) => literals[index] ?? variables.get(code));
-  const [, teacher = teachers, , name = ''] = values;
+  const values = call.map((code, index) => literals[index] ?? variables.get(code.replace(/^this\./, '')));
+  const [, teacher = teachers, id = '', name = ''] = values;
+  // The id repeats the lesson's code, which tells a short code from a year in the name.
+  const code = /\(.+\)$/.exec(id)?.[0];
   // The room is the argument before the week bits. A class that was moved may have it in a later one.
   const bitsAt = values.findIndex((value, index) => index > 5 && /^[01]{8,}$/.test(value));
   const room =
     values[bitsAt - 1] || literals.slice(bitsAt + 1).findLast((value = '') => /\D/.test(value) && !/[:：]/.test(value));
+  const text = [name, teacher, room].join(' ');
+  // A later version packs its weeks into a number that counts from New Year, which needs the term's dates.
+  if (bitsAt < 0) return { text };
   return {
-    name: courseName(withoutMarkup(name)),
+    name: courseName(withoutMarkup(code ? name.split(code)[0] : name)),
     teacher,
     location: room,
-    weeks: weeksOfBits(values[bitsAt] ?? '', firstWeek),
-    text: [name, teacher, room].join(' '),
+    weeks: weeksOfBits(values[bitsAt], firstWeek),
+    text,
   };
 }
 
@@ -55,20 +60,27 @@ function scriptEntries(script) {
     } else {
       const { items, end } = bracketAt(script, statement.lastIndex);
       statement.lastIndex = end;
-      if (code.startsWith('new')) activities.push({ entry: activityOf(items, scope), slots: [] });
+      if (code.includes('Activity')) activities.push({ entry: activityOf(items, scope), slots: [] });
       else scope.teachers = items.map((item) => stringsIn(item.replace(/^[^]*?name["']?\s?:/, ''))[0]).join();
     }
   }
   return activities
     .filter(({ entry }) => entry.location !== CANCELLED)
-    .flatMap(({ entry, slots }) => (slots.length > 0 ? slots.map((slot) => ({ ...entry, ...slot })) : [entry]));
+    .flatMap(({ entry, slots }) =>
+      slots.length > 0 ? slots.map((slot) => ({ ...entry, ...slot })) : [{ text: entry.text }],
+    );
 }
 
 const WEEK_LIST = /^(?:[连单双第]?\d{1,2}(?!\d)(?:-\d{1,2}(?!\d))?周?(?:[单双]|\([单双]\))? ?){1,25}$/;
 
 /** `(单1-15 18,room)`. Weeks and rooms may both have commas of their own. */
 function renderedTime(line) {
-  const parts = /^\((.*)\)$/.exec(line)?.[1].split(',') ?? [];
+  const inside = /^\((.*)\)$/.exec(line)?.[1] ?? '';
+  // Some universities put the weeks in brackets, or only a space before the room.
+  const parts = inside
+    .replace(/^\[([^\]]*)\]/, '$1')
+    .replace(/^([\d单双周 -]{1,80}) (?=[^\d单双,])/, '$1,')
+    .split(',');
   const firstRoom = parts.findIndex((part) => !WEEK_LIST.test(part));
   const cut = firstRoom < 0 ? parts.length : firstRoom;
   return { weeks: parts.slice(0, cut).join(), location: parts.slice(cut).join() };
@@ -90,6 +102,7 @@ function renderedEntries(cell) {
     }
     isNewCourse = Boolean(weeks);
   }
+  if (entries.length > 0 && !isNewCourse) entries.push({ text: title });
   const found = entries.length > 0 || lines.some((line) => line.includes(CANCELLED)) ? entries : entriesOfCell(cell);
   return found.map((entry) => ({ ...entry, name: courseName(entry.name ?? '') }));
 }

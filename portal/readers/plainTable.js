@@ -1,8 +1,16 @@
 // Any product, or none: a list with recognisable column headings, or a week grid whose cells give their weeks.
+import { linesOf } from '../html/text.js';
 import { courseLists, timedEntries } from '../tables/courseList.js';
 import { entriesOfCell } from '../tables/freeCell.js';
 import { weekGrids } from '../tables/weekGrid.js';
 import { footnoteEntries } from '../timetable/remarks.js';
+import { PRACTICE_TITLE, practiceEntries } from './zhengfangMarks.js';
+
+/** A grid exported from 正方 keeps that product's row of practice courses. */
+function notesUnder(page, grid, entries) {
+  const practice = linesOf(grid.element).filter((line) => PRACTICE_TITLE.test(line));
+  return practice.length > 0 ? practiceEntries(practice.join(';'), new Map(), entries) : footnoteEntries(page, grid);
+}
 
 function readHtml(page) {
   // A calendar has weekday columns too, but no periods.
@@ -12,7 +20,7 @@ function readHtml(page) {
   if (grid && !listed.some((entry) => entry.weekday)) {
     const entries = grid.cells.flatMap((cell) => entriesOfCell(cell));
     if (entries.length > 0)
-      return { entries: [...entries, ...footnoteEntries(page, grid), ...listed], bells: grid.bells };
+      return { entries: [...entries, ...notesUnder(page, grid, entries), ...listed], bells: grid.bells };
   }
   return courseLists(page).some((list) => list.isTimed) && { entries: listed, bells: grid?.bells };
 }

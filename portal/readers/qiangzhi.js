@@ -2,7 +2,7 @@
 import { findAll, findOne, hasClass } from '../html/query.js';
 import { linesOf } from '../html/text.js';
 import { otherCourses } from '../tables/courseList.js';
-import { entriesOfCell } from '../tables/freeCell.js';
+import { entriesOfCell, mentionsWeeks } from '../tables/freeCell.js';
 import { cellText } from '../tables/layOut.js';
 import { gridsHolding, weekGrids } from '../tables/weekGrid.js';
 import { firstMondayFrom } from '../timetable/calendar.js';
@@ -13,7 +13,8 @@ import { SKINS } from './qiangzhiSkins.js';
 function firstMondayOf(page) {
   for (const [label, ...days] of page.tables.flatMap((table) => table.slots)) {
     const dates = days.map((day) => day?.element.attributes.title).filter((title) => /^20\d\d年\d+月\d+/.test(title));
-    if (dates.length >= 5) return firstMondayFrom(dates[2], cellText(label));
+    const monday = dates.length >= 5 && firstMondayFrom(dates[2], cellText(label));
+    if (monday) return monday;
   }
 }
 
@@ -22,7 +23,11 @@ function readSkin(page, { isUsedBy, holdsEntries, entriesOf }) {
   if (!grid) return null;
   // The single-page skin puts its remarks under the table.
   const remarks = grid.notes.length > 0 ? remarkEntries(grid.notes.flatMap(linesOf)) : footnoteEntries(page, grid);
-  return { entries: [...grid.cells.flatMap(entriesOf), ...remarks, ...otherCourses(page)], bells: grid.bells };
+  const entriesIn = (cell) => {
+    const entries = entriesOf(cell);
+    return entries.length === 0 && mentionsWeeks(cell.element) ? entriesOfCell(cell) : entries;
+  };
+  return { entries: [...grid.cells.flatMap(entriesIn), ...remarks, ...otherCourses(page)], bells: grid.bells };
 }
 
 function readLabs(page) {

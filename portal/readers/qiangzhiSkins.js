@@ -5,7 +5,7 @@ import { parseWeeks } from '../../domain/notation/weeks.js';
 import { childElements, findAll, findOne, hasClass, hasTag } from '../html/query.js';
 import { linesOf, textOf } from '../html/text.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
-import { entriesOfCell } from '../tables/freeCell.js';
+import { entriesOfCell, rolesByLook } from '../tables/freeCell.js';
 import { labelledFields } from '../tables/labelledFields.js';
 import { entriesAt } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
@@ -14,7 +14,8 @@ const TYPE_WORD = '(?:讲课|讲授|理论|实验|上机|(?:课程)?实践|实�
 // In a cell with several entries the hours note accumulates, and its last item is the entry's own.
 const TYPE_NOTE = new RegExp(`[(（,](${TYPE_WORD})(?:学时|[:：][\\d.]+)?[)）]$`);
 const NAME_SUFFIX = new RegExp(`(?: [PO]| ?\\[[^[\\]]{0,40}\\]| ?[(（]${TYPE_WORD}(?:学时|[:：][\\d.]+)?[)）])$`);
-const STATED_PERIODS = /\[[\d,-]{1,50}\]?节\]?/;
+const STATED_PERIODS = /[[(][\d,-]{1,50}\]?节[\])]?/;
+const DEEPEST_WRAPPING = 3;
 const COURSE_CODE = /^(?=.*\d{4})[\w-]+$/;
 
 function namedCourse(title = '') {
@@ -27,45 +28,63 @@ function namedCourse(title = '') {
   return { name, type };
 }
 
-const startsName = (child) => typeof child === 'string' && /^\s*[\w\u4e00-\u9fa5]/.test(child);
+const isRescheduledMark = (child) => typeof child !== 'string' && /^[PO]$/.test(textOf(child));
+
+// Newer pages put the name in an element too, and may have a notice's number before it.
+const isDetail = (child) => isRescheduledMark(child) || /^(?!课程名?称?$)./.test(child.attributes?.title ?? '');
+
+const startsName = (child) => !isDetail(child) && /^[\w\u4e00-\u9fa5]/.test(textOf({ children: [child] }));
 
 const isWeeks = (child) => child.attributes?.title?.includes('周次');
 
-/** A run of dashes stands between entries. Where it is missing, a name after a time starts the next one. */
-function splitEntries({ children }) {
+/** The children, with those of any element that wraps whole entries in its place. */
+const unwrapped = ({ children }, depth = DEEPEST_WRAPPING) =>
+  children.flatMap((child) => (depth > 0 && findOne(child, isWeeks) ? unwrapped(child, depth - 1) : [child]));
+
+function splitAtDashes(children) {
+  const parts = [[]];
+  for (const child of children) {
+    const [first, ...others] = typeof child === 'string' ? bounded(child.split(/-{5,}|—{3,}/)) : [child];
+    parts.at(-1).push(first);
+    parts.push(...others.map((text) => [text]));
+  }
+  return parts;
+}
+
+function splitAtNames(children) {
   const lastWeeks = children.findLastIndex(isWeeks);
-  const parts = [{ children: [] }];
+  const parts = [[]];
   let hasWeeks = false;
-  const startPart = (child) => {
-    parts.push({ children: [child] });
-    hasWeeks = false;
-  };
+  let startsLine = false;
   children.forEach((child, index) => {
-    const [first, ...others] = typeof child === 'string' ? child.split(/-{5,}/) : [child];
-    const followsGap = children[index - 1]?.tag === 'br' && children[index - 2]?.tag === 'br';
-    if (hasWeeks && followsGap && index < lastWeeks && startsName(first)) startPart(first);
-    else parts.at(-1).children.push(first);
+    if (hasWeeks && startsLine && index < lastWeeks && startsName(child)) {
+      parts.push([]);
+      hasWeeks = false;
+    }
+    parts.at(-1).push(child);
     hasWeeks ||= isWeeks(child);
-    others.forEach(startPart);
+    if (child.tag || child.trim()) startsLine = child.tag === 'br';
   });
   return parts;
 }
 
-const isField = (element) => /老师|教师|周次|节次|教室|教学楼/.test(element.attributes.title);
+/** A run of dashes stands between entries. Where it is missing, a name between two times starts the next one. */
+const splitEntries = (copy) =>
+  splitAtDashes(unwrapped(copy))
+    .flatMap(splitAtNames)
+    .map((children) => ({ children }));
 
-const isRescheduledMark = (child) => typeof child !== 'string' && /^[PO]$/.test(textOf(child));
+const isField = (element) => /老师|教师|周次|节次|教室|教学楼/.test(element.attributes.title);
 
 function classicEntries(part, { weekday, periods }) {
   const lines = linesOf(part);
   if (lines.length === 0) return [];
   const fields = findAll(part, isField);
   const values = (title) => fields.filter((field) => title.test(field.attributes.title)).map(textOf);
-  const times = values(/周次/).map((time) => time.slice(0, MAX_FIELD_LENGTH));
+  const times = values(/周次/).flatMap((time) => time.slice(0, MAX_FIELD_LENGTH).split(/(?<=节\])[,; ]*(?=\d.*节)/));
   if (times.length === 0) return entriesOfCell({ element: part, weekday, periods });
   const firstField = part.children.findIndex((child) => child.attributes && isField(child));
-  const head = part.children
-    .slice(0, firstField < 0 ? undefined : firstField)
-    .filter((child) => !isRescheduledMark(child));
+  const head = part.children.slice(0, firstField < 0 ? undefined : firstField).filter((child) => !isDetail(child));
   const titles = linesOf({ children: head });
   const { name, type } = namedCourse(titles.find((line) => !COURSE_CODE.test(line)) ?? titles[0]);
   const notedType = typeOfWord(TYPE_NOTE.exec(lines.slice(1).findLast((line) => TYPE_NOTE.test(line)))?.[1]);
@@ -102,17 +121,25 @@ const classic = {
   },
 };
 
+/** Most universities label every detail. Others label only the teacher, and give the rest a line each. */
+function weeklyEntries(item, { weekday, periods }) {
+  const title = textOf(findOne(item, hasClass('qz-hasCourse-title')));
+  const spans = findAll(item, hasTag('span'));
+  const details = bounded(spans.length > 0 ? spans.map(textOf) : linesOf(item)).filter((line) => line !== title);
+  const isLabelled = (line) => /[:：]/.test(line);
+  const isTime = (line) => !isLabelled(line) && scanTimes(line.slice(0, MAX_FIELD_LENGTH)).length > 0;
+  const {
+    time = details.filter(isTime).join(' '),
+    location = rolesByLook(details.filter((line) => !isLabelled(line) && !isTime(line))).location,
+    teacher,
+  } = labelledFields(details.filter(isLabelled).join(';'));
+  return entriesAt(time, { ...namedCourse(title), weekday, periods, location, teacher, text: textOf(item) });
+}
+
 const weekly = {
   isUsedBy: (html) => /qz-weeklyTable|courselists/.test(html),
   holdsEntries: (cell) => hasClass('qz-weeklyTable-td')(cell) || findOne(cell, hasClass('courselists')),
-  entriesOf: ({ element, weekday, periods }) =>
-    findAll(element, hasClass('courselists-item')).flatMap((item) => {
-      const spans = findAll(item, hasTag('span'));
-      const details = (spans.length > 0 ? spans.map(textOf) : linesOf(item)).join(';');
-      const { time = '', location, teacher } = labelledFields(details);
-      const course = namedCourse(textOf(findOne(item, hasClass('qz-hasCourse-title'))));
-      return entriesAt(time, { ...course, weekday, periods, location, teacher, text: textOf(item) });
-    }),
+  entriesOf: (cell) => findAll(cell.element, hasClass('courselists-item')).flatMap((item) => weeklyEntries(item, cell)),
 };
 
 const isSinglePageItem = (element) => childElements(element).some(hasTag('hr'));

@@ -4,6 +4,7 @@ import { field, fieldsInLine, recordsIn } from '../source/json.js';
 import { bellOf } from '../timetable/bells.js';
 import { termOf } from '../timetable/calendar.js';
 import { periodsFrom } from '../timetable/entries.js';
+import { roomIn } from '../timetable/tidy.js';
 
 function entriesOf(course) {
   const entry = {
@@ -13,13 +14,13 @@ function entriesOf(course) {
   };
   const meetings = recordsIn(course.timeAndPlaceList).map((row) => {
     const first = Number(field(row.classSessions));
-    const [building, room] = [field(row.teachingBuildingName), field(row.classroomName)];
+    const room = field(row.classroomName);
     return {
       ...entry,
       weekday: Number(field(row.classDay)),
       periods: periodsFrom(first, first + Number(field(row.continuingSession, 1)) - 1),
       weeks: field(row.classWeek) ? weeksOfBits(field(row.classWeek), 1) : parseWeeks(field(row.weekDescription)),
-      location: room.includes(building) ? room : `${building} ${room}`,
+      location: roomIn(field(row.teachingBuildingName), room),
       text: fieldsInLine(entry.name, row.weekDescription, row.classDay, row.classSessions, room),
     };
   });

@@ -13,11 +13,11 @@ const CARD_LABEL = /^(.{0,2}(?:教师|周次|学分|学时|课程号|课序号|�
 
 const isItem = hasClass('mtt_arrange_item');
 
-/** Without the class number after it or the course code before it. */
+/** Without the class number, the course code or the credits. */
 const courseName = (title = '') =>
   title
     .slice(0, MAX_FIELD_LENGTH)
-    .replace(/\s?\[\w{1,12}\]$/, '')
+    .replace(/^\[\d{1,3}\] ?|\s?\[\w{1,12}\]$|\([\d.]{1,4}学分\)$/g, '')
     .replace(/^(?=\w*\d{4})[A-Za-z\d]{6,20}\s/, '');
 
 function entriesOfItem(item, place) {

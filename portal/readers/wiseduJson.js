@@ -4,29 +4,36 @@ import { parseWeeks, weeksOfBits } from '../../domain/notation/weeks.js';
 import { field, fieldsInLine, isRecord, recordsIn } from '../source/json.js';
 import { bellOf } from '../timetable/bells.js';
 import { firstMondayFromStart, termOf } from '../timetable/calendar.js';
-import { periodsFrom } from '../timetable/entries.js';
+import { entriesAt, periodsFrom } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
 
-const TIMETABLES = ['xskcb', 'cxxszhxqkb'];
+const TIMETABLES = ['xskcb', 'cxxszhxqkb', 'xspkjgcx'];
 const CANCELLATION = '02';
 const EXTRA_CLASS = '03';
 
 /** The first character of the bits is week 1. */
-const weeksOf = (bits, words) => (/^[01]{4,}$/.test(bits) ? weeksOfBits(bits, 1) : parseWeeks(words || bits));
+const weeksOf = (bits, words) => (/^[01]{3,}$/.test(bits) ? weeksOfBits(bits, 1) : parseWeeks(words || bits));
 
 // A teacher may be followed by a staff number.
 const teacherOf = (...values) => field(...values).replace(/\/[\w-]+/g, '');
 
+// The graduate school's app has names of its own for some fields.
 const courseOf = (row) => ({
   name: field(row.KCM, row.KCMC),
   type: field(row.SYXMMC) ? 'lab' : null,
-  weekday: Number(field(row.SKXQ)),
-  periods: periodsFrom(field(row.KSJC), field(row.JSJC)),
-  weeks: weeksOf(field(row.SKZC), field(row.ZCMC)),
+  weekday: Number(field(row.SKXQ, row.KSJCDM && row.XQ)),
+  periods: periodsFrom(field(row.KSJC, row.KSJCDM), field(row.JSJC, row.JSJCDM)),
+  weeks: weeksOf(field(row.SKZC, row.ZCBH), field(row.ZCMC)),
   location: field(row.JASMC),
   teacher: teacherOf(row.SKJS, row.JSM, row.JSXM),
-  text: fieldsInLine(row.KCM, row.ZCMC, row.SKXQ, row.KSJC, row.JSJC, row.JASMC),
+  text: fieldsInLine(field(row.KCM, row.KCMC), row.ZCMC, row.SKXQ, row.KSJC, row.JSJC, row.JASMC),
 });
+
+/** Some lists give a course one row, with all its meetings in words. */
+const entriesOfRow = (row) =>
+  !field(row.SKXQ) && /节/.test(field(row.YPSJDD))
+    ? entriesAt(field(row.YPSJDD), { ...courseOf(row), location: '', text: fieldsInLine(row.KCM, row.YPSJDD) })
+    : [courseOf(row)];
 
 function changeOf(row) {
   const kind = field(row.TKLXDM);
@@ -44,7 +51,7 @@ function readAction(action, rows) {
   if (first.XQKSRQ) return { startMonday: firstMondayFromStart(field(first.XQKSRQ), 1) };
   if (action === 'jc') return { bells: rows.map((row) => bellOf(field(row.DM), field(row.KSSJ), field(row.JSSJ))) };
   const holdsCourses = TIMETABLES.includes(action) || (first.KCM && ('SKXQ' in first || /wpk|sjkkc/.test(action)));
-  return holdsCourses && { entries: rows.map(courseOf), term: termOf(field(first.XNXQDM)) };
+  return holdsCourses && { entries: rows.flatMap(entriesOfRow), term: termOf(field(first.XNXQDM)) };
 }
 
 /** `1-8周[理论]/name[主讲];9-16周[实验]/name[主讲]`. */

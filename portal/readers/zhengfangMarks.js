@@ -6,8 +6,9 @@ import { typeOfWord } from '../timetable/types.js';
 
 const LEGEND_ITEM = /([^\w\s\u4e00-\u9fa5()（）,，:：-]) ?[-:：] ?([\u4e00-\u9fa5]{2,8}|[A-Za-z]{3,20})/g;
 const SHAPE = /[■-◿★☆※♠-♧⊙]/;
-const PRACTICE_TITLE = /(实践课程|其[它他]课程)[:：]/;
+export const PRACTICE_TITLE = /(实践课程|其[它他]课程)[:：]/;
 const PRACTICE_ITEM = /^([^]{1,300}?)(?:[(（]共?[\d.]{1,4}周[)）])?\/([\d,，()单双周 -]{0,200})(?:\/(.*))?$/;
+const NOTE = /^[(（]|[，。：:！/]|.{25}/;
 const COURSE_ENDING =
   /(?:实[习践训验]|见习|设计|教[育学]|训练|论文|政策|技[能术]|[概理导]论|基础|指导|劳动|活动|调[查研]|测试|健康|安全|英语|体育|[课史)）\dA-Za-zⅠ-Ⅻ])$/;
 const COMMON_SURNAMES =
@@ -38,8 +39,8 @@ function nameLength(head, { names, teachers }) {
   return best === first.length ? head.length : best;
 }
 
-/** `name●teacher(共2周)/1-2周/room`. A last part in brackets is a note and not a room. */
-function practiceEntry(text, legend, known) {
+/** `name●teacher(共2周)/1-2周/room`. The last part may be a note and not a room. */
+export function practiceEntry(text, legend, known = { names: new Set(), teachers: new Set() }) {
   const [, head, weeks, place = ''] = PRACTICE_ITEM.exec(text.slice(0, MAX_FIELD_LENGTH)) ?? [];
   if (!head) return { text };
   const marked = head.split('').findLastIndex((character) => isMark(character, legend));
@@ -49,7 +50,7 @@ function practiceEntry(text, legend, known) {
     type: legend.get(head[marked]),
     teacher: head.slice(marked > 0 ? cut + 1 : cut),
     weeks: parseWeeks(weeks),
-    location: place.startsWith('(') ? '' : place,
+    location: NOTE.test(place) ? '' : place,
     text,
   };
 }

@@ -3,6 +3,7 @@ import { parsePeriods } from '../../domain/notation/periods.js';
 import { findAll, findOne, hasClass, hasTag } from '../html/query.js';
 import { linesOf, textOf } from '../html/text.js';
 import { timedEntries } from '../tables/courseList.js';
+import { entriesOfCell, mentionsWeeks, rolesByLook } from '../tables/freeCell.js';
 import { cellText, ownCells } from '../tables/layOut.js';
 import { labelledFields } from '../tables/labelledFields.js';
 import { weekGrids } from '../tables/weekGrid.js';
@@ -14,6 +15,8 @@ const CELL_ID = /^(?:jc_)?([1-7])-(\d{1,2}(?:-\d{1,2})?)$/;
 const FIELD_TITLES = { time: /节\/周|周次|周数/, location: /地点/, teacher: /^教师|教师$/ };
 const FIELD_ICONS = { time: 'glyphicon-time', location: 'glyphicon-map-marker', teacher: 'glyphicon-user' };
 
+const isItem = hasClass('timetable_con');
+
 /** The grid gives each field a paragraph with a tooltip or an icon. The list view labels them in running text. */
 function fieldsOf(item) {
   const paragraphs = findAll(item, hasTag('p'));
@@ -24,10 +27,14 @@ function fieldsOf(item) {
       findOne(p, ({ attributes: a }) => FIELD_TITLES[name].test(a.title || a['data-original-title']));
     return textOf(paragraphs.find(titled) ?? paragraphs.find((p) => findOne(p, hasClass(FIELD_ICONS[name]))));
   };
-  return { time: textFor('time') || textOf(paragraphs[0]), location: textFor('location'), teacher: textFor('teacher') };
+  const [time, location, teacher] = ['time', 'location', 'teacher'].map(textFor);
+  if (location || teacher) return { time: time || textOf(paragraphs[0]), location, teacher };
+  const [first = '', ...others] = paragraphs.slice(0, 3).map(textOf);
+  return { time: time || first, ...rolesByLook(time ? [] : others) };
 }
 
 function entriesOfItem(item, place, legend) {
+  if (!isItem(item)) return entriesOfCell({ element: item, ...place });
   const { time, location, teacher } = fieldsOf(item);
   const title = textOf(findOne(item, hasClass('title'))) || (linesOf(item)[0] ?? '');
   return entriesAt(time, { ...markedName(title, legend), ...place, location, teacher, text: textOf(item) });
@@ -40,8 +47,10 @@ function placedItems({ slots }) {
   for (const { element } of slots.flatMap((_, row) => ownCells(slots, row))) {
     const [, weekday, periods] = CELL_ID.exec(element.attributes.id) ?? [];
     if (weekday) place = { weekday: Number(weekday), periods: parsePeriods(periods) };
-    if (!element.holdsTable)
-      for (const item of findAll(element, hasClass('timetable_con'))) items.push({ item, place });
+    if (element.holdsTable) continue;
+    const marked = findAll(element, isItem);
+    for (const item of marked.length === 0 && weekday && mentionsWeeks(element) ? [element] : marked)
+      items.push({ item, place });
   }
   return items;
 }

@@ -7,6 +7,7 @@ import { bellOf } from '../timetable/bells.js';
 import { firstMondayFromStart, termOfYear } from '../timetable/calendar.js';
 import { entriesAt } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
+import { practiceEntry } from './zhengfangMarks.js';
 
 const TERM_NUMBERS = { 3: 1, 12: 2, 16: 3 };
 
@@ -21,15 +22,14 @@ const meeting = (row) => ({
 });
 
 function practice(row, legend) {
-  const summary = field(row.sjkcgs, row.qtkcgs);
-  const name = field(row.kcmc);
-  const marked = summary.startsWith(name) ? legend.get(summary[name.length]) : null;
+  // The line that the page would show. Some universities send nothing else.
+  const summary = practiceEntry(field(row.qtkcgs, row.sjkcgs), legend);
   return {
-    name,
-    type: marked ?? (field(row.sfsjk) === '1' ? 'practice' : null),
-    weeks: parseWeeks(field(row.qsjsz)),
-    teacher: field(row.jsxm),
-    text: summary || fieldsInLine(row.kcmc, row.qsjsz),
+    ...summary,
+    ...(field(row.kcmc) && { name: field(row.kcmc), teacher: field(row.jsxm) }),
+    ...(field(row.qsjsz) && { weeks: parseWeeks(field(row.qsjsz)) }),
+    type: summary.type ?? (field(row.sfsjk) === '1' ? 'practice' : null),
+    text: summary.text || fieldsInLine(row.kcmc, row.qsjsz),
   };
 }
 

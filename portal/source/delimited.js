@@ -4,10 +4,14 @@ import { MAX_PASTED_TABLE_LENGTH, PageRefused } from '../limits.js';
 
 const DELIMITERS = ['\t', ',', ';'];
 const SAMPLE_LENGTH = 2000;
+// A response that was cut short or edited has commas too.
+const RESPONSE_FIELD = /\{\s{0,40}"\w{1,40}"\s?:/;
 
 /** The delimiter that most of the first lines have, or undefined if none has any. */
 function delimiterOf(text) {
-  const lines = text.slice(0, SAMPLE_LENGTH).split(/[\r\n]/);
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if (RESPONSE_FIELD.test(sample)) return undefined;
+  const lines = sample.split(/[\r\n]/);
   const counts = DELIMITERS.map((delimiter) => lines.filter((line) => line.includes(delimiter)).length);
   return Math.max(...counts) > 0 ? DELIMITERS[counts.indexOf(Math.max(...counts))] : undefined;
 }

@@ -4,28 +4,35 @@ import { parsePeriods } from '../../domain/notation/periods.js';
 import { halfWidth } from '../../domain/notation/spelling.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { hasTag } from '../html/query.js';
-import { spacedLinesOf } from '../html/text.js';
+import { spacedLinesOf, textOf } from '../html/text.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
 import { labelledFields } from './labelledFields.js';
 
 // Weeks, then periods in brackets, with no unit on either: `1-16 单 [1-2]`, `1-16(3,4)`.
-const COMPACT_TIME = /^([单双]?\d[\d,\- ]{0,80}(?:\(?[单双]\)? ?)?)[[(](\d[\d,-]{0,30})[\])]$/;
+const COMPACT_TIME = /([单双]?\d(?:[\d,\- 单双]|\([单双]\)){0,80})[[(](\d[\d,-]{0,30})节?[\])][,; ]?/gy;
 // Weeks with their unit in front: `周次：1-8`, `2节/单周(3-17)`.
 const ONLY_WEEKS = /^(?:周[次数][:：]|\d节\/[单双]?周(?=\())[\d,，\-单双()（） ]+$/;
 const SEPARATOR = /^[-—_=]{3,}$/;
 const COURSE_NATURE = /^(?:.{0,6}(?:[必选辅重]修|[任限公通必]选)课?|课外|[(（][调换停补]\d*[)）])$/;
 const TYPE_LINE = /^[(（[【]?(?:理论|讲课|实验|上机|实践)课?(?:学时)?[)）\]】]?$/;
-const PERIODS_LINE = /^[[(（第]{0,2}\d[\d,，-]*节[\])）]?$/;
-const ROOM = /\d|[楼馆场室厅房区]|平台|线上|网[络课]|中心|\b(?:room|lab|hall)\b/i;
+const PERIODS_LINE = /^[[(（第]{0,2}\d[\d,，~～-]*节[\])）]?$/;
+const ROOM = /\d|.[楼馆场室厅房区]|[东南西北大]操|平台|线上|网[络课]|中心|\b(?:room|lab|hall)\b/i;
+// A head count, a campus or a code may be the best that a cell has for a room, but seldom is.
+const DOUBTFUL_ROOM = /^\d{1,3}$|校区$|^[(（].*[)）]$/;
+const EXAM = /20\d\d[-年]\d.{0,16}\d:\d\d/;
+const BRACKETED = /^\[[^\]]*\]$/;
+const FEWEST_ENTRY_LINES = 3;
 const CLASS_GROUP = /\d班|班$|\d人[)）]?$|^[\w.-]{9,}$/;
 
 function timesOf(line) {
-  const [, weeks, periods] = COMPACT_TIME.exec(halfWidth(line)) ?? [];
-  if (weeks) return [{ weeks: parseWeeks(weeks), periods: parsePeriods(periods), before: '', after: '' }];
-  if (ONLY_WEEKS.test(line)) return [{ weeks: parseWeeks(line.replace(/^\d节\//, '')), before: '', after: '' }];
-  return /周|week/i.test(line) ? scanTimes(line).filter((time) => time.weeks) : [];
+  const alone = (weeks, periods) => ({ weeks: parseWeeks(weeks), periods, before: '', after: '' });
+  const compact = [...halfWidth(line).matchAll(COMPACT_TIME)];
+  if (compact.map(([whole]) => whole).join('').length === line.length)
+    return compact.map(([, weeks, periods]) => alone(weeks, parsePeriods(periods)));
+  if (ONLY_WEEKS.test(line)) return [alone(line.replace(/^\d节\//, ''))];
+  return /周|week/i.test(line) && !EXAM.test(line) ? scanTimes(line).filter((time) => time.weeks) : [];
 }
 
 function linesWithBreaks(element) {
@@ -49,9 +56,22 @@ function boxesOf(element) {
   );
   if (children.length > 1 && children.every(hasTag('div'))) {
     const boxes = children.map(linesWithBreaks).filter((box) => box.length > 0);
-    if (boxes.every((box) => box.length > 1 && box.some((line) => line.times.length > 0))) return boxes;
+    const isEntry = (box) => box.length > 1 && box.some((line) => line.times.length > 0);
+    const isUnreadable = (box) => box.length >= FEWEST_ENTRY_LINES;
+    if (boxes.some(isEntry) && boxes.every((box) => isEntry(box) || isUnreadable(box))) return boxes;
   }
   return [linesWithBreaks(element)];
+}
+
+/** Runs of lines between breaks that are long enough to be an entry, but give no time. */
+function untimedRuns(lines) {
+  const runs = [];
+  for (const line of lines) {
+    if (line.followsBreak || runs.length === 0) runs.push([]);
+    runs.at(-1).push(line);
+  }
+  const isEntryLike = (run) => run.length >= FEWEST_ENTRY_LINES && !run.some((line) => EXAM.test(line.text));
+  return runs.filter((run) => isEntryLike(run) && run.every((line) => line.times.length === 0));
 }
 
 /** An entry starts after a break, or else as many lines before its time as the cell's first entry does. */
@@ -77,59 +97,69 @@ export function rolesByLook(above, below = []) {
   const lines = [...above, ...below];
   const labelled = labelledFields(lines.join(' '));
   const rest = lines.filter((line) => !/[:：]/.test(line) && !CLASS_GROUP.test(line));
+  const rooms = rest.filter((line) => ROOM.test(line));
   return {
     teacher: labelled.teacher ?? rest.find((line) => !ROOM.test(line) && !/^考[试查]$/.test(line)),
-    location: labelled.location ?? rest.findLast((line) => ROOM.test(line)),
+    location: labelled.location ?? rooms.findLast((line) => !DOUBTFUL_ROOM.test(line)) ?? rooms[0],
   };
 }
 
 const wordsOf = (text = '') =>
   text
-    .replace(/(?:周次|周数|时间)[:：]?$/, '')
-    .split(/[\s◇;；]+/)
+    .replace(/(?:周次|周数|时间)[:：]?$|[(（]\d+ ?人[)）]/g, '')
+    // A spreadsheet export parts all the details by slashes. One slash alone joins two teachers.
+    .split(/\/.*\//.test(text) ? /[\s/]+/ : /[\s◇;；]+/)
     .filter(Boolean);
 
 /** Parts a block's lines into the name, the type, the periods, and the other lines above and below the time. */
 function partsOf({ times, above, below }) {
   const beside = wordsOf(times[0].before);
-  const [title, ...rest] = above.length > 0 ? [...above, beside.join(' ')].filter(Boolean) : beside;
+  const lines = above.length > 0 ? [...above, beside.join(' ')].filter(Boolean) : beside;
+  // A line in brackets is a room or a note, and never a name.
+  const [title, ...rest] = BRACKETED.test(lines[0]) ? ['', ...lines] : lines;
   const [typeLine, periodsLine] = [TYPE_LINE, PERIODS_LINE].map((kind) =>
     [...rest, ...below].find((line) => kind.test(line)),
   );
   const isOther = (line) => line !== typeLine && line !== periodsLine;
   return {
-    course: title && {
-      name: labelledFields(title).name ?? title,
-      type: typeOfWord(typeLine),
-      above: rest.filter(isOther),
-    },
+    course: title && { name: labelledFields(title).name ?? title, type: typeOfWord(typeLine) },
+    above: title === undefined ? undefined : rest.filter(isOther),
     ownPeriods: periodsLine && parsePeriods(periodsLine),
     below: below.filter(isOther),
   };
 }
 
 function entriesOfLines(lines, place, rolesOf) {
-  const blocks = blocksOf(lines);
-  if (blocks.length === 0) {
+  if (lines.every((line) => line.times.length === 0)) {
     const [name, ...others] = lines.map((line) => line.text);
     return statesNothing(name) ? [] : [{ name, ...place, ...rolesByLook(others), text: [name, ...others].join(' ') }];
   }
-  let course = { above: [] };
-  return blocks.flatMap((block) => {
+  const untimed = untimedRuns(lines);
+  const skipped = new Set(untimed.flat());
+  let course = {};
+  let above = [];
+  const entries = blocksOf(lines.filter((line) => !skipped.has(line))).flatMap((block) => {
     const parts = partsOf(block);
     // A time with no name above it is a further meeting of the course before.
     course = parts.course || course;
-    return block.times.map(({ weekday = place.weekday, periods, weeks, after }) => ({
-      name: course.name,
-      type: course.type,
-      ...rolesOf(course.above, [...wordsOf(after), ...parts.below]),
+    above = parts.above ?? above;
+    // `甲[1-8]周，乙[9-16]周`: each teacher stands before their own weeks.
+    const isShared = block.above.length > 0 && block.times[0].before && !block.times[0].periods;
+    return block.times.map(({ weekday = place.weekday, periods, weeks, after }, index) => ({
+      ...course,
+      ...rolesOf(above, [...wordsOf(after), ...parts.below]),
+      ...(isShared && index > 0 && block.times[index - 1].after && { teacher: block.times[index - 1].after }),
       weekday,
       periods: periods ?? parts.ownPeriods ?? place.periods,
       weeks,
       text: block.text,
     }));
   });
+  return [...entries, ...untimed.map((run) => ({ text: run.map((line) => line.text).join(' ') }))];
 }
+
+/** Whether a cell holds a class, though it may be in markup that its product is not known to use. */
+export const mentionsWeeks = (element) => /\d.{0,2}周/.test(textOf(element));
 
 /**
  * The entries of a week grid's cell. `rolesOf(above, below)` gives `{ teacher, location }` from the lines around the

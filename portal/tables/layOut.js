@@ -43,6 +43,18 @@ export function cellText(cell) {
 /** The cells that start in this row, each once. */
 export const ownCells = (slots, row) => slots[row].filter((cell, column) => cell.row === row && cell.column === column);
 
+/** The same table with its rows as columns. */
+export function transposed(table) {
+  const slots = [];
+  table.slots.forEach((cells, row) =>
+    cells.forEach((cell, column) => {
+      const turned = { row: cell.column, column: cell.row, rowSpan: cell.columnSpan, columnSpan: cell.rowSpan };
+      (slots[column] ??= [])[row] = { ...cell, ...turned };
+    }),
+  );
+  return { ...table, slots: Array.from(slots, (cells) => cells ?? []) };
+}
+
 const ROWS_ABOVE_A_HEADER = 8;
 
 function headerOf({ slots }, readHeader) {

@@ -5,10 +5,12 @@ import { parseWeeks } from '../../domain/notation/weeks.js';
 import { WEEKDAYS } from '../../domain/time/dates.js';
 import { ascending } from '../../domain/timetable/numbers.js';
 import { bellsOfLabel } from '../timetable/bells.js';
-import { cellText, headedTables, ownCells } from './layOut.js';
+import { cellText, headedTables, ownCells, transposed } from './layOut.js';
 
 const LONGEST_DAY_HEADER = 24;
 const FEWEST_DAYS = 5;
+const FEWEST_PERIODS = 4;
+const MOST_DAY_ROWS = 12;
 const MOST_LABELS = 3;
 const LONGEST_LABEL = 80;
 
@@ -16,7 +18,9 @@ function weekdayColumns(cells) {
   if (cells.length < FEWEST_DAYS) return null;
   const weekdays = Array.from(cells, (cell) => {
     const text = cellText(cell);
-    return text.length > LONGEST_DAY_HEADER || /^\d+$/.test(text) ? null : parseWeekday(text.split('\n')[0]);
+    return text.length > LONGEST_DAY_HEADER || /^\d+$/.test(text)
+      ? null
+      : (parseWeekday(text.split('\n')[0]) ?? parseWeekday(text));
   });
   if (new Set(weekdays.filter(Boolean)).size < FEWEST_DAYS) return null;
   // A grid of labs repeats its periods for each week, which a column before them names.
@@ -33,9 +37,24 @@ function labelOfRow(cells, firstDayColumn) {
   return { periods, text: texts.join(' ') };
 }
 
+/** Some grids count the afternoon's and the evening's periods from 1 again. */
+function countedThrough(labels) {
+  let offset = 0;
+  let last = 0;
+  let part;
+  return labels.map(({ periods, text }) => {
+    const ownPart = /[上下]\s?午|晚/.exec(text)?.[0] ?? part;
+    if (ownPart !== part) offset = periods[0] === 1 ? last : 0;
+    part = ownPart;
+    last = periods.length > 0 ? periods.at(-1) + offset : last;
+    return { periods: periods.map((period) => period + offset), text };
+  });
+}
+
 function readGrid({ header: { weekdays, isByWeek }, slots, firstRow, element }) {
   const firstDayColumn = weekdays.findIndex(Boolean);
-  const labels = slots.map((cells, row) => labelOfRow(row < firstRow ? [] : cells, firstDayColumn));
+  const rowLabels = slots.map((cells, row) => labelOfRow(row < firstRow ? [] : cells, firstDayColumn));
+  const labels = isByWeek ? rowLabels : countedThrough(rowLabels);
   const cells = [];
   const notes = [];
   for (let row = firstRow; row < slots.length; row++) {
@@ -51,12 +70,20 @@ function readGrid({ header: { weekdays, isByWeek }, slots, firstRow, element }) 
   return { element, cells, notes, bells: labels.flatMap(({ periods, text }) => bellsOfLabel(periods, text)) };
 }
 
+/** A grid with a row for each weekday and a column for each period, turned the usual way round. */
+function turnedGrids(tables) {
+  const hasDayRows = ({ slots }) => slots.length <= MOST_DAY_ROWS && weekdayColumns(slots.map(([cell]) => cell));
+  const grids = headedTables(tables.filter(hasDayRows).map(transposed), weekdayColumns).map(readGrid);
+  // A list that is sorted by weekday has no periods across its top.
+  return grids.filter(({ cells }) => new Set(cells.flatMap((cell) => cell.periods)).size >= FEWEST_PERIODS);
+}
+
 /**
  * Every week grid of a page, as `{ element, cells, notes, bells }`. A cell is `{ element, weekday, periods }`, with the
  * periods of the rows that it spans. Notes are the elements that stretch across several days.
  */
 export function weekGrids(page) {
-  page.grids ??= headedTables(page.tables, weekdayColumns).map(readGrid);
+  page.grids ??= [...headedTables(page.tables, weekdayColumns).map(readGrid), ...turnedGrids(page.tables)];
   return page.grids;
 }
 

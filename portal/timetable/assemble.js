@@ -56,7 +56,7 @@ function sortEntries(entries) {
   return { timed, untimed, unread: [...unread].filter(Boolean).map((text) => ({ text })) };
 }
 
-/** `{ sessions, unscheduled, unread, bells, bellsInferred }` from the entries and bells of all pages. */
+/** `{ sessions, unscheduled, unread, bells, bellsInferred, weeksAssumed }` from the entries and bells of all pages. */
 export function assemble(found, statedBells) {
   const entries = found.map(tidied);
   const bells = numberPeriods(entries, statedBells);
@@ -64,5 +64,5 @@ export function assemble(found, statedBells) {
   const sessions = mergeSessions(timed);
   const unscheduled = mergeUnscheduled(untimed, timed);
   if (sessions.length + unscheduled.length > MAX_SESSIONS) throw new PageRefused('tooMany');
-  return { sessions, unscheduled, unread, ...bells };
+  return { sessions, unscheduled, unread, ...bells, weeksAssumed: found.some((entry) => entry.weeksAssumed) };
 }

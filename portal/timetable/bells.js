@@ -20,7 +20,7 @@ export function clockSpanIn(text) {
   const match = CLOCK_SPAN.exec(halfWidth(text));
   const [start, end] = [clockOf(match?.[1]), clockOf(match?.[2])];
   if (!start || !end || start >= end) return undefined;
-  return { start, end, rest: text.slice(match.index + match[0].length).replace(/^[\s,，)）]+/, '') };
+  return { start, end, rest: text.slice(match.index + match[0].length).replace(/^[\s,，>)）]+/, '') };
 }
 
 export const bellOf = (period, start, end) => ({ period: Number(period), start: clockOf(start), end: clockOf(end) });

@@ -1,14 +1,15 @@
 // An entry is one item as a page states it: `{ name, type, weekday, periods, weeks, location, teacher, text }`.
-// Any field may be missing. `text` is what the student sees if the entry cannot be read. Two more fields are optional:
-// `clock` (`{ start, end, count }`) stands in for `periods`, and `mayRepeat` marks a mention of a course with no time
-// that is left out when the rest of the page already says the same.
+// Any field may be missing. `text` is what the student sees if the entry cannot be read. More fields are optional:
+// `clock` (`{ start, end, count }`) stands in for `periods`, `weeksAssumed` marks weeks given only by a word such as
+// 全周, and `mayRepeat` marks a course with no time that is left out when the rest of the page already says the same.
 import { scanTimes } from '../../domain/notation/meetings.js';
+import { weeksPicked } from '../../domain/notation/weeks.js';
 import { range } from '../../domain/timetable/numbers.js';
 import { MAX_FIELD_LENGTH } from '../limits.js';
 import { clockSpanIn } from './bells.js';
 
 const NOTHING =
-  /^(?:[\s\-—/\\.]*|无|待定|未[排定](?:地点|教室|时间)?|(?:时间)?未安排|不排课|.{0,6}(?:暂无|未查询到|没有符合).{0,8}|null|none|n\/a|tb[ad])$/i;
+  /^(?:[\s\-—/\\.]*|无|(?:时间|地点)?待定|(?:自由(?:时间|地点) ?){1,2}|未[排定](?:地点|教室|时间)?|(?:时间)?未安排|不排课|.{0,6}(?:暂无|未查询到|没有符合).{0,8}|null|none|n\/a|tb[ad])$/i;
 const HIGHEST_PERIOD = 99;
 
 export const statesNothing = (text) => NOTHING.test(text ?? '');
@@ -27,14 +28,16 @@ export function entriesAt(timeText, entry) {
     const clock = entry.weekday && clockSpanIn(text);
     return [clock ? { ...entry, clock } : { text: entry.text }];
   }
-  return times.map(({ weekday, periods, weeks, after }) => {
+  // A room stands before its times only where none follows them.
+  const leadingRoom = /\d/.test(times[0].before) && times.every(({ after }) => !after) ? times[0].before : '';
+  return times.map(({ weekday, periods, weeks, parity, after }) => {
     const clock = clockSpanIn(after);
     return {
       ...entry,
       weekday: weekday ?? entry.weekday,
       periods: periods ?? entry.periods,
-      weeks: weeks ?? entry.weeks,
-      location: entry.location?.trim() || (clock ? clock.rest : after),
+      weeks: weeks ?? weeksPicked(entry.weeks, parity),
+      location: entry.location?.trim() || (clock ? clock.rest : after) || leadingRoom,
       clock,
     };
   });

@@ -3,10 +3,13 @@ import { scanTimes } from '../../domain/notation/meetings.js';
 import { linesOf } from '../html/text.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from './entries.js';
+import { tidyTeachers } from './tidy.js';
 
 const TITLE = /^(?:(?:备\s?注|注\d?|实践环节|未安排时间课程|无课表课程)\s?[:：]\s?)+/;
 const PEOPLE =
   /^(?:(?:[\u4e00-\u9fa5]{2,4}\d{0,2}|[\u4e00-\u9fa5]+[·•][\u4e00-\u9fa5·•]+|[A-Za-z]{3,})(?:[,，、]|$))+$/;
+
+const namesPeople = (word) => PEOPLE.test(word) || PEOPLE.test(tidyTeachers(word).join());
 
 function entryOf(text) {
   const [time] = scanTimes(text.slice(0, MAX_FIELD_LENGTH));
@@ -14,8 +17,8 @@ function entryOf(text) {
   const words = time.before.split(' ');
   // A teacher's own timetable names the class here.
   if (words.length > 1 && /\d班$/.test(words.at(-1))) words.pop();
-  const named = words.length > 1 && PEOPLE.test(words.at(-1)) ? words.pop() : '';
-  const teacher = named || time.after.split(' ').find((word) => PEOPLE.test(word));
+  const named = words.length > 1 && namesPeople(words.at(-1)) ? words.pop() : '';
+  const teacher = named || time.after.split(' ').find(namesPeople);
   const { weekday, periods, weeks } = time;
   return { name: words.join(' '), teacher, weekday, periods, weeks, mayRepeat: true, text };
 }

@@ -1,7 +1,7 @@
 // The order of each list matters: 上机实验 is a computer lab, and 实验实训 a lab.
 const IN_NAME = [
   ['computer', /上机|\bcomputer[ -]?lab/i],
-  ['lab', /实验|\blab(?:oratory)?\b/i],
+  ['lab', /实验(?!班)|\blab(?:oratory)?\b/i],
   ['practice', /实践|实习|实训|课程设计/],
 ];
 const AS_WORD = [

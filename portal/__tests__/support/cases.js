@@ -2,6 +2,7 @@ import { EAMS } from './eams.js';
 import { dayRow, DAYS, list, row, table } from './markup.js';
 import { OTHER_PRODUCTS } from './otherProducts.js';
 import { QIANGZHI } from './qiangzhi.js';
+import { VARIATIONS } from './variations.js';
 import { ZHENGFANG } from './zhengfang.js';
 
 const PLAIN_TABLES = [
@@ -57,4 +58,4 @@ const PLAIN_TABLES = [
 ];
 
 /** Made-up pages in each product's manner: `{ title, family, sources, lines, facts? }`. */
-export const CASES = [...ZHENGFANG, ...QIANGZHI, ...EAMS, ...OTHER_PRODUCTS, ...PLAIN_TABLES];
+export const CASES = [...ZHENGFANG, ...QIANGZHI, ...EAMS, ...OTHER_PRODUCTS, ...PLAIN_TABLES, ...VARIATIONS];
