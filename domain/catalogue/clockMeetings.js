@@ -41,7 +41,7 @@ function daysBeside(words, take) {
 
 function meetingsOfLine(line, is24Hour) {
   const times = scanTimes(line);
-  const otherWords = times.flatMap(({ before = '', after }) => [before, after]).join(' ');
+  const otherWords = times.flatMap(({ before, parity, after }) => [before, parity, after]).join(' ');
   const weeks = pickWeeks(times.find((time) => time.weeks)?.weeks, times.length > 0 ? otherWords : line);
   const ranges = [...line.matchAll(CLOCK_RANGE)].filter((range) => readRange(range, is24Hour));
   const gaps = [...ranges, { index: line.length }].map(({ index }, at) =>

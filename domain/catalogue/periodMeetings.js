@@ -31,7 +31,7 @@ const timesIn = (text) =>
 
 /** Empty unless every time in the text is whole, since part of a schedule would pass for all of it. */
 export function readPeriodMeetings(text) {
-  const times = timesIn(text).map((time) => ({ ...time, weeks: pickWeeks(time.weeks, time.after) }));
+  const times = timesIn(text).map((time) => ({ ...time, weeks: pickWeeks(time.weeks, time.parity ?? time.after) }));
   if (!times.every(({ weekday, periods, weeks }) => weekday && periods?.length > 0 && weeks)) return [];
   return times.flatMap(({ weekday, periods, weeks }) => periodRuns(periods).map((run) => ({ weekday, ...run, weeks })));
 }

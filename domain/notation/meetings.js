@@ -24,15 +24,17 @@ const WEEKS = `${NOT_A_DURATION}${WEEK_RANGE}${WEEK_UNIT}(?:[, ](?=[^;]{1,60}?�
 const ENGLISH_WEEKS = `\\b(?:weeks?|wks?)[ :.]{0,2}${DIGITS}${PARITY_AFTER}?`;
 const PERIODS = `(?:(?:[上中下]午|晚上) ?)?(?:第 ?)?(?:${NUMBER}节[-~至]第?)?(?:${LIST}|(?:[01]\\d){2,6}) ?[大小]?节(?!/[单双]?周)(?:连续\\d节|课)?`;
 const ENGLISH_PERIODS = `\\b(?:periods?|p)[ :.]{0,2}${DIGITS}`;
-// Straight after a weekday, bare numbers are periods and a second bracket holds weeks: `星期一 3-4 [1-16]`.
 const BARE_WEEKDAY = '(?<![\\u4e00-\\u9fa5])[一二三四五六日](?=[[(]\\d)';
-const BARE_PERIODS = `[ [(]{0,2}(${DIGITS})(?![\\d,~-]{0,60}[ (]?[周节小大单双])[\\])]?`;
+// After a first weekday: `周一、三、五`, `周一至周五`.
+const MORE_DAYS = '(?:(?:[,/][一二三四五六日]){1,6}|[-~至到](?:星期|周)?[一二三四五六日])(?![\\u4e00-\\u9fa5](?<!第))';
+// Straight after a weekday, bare numbers are periods and a second bracket holds weeks: `星期一 3-4 [1-16]`.
+const BARE_PERIODS = `[ [(]{0,2}(${DIGITS})(?![\\d,~-]{0,60}[ (]?(?:周(?![一二三四五六日天])|[节小大单双]))[\\])]?`;
 const BARE_WEEKS = ` ?[[{]([单双]?${DIGITS}${PARITY_AFTER}?)[\\]}]周?`;
 // Odd or even weeks, said apart from their numbers: `[2-8周]四[7-8节]双`.
 const LOOSE_PARITY = /^[\s,|)\]}]{0,3}\(?([单双])周?\)?(?![\u4e00-\u9fa5])/;
 
 const TOKEN = new RegExp(
-  `(${NAMED_WEEKDAY}|${BARE_WEEKDAY})(?:${BARE_PERIODS}(?:${BARE_WEEKS})?)?` +
+  `(${NAMED_WEEKDAY}|${BARE_WEEKDAY})(${MORE_DAYS})?(?:${BARE_PERIODS}(?:${BARE_WEEKS})?)?` +
     `|(${PERIODS}|${ENGLISH_PERIODS})(?:${BARE_WEEKS})?|(${WEEKS}|${ENGLISH_WEEKS})`,
   'gi',
 );
@@ -40,9 +42,17 @@ const TOKEN = new RegExp(
 const withoutPunctuation = (text) =>
   text.replace(/^(?:\d{1,2}节\/周|[\s,，、;；/|@◇:>)）\]】}])+/, '').replace(/[\s,，、;；/|@◇<>(（[【{]{1,8}$/, '');
 
-function partsOf([, weekday, barePeriods, bareWeeks, periods, bracketedWeeks, weeks]) {
+function weekdaysOf(first, more) {
+  const others = more.match(/[一二三四五六日]/g).map(parseWeekday);
+  if (/^[,/]/.test(more)) return [first, ...others];
+  const [last] = others;
+  return last < first ? [...range(first, 7), ...range(1, last)] : range(first, last);
+}
+
+function partsOf([, weekday, moreDays, barePeriods, bareWeeks, periods, bracketedWeeks, weeks]) {
   const parts = {};
   if (weekday) parts.weekday = parseWeekday(weekday);
+  if (moreDays) parts.weekdays = weekdaysOf(parts.weekday, moreDays);
   if (barePeriods ?? periods) parts.periods = parsePeriods(barePeriods ?? periods);
   // Where the afternoon counts its periods from 1 again, the text does not say which they are.
   if (/^(?:下午|晚上)/.test(periods) && parts.periods[0] < 3) parts.periods = [];
@@ -63,16 +73,13 @@ function shareParts(times, weeksLead) {
     ordered.forEach((time, index) => {
       if (needed.some((other) => time[other])) time[part] ??= ordered[index - 1]?.[part];
     });
-  carry(times, 'weekday', 'periods');
+  // A further run of periods is on the same day or days.
+  times.forEach((time, index) => {
+    const { weekday, weekdays } = times[index - 1] ?? {};
+    if (time.periods && !time.weekday) Object.assign(time, { weekday, weekdays });
+  });
   carry(backwards, 'periods', 'weekday');
   carry(weeksLead ? times : backwards, 'weeks', 'weekday', 'periods');
-}
-
-/** `周一至周五` is also the days between. */
-function withDaysBetween(time, index, times) {
-  const last = times[index + 1]?.weekday;
-  if (!(last > time.weekday && /^[至到~-]$/.test(halfWidth(time.after)))) return [time];
-  return range(time.weekday, last - 1).map((weekday) => ({ ...time, weekday, after: '' }));
 }
 
 /**
@@ -82,11 +89,11 @@ function withDaysBetween(time, index, times) {
  */
 export function scanTimes(text) {
   const plain = halfWidth(text);
-  const found = [];
+  const times = [];
   let weeksLead;
   let position = 0;
   const keepTextUpTo = (end) => {
-    const time = found.at(-1);
+    const time = times.at(-1);
     const [mark = '', parity] = LOOSE_PARITY.exec(plain.slice(position, end)) ?? [];
     time.parity ??= parity;
     const words = withoutPunctuation(text.slice(position + mark.length, end));
@@ -94,19 +101,19 @@ export function scanTimes(text) {
   };
   for (const match of plain.matchAll(TOKEN)) {
     const parts = partsOf(match);
-    const current = found.at(-1);
+    const current = times.at(-1);
     if (current) keepTextUpTo(match.index);
-    else weeksLead = Boolean(match[6]);
-    if (!current) found.push({ ...parts, before: withoutPunctuation(text.slice(0, match.index)), after: '' });
-    else if (Object.keys(parts).some((part) => part in current)) found.push({ ...parts, after: '' });
+    else weeksLead = Boolean(match[7]);
+    if (!current) times.push({ ...parts, before: withoutPunctuation(text.slice(0, match.index)), after: '' });
+    else if (Object.keys(parts).some((part) => part in current)) times.push({ ...parts, after: '' });
     else Object.assign(current, parts);
     position = match.index + match[0].length;
   }
-  if (found.length === 0) return found;
+  if (times.length === 0) return times;
   keepTextUpTo(text.length);
-  const times = found.flatMap(withDaysBetween);
   if (times.length > 1) shareParts(times, weeksLead);
-  return times.map((time) => ({ ...time, weeks: weeksPicked(time.weeks, time.parity) }));
+  for (const time of times) time.weeks = weeksPicked(time.weeks, time.parity);
+  return times.flatMap((time) => time.weekdays?.map((weekday) => ({ ...time, weekday })) ?? time);
 }
 
 /** `星期三第10-12节{3-17周(单)};…` as `[{ weekday, startPeriod, endPeriod, weeks }]`. Weeks are empty if not stated. */

@@ -16,6 +16,7 @@ const LINES = [
 ];
 const TABLE = list(...ROWS);
 const PAGE = `<html><head><meta charset="big5"><title>学生个人课表</title></head><body>${TABLE}</body></html>`;
+const LONG_SCRIPT = `<script>${'var a = 1;\n'.repeat(40_000)}</script>`;
 const RESPONSE = { kbList: [{ kcmc: '天文 <史>', xqj: '1', jcs: '1-2', zcd: '1周' }] };
 
 const delimited = (delimiter, quote = '') =>
@@ -40,6 +41,8 @@ describe('a timetable reads the same when saved as', () => {
     'UTF-8 under a wrong charset tag': PAGE,
     'UTF-8 with a byte-order mark': `\ufeff${PAGE}`,
     GBK: iconv.encode(PAGE, 'gbk'),
+    'GBK after a long script': iconv.encode(LONG_SCRIPT + PAGE, 'gbk'),
+    'UTF-8 after a long script': LONG_SCRIPT + PAGE,
     'UTF-16': iconv.encode(PAGE, 'utf16'),
     'only the table': TABLE,
     'only its rows': TABLE.replace(/<\/?table ?>/g, ''),

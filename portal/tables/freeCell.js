@@ -28,7 +28,7 @@ const CLASS_GROUP = /\d班|班$|\d人[)）]?$|^[\w.-]{9,}$/;
 
 function timesOf(line) {
   const alone = (weeks, periods) => ({ weeks: parseWeeks(weeks), periods, before: '', after: '' });
-  const compact = [...halfWidth(line).matchAll(COMPACT_TIME)];
+  const compact = /^[单双]?[\d０-９]/.test(line) ? [...halfWidth(line).matchAll(COMPACT_TIME)] : [];
   if (compact.map(([whole]) => whole).join('').length === line.length)
     return compact.map(([, weeks, periods]) => alone(weeks, parsePeriods(periods)));
   if (ONLY_WEEKS.test(line)) return [alone(line.replace(/^\d节\//, ''))];
