@@ -3,15 +3,10 @@ import { scanTimes } from '../notation/meetings.js';
 import { periodRuns } from '../notation/periods.js';
 import { halfWidth } from '../notation/spelling.js';
 import { PARITY, pickWeeks } from './parity.js';
-import { readWeekdays } from './weekdays.js';
 
 const DAY = '[一二三四五六日]';
 const WEEKDAY = `(?:星期|周)(${DAY})`;
 const BARE_WEEKDAY = new RegExp(`(?<![\\u4e00-\\u9fa5])${DAY}(?= ?第?\\d{1,2}(?![\\d:]))`, 'g');
-const SEVERAL_DAYS = new RegExp(
-  `${WEEKDAY}(?:(?:[,/]${DAY}){1,6}|[-~至到](?:星期|周)?${DAY})(?![\\u4e00-\\u9fa5](?<!第))`,
-  'g',
-);
 const NUMBERS = '\\d{1,2}(?:(?:[,~]|--?)\\d{1,2}){0,16}';
 // `三7-8`, `周三 7-8双周` and `周三7-8,周五…` name periods, where `周三 1-16周` and `周三 7:30` do not.
 const SHORTHAND = new RegExp(
@@ -19,15 +14,7 @@ const SHORTHAND = new RegExp(
   'g',
 );
 
-const eachDay = (days) =>
-  readWeekdays(days)
-    .map((weekday) => `周${'一二三四五六日'[weekday - 1]}`)
-    .join();
-
-const timesIn = (text) =>
-  scanTimes(
-    halfWidth(text).replace(SEVERAL_DAYS, eachDay).replace(BARE_WEEKDAY, '周$&').replace(SHORTHAND, '周$1第$2节'),
-  );
+const timesIn = (text) => scanTimes(halfWidth(text).replace(BARE_WEEKDAY, '周$&').replace(SHORTHAND, '周$1第$2节'));
 
 /** Empty unless every time in the text is whole, since part of a schedule would pass for all of it. */
 export function readPeriodMeetings(text) {
