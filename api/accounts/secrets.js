@@ -2,6 +2,7 @@ import { hash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:cryp
 import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import { CODE_ALPHABET } from '../../domain/schemas/codes.js';
+import { tooManyRequests } from '../http/errors.js';
 
 // One of OWASP's settings for scrypt. A hash records its own cost, so this can rise later.
 const COST = { N: 2 ** 15, r: 8, p: 3 };
@@ -10,9 +11,16 @@ const KEY_BYTES = 32;
 
 // Hashing shares Node's four worker threads with compression. A rush of sign-ins must leave one free.
 const inTurn = pLimit(3);
+// A longer queue would outlast the ten seconds that the app waits, and then serve nobody.
+const MOST_HASHES_UNDER_WAY = 50;
+const QUEUE_SECONDS = 5;
 
-const derive = (password, salt, cost) =>
-  inTurn(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY });
+function derive(password, salt, cost) {
+  if (inTurn.activeCount + inTurn.pendingCount >= MOST_HASHES_UNDER_WAY) {
+    throw tooManyRequests('Many people are signing in. Try again in a moment', QUEUE_SECONDS);
+  }
+  return inTurn(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY });
+}
 
 const written = (salt, key) => ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$');
 

@@ -15,6 +15,9 @@ export const refuseField = (status, code, field, sentence) =>
 
 export const notFound = (what) => new ApiError(404, 'notFound', `There is no such ${what}`);
 
+export const tooManyRequests = (message, retrySeconds) =>
+  Object.assign(new ApiError(429, 'tooManyRequests', message), { retrySeconds });
+
 const MAX_FIELDS_REPORTED = 20;
 
 /** The input as its schema outputs it, or a 400 that names the fields. */
@@ -48,6 +51,7 @@ export const answerErrors = (log) => (error, req, res, _next) => {
     log.error({ method: req.method, route: req.route?.path, code: error.code, stack: error.stack }, 'failed');
   if (res.headersSent) return res.destroy();
   const { status, code, message, fields } = refusal ?? new ApiError(500, 'internal', 'The server could not do that');
+  if (status === 429) res.set('Retry-After', refusal.retrySeconds);
   if (status === 401) res.set('WWW-Authenticate', 'Bearer');
   res.status(status).set('Cache-Control', 'no-store').json({ error: { code, message, fields } });
 };

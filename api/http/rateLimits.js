@@ -2,7 +2,7 @@
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { usernameKey } from '../../domain/schemas/account.js';
 import { isPostgres } from '../db/dialect.js';
-import { ApiError } from './errors.js';
+import { tooManyRequests } from './errors.js';
 import { SharedCounters } from './SharedCounters.js';
 
 const MINUTE_MS = 60_000;
@@ -31,8 +31,8 @@ function limiter(db, name, { limit, minutes, key, failuresOnly = false }) {
     legacyHeaders: false,
     validate: false,
     handler(req, res, next) {
-      res.set('Retry-After', Math.max(1, Math.ceil((req.rateLimit.resetTime - Date.now()) / 1000)));
-      next(new ApiError(429, 'tooManyRequests', 'Too many attempts. Wait a few minutes and try again'));
+      const seconds = Math.max(1, Math.ceil((req.rateLimit.resetTime - Date.now()) / 1000));
+      next(tooManyRequests('Too many attempts. Wait a few minutes and try again', seconds));
     },
   });
 }

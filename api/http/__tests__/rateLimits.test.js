@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { clientFor } from '../../__tests__/support/client.js';
 import { standInFor } from '../../__tests__/support/standIn.js';
 import { POSTGRES_URL } from '../../__tests__/support/testDatabase.js';
+import { passwordMatches } from '../../accounts/secrets.js';
 
 const onPostgres = { skip: !POSTGRES_URL && 'only PostgreSQL is shared between processes' };
 const sendFeedback = (client, id) => client.post('/feedback', { id, text: 'Hello' });
@@ -63,4 +64,11 @@ test('two servers count together, and start afresh when the window ends', onPost
   assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 201, 201, 429, 429]);
   await first.db('rateCounters').update({ resetsAt: 0 });
   assert.equal((await sendFeedback(there, 'later')).status, 201);
+});
+
+test('a rush of password checks is refused past fifty, and served again afterwards', async () => {
+  const cheapHash = `scrypt$16$1$1$salt$${Buffer.alloc(32).toString('base64url')}`;
+  const check = () => passwordMatches('a guess', cheapHash).catch(({ status }) => status);
+  assert.deepEqual(await Promise.all(Array.from({ length: 52 }, check)), [...Array(50).fill(false), 429, 429]);
+  assert.equal(await check(), false);
 });
