@@ -23,7 +23,7 @@ class CatalogueMirror {
   revisions = { epoch: null, catalogue: -1, ratings: -1 };
   /** Stored electives by id, each with its `searchKeys`. An entry is replaced, never changed. */
   electives = new Map();
-  /** `{ summary, revision, votesRevision }` by elective id, replaced likewise. */
+  /** `{ summary, revision, votesRevision }` by elective id, replaced likewise. In the catalogue's order, never the reviews'. */
   ratings = new Map();
   /** What searchElectives searches. A change to the catalogue makes a new one. */
   index;
@@ -72,8 +72,10 @@ class CatalogueMirror {
   }
 
   #takeElectives(changed) {
-    for (const elective of changed)
+    for (const elective of changed) {
       this.electives.set(elective.id, { ...elective, searchKeys: searchKeysOf(elective) });
+      this.ratings.set(elective.id, this.ratingOf(elective.id));
+    }
     this.index = createElectiveIndex(this.electives.values(), { bells: this.#bells });
     for (const [id, { summary }] of this.ratings) setSummary(this.index, id, summary);
   }

@@ -1,5 +1,5 @@
 // Two counters tell every process and phone what has changed: one for the catalogue, one for the ratings.
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { fixedQuery } from '../db/fixedQuery.js';
 
 /** `{ epoch, catalogue, ratings }`. */
@@ -17,12 +17,12 @@ export async function nextRevision(trx, counter) {
 /**
  * Restoring a backup winds the counters back, and their numbers are then handed out again. So each start of a server
  * begins an epoch, and notes where the last one ended: a number beyond that end belongs to a history that was undone.
+ * An epoch's name is a secret, which signs the versions that phones are given.
  */
 export const startEpoch = (db) =>
   db.transaction(async (trx) => {
     await trx('pastEpochs').insert(await trx('revisions').forUpdate().first('epoch', 'ratings'));
-    await trx('revisions').update({ epoch: randomBytes(6).toString('hex') });
+    await trx('revisions').update({ epoch: randomUUID() });
   });
 
-/** `{ ratings }`, or undefined for an epoch that this database never had. */
-export const endOfEpoch = fixedQuery((db, epoch) => db('pastEpochs').where({ epoch }).first('ratings'));
+export const pastEpochsReaching = (db, revision) => db('pastEpochs').where('ratings', '>=', revision).pluck('epoch');

@@ -88,7 +88,7 @@ test('a version outlasts a restart, but not a restore to before it', async (t) =
   assert.deepEqual(await sentBy(restarted), ['0,1', '0', 'all 2']);
 
   const { version } = await ok(restarted.get('/ratings'));
-  for (const since of [`${version}9`, 'abc123.1', 'yesterday'])
+  for (const since of [`${version}9`, version.replace(/^\d+/, '1'), '99999999999.1', 'yesterday'])
     assert.equal(await sentSince(restarted, since), 'all 2');
 });
 

@@ -52,14 +52,19 @@ test('two reviews by one author share no more than two by different authors', as
   }
 });
 
-test('neither cursors nor the moderation queue tell the order in which courses were reviewed', async (t) => {
+test('neither cursors, the ratings nor the moderation queue tell the order in which courses were reviewed', async (t) => {
   const { api, ids } = await campusWith(t, Array(6).fill({}));
   const admin = await api.signedIn('admin');
-  for (const id of ids) await reviewedBy(api, id, [{}, {}]);
+  for (const id of ids.toReversed()) {
+    await reviewedBy(api, id, [{}, {}]);
+    await api.get('/ratings');
+  }
   await api.db('reviews').update({ updatedOn: '2026-01-15' });
 
   const pages = await Promise.all(ids.map((id) => ok(api.get(`/electives/${id}/reviews?sort=newest&limit=1`))));
   assert.equal(new Set(pages.map(({ nextCursor }) => nextCursor)).size, 1);
-  const queued = (await ok(admin.get('/admin/reviews'))).items.map(({ id }) => id);
+  const idsIn = async (path) => (await ok(admin.get(path))).items.map(({ id }) => id);
+  assert.deepEqual(await idsIn('/ratings'), ids);
+  const queued = await idsIn('/admin/reviews');
   assert.deepEqual(queued, queued.toSorted().reverse());
 });
