@@ -1,4 +1,5 @@
 import 'expo-router/entry';
+import './services/storage/everyStore';
 import './services/push/lectureAlerts';
 import { registerWidgets } from './widgets/homeScreen';
 

@@ -21,5 +21,5 @@ export function Page({ children }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  left: { visibility: 'hidden' },
+  left: { contentVisibility: 'hidden' },
 }));

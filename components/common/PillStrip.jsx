@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { size, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/theme';
@@ -7,6 +7,29 @@ import { Touchable } from './Touchable';
 
 const STRIDE = size.touch + space.xs;
 const MAX_TEXT_SCALE = 1.3;
+
+const Pill = memo(function Pill({ value, text, caption, label, current, isChosen, onChoose }) {
+  const styles = useStyles();
+  const color = isChosen ? 'onPrimary' : current ? 'primary' : undefined;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={label}
+      style={[styles.pill, current && styles.current, isChosen && styles.chosen]}
+      onPress={() => onChoose(value)}
+    >
+      {caption && (
+        <AppText variant="tiny" color={color ?? 'muted'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {caption}
+        </AppText>
+      )}
+      <AppText variant="subheading" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {text}
+      </AppText>
+    </Touchable>
+  );
+});
 
 /**
  * A strip of days or weeks with the chosen one filled and kept in view.
@@ -19,6 +42,7 @@ export function PillStrip({ label, pills, value, onChange }) {
   const chosen = pills.findIndex((pill) => pill.value === value);
 
   useEffect(() => {
+    if (width === 0) return;
     strip.current?.scrollTo({ x: Math.max(0, space.md + (chosen + 0.5) * STRIDE - width / 2), animated: false });
   }, [chosen, width]);
 
@@ -32,28 +56,9 @@ export function PillStrip({ label, pills, value, onChange }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       contentContainerStyle={styles.strip}
     >
-      {pills.map((pill, index) => {
-        const color = index === chosen ? 'onPrimary' : pill.current ? 'primary' : undefined;
-        return (
-          <Touchable
-            key={pill.value}
-            role="radio"
-            aria-checked={index === chosen}
-            aria-label={pill.label}
-            style={[styles.pill, pill.current && styles.current, index === chosen && styles.chosen]}
-            onPress={() => onChange(pill.value)}
-          >
-            {pill.caption && (
-              <AppText variant="tiny" color={color ?? 'muted'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-                {pill.caption}
-              </AppText>
-            )}
-            <AppText variant="subheading" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-              {pill.text}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {pills.map((pill, index) => (
+        <Pill key={pill.value} {...pill} isChosen={index === chosen} onChoose={onChange} />
+      ))}
     </ScrollView>
   );
 }

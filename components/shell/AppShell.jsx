@@ -12,9 +12,6 @@ import { followCampusLife } from '@/services/campusLife';
 import { followLanguage } from '@/services/language';
 import { clearAfterVisit } from '@/services/portal/portalTraces';
 import { storesReady } from '@/services/storage/createStore';
-// A store starts to read when it is imported, and the first screen needs these.
-import '@/services/campus/campusStore';
-import '@/services/timetable/calendar';
 
 preventAutoHideAsync();
 Ionicons.loadFont();

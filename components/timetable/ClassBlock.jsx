@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -18,11 +19,20 @@ function linesNeeded(text, laneCount) {
 }
 
 /** One class in the grid. The room keeps its lines at the foot, and a long name gives way. */
-export function ClassBlock({ block, rowHeight, roomy, onPress }) {
+export const ClassBlock = memo(function ClassBlock({
+  semester,
+  session,
+  overlay,
+  overlaps,
+  lane,
+  laneCount,
+  rowHeight,
+  roomy,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { tones, colors } = useTheme();
   const styles = useStyles();
-  const { session, overlay, overlaps, lane, laneCount } = block;
   const tone = overlay?.tone ?? session.type;
   const periods = session.endPeriod - session.startPeriod + 1;
   const lines = Math.floor(periods * LINES_PER_PERIOD) - (roomy ? periods : 0);
@@ -43,7 +53,9 @@ export function ClassBlock({ block, rowHeight, roomy, onPress }) {
     overlay?.label,
   );
   const Surface = onPress ? Touchable : View;
-  const behaviour = onPress ? { onPress: () => onPress(block) } : { accessible: true, role: 'group' };
+  const behaviour = onPress
+    ? { onPress: () => onPress({ semester, session, overlay }) }
+    : { accessible: true, role: 'group' };
   const text = { color: tone, maxFontSizeMultiplier: MAX_GRID_TEXT_SCALE };
 
   return (
@@ -77,7 +89,7 @@ export function ClassBlock({ block, rowHeight, roomy, onPress }) {
       </View>
     </Surface>
   );
-}
+});
 
 const useStyles = themedStyles(({ radius, space }) => ({
   place: { position: 'absolute', padding: space.hair },

@@ -1,29 +1,24 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { Column, Row } from '@/components/common/Stack';
 import { TabScreen } from '@/components/common/TabScreen';
 import { EndedNotice } from '@/components/sharing/EndedNotice';
 import { SubscribedClassSheet } from '@/components/sharing/SubscribedClassSheet';
 import { size, space } from '@/constants/tokens';
 import { themedStyles } from '@/context/theme';
 import { WEEKDAYS } from '@/domain/time/dates';
-import { COURSE_TYPES } from '@/domain/timetable/limits';
 import { dateInWeek, nearestSemester, nearestWeek } from '@/domain/timetable/semester';
 import { formatWeeks } from '@/helpers/format';
 import { useToday } from '@/services/campus/now';
 import { useSubscribedOverlays } from '@/services/sharing/subscriptions';
 import { useSemesters } from '@/services/timetable/timetableStore';
+import { GridKey } from './GridKey';
 import { importLink, openCourse, openSessionEditor } from './links';
 import { ShiftNotes } from './ShiftNotes';
-import { TypeBadge } from './TypeBadge';
 import { UnscheduledBanner } from './UnscheduledBanner';
 import { WeekGrid } from './WeekGrid';
 import { WeekSwitcher } from './WeekSwitcher';
@@ -41,6 +36,7 @@ function SemesterWeek({ semester, homeWeek }) {
   const [chosenWeek, setWeek] = useState(homeWeek);
   const overlays = useSubscribedOverlays();
   const [subscribedBlock, showSubscribed] = useState(null);
+  const openClass = useCallback((block) => (block.overlay ? showSubscribed(block) : openCourse(block)), []);
   const withinTerm = (wanted) => Math.min(Math.max(wanted, 1), semester.weekCount);
   const week = withinTerm(chosenWeek);
 
@@ -85,28 +81,10 @@ function SemesterWeek({ semester, homeWeek }) {
             semester={semester}
             week={week}
             overlays={overlays}
-            onPressClass={(block) => (block.overlay ? showSubscribed(block) : openCourse(block))}
+            onPressClass={openClass}
             onAddAt={(cell) => openSessionEditor(semester, cell)}
           >
-            <Column style={styles.foot}>
-              <Row wrap role="group" aria-label={t('timetable.legend')}>
-                {COURSE_TYPES.map((type) => (
-                  <TypeBadge key={type} type={type} />
-                ))}
-                {overlays.length > 0 && <Badge tone="shared" icon="people-outline" label={t('sharing.subscribed')} />}
-              </Row>
-              <Row spread>
-                <AppText variant="caption" color="muted" grow>
-                  {t('timetable.gestureHint')}
-                </AppText>
-                <Button
-                  kind="text"
-                  compact
-                  label={t('timetable.semester.list')}
-                  onPress={() => router.push('/semesters')}
-                />
-              </Row>
-            </Column>
+            <GridKey hasSubscribed={overlays.length > 0} />
           </WeekGrid>
         </View>
       </GestureDetector>
@@ -128,5 +106,4 @@ export function TimetableScreen({ semesterId }) {
 const useStyles = themedStyles(() => ({
   notice: { marginHorizontal: space.sm, marginTop: space.xs },
   grid: { flex: 1 },
-  foot: { padding: space.lg },
 }));

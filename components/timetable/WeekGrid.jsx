@@ -1,20 +1,16 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { size } from '@/constants/tokens';
 import { themedStyles } from '@/context/theme';
-import { range } from '@/domain/timetable/numbers';
 import { weekColumns } from '@/domain/timetable/weekColumns';
 import { useIsWide } from '@/helpers/useIsWide';
 import { useShifts } from '@/services/timetable/shiftStore';
 import { ClassBlock, MAX_GRID_TEXT_SCALE } from './ClassBlock';
 import { GridDays } from './GridDays';
+import { PeriodRows } from './PeriodRows';
 
 const NO_OVERLAYS = [];
-
-// An overlay may use periods that this semester has no bells for.
-const bellText = (bell) => bell && `${bell.start}\n${bell.end}`;
 
 // An empty weekend gives up width, so that four Chinese characters fit on a line at 360 points.
 function widthShare({ weekday, blocks }) {
@@ -62,18 +58,7 @@ export function WeekGrid({
         aria-label={t('timetable.grid')}
       >
         <View>
-          {range(1, periodCount).map((period) => (
-            <View key={period} style={[styles.row, { height: rowHeight }]}>
-              <View style={styles.gutter}>
-                <AppText variant="label" maxFontSizeMultiplier={MAX_GRID_TEXT_SCALE}>
-                  {period}
-                </AppText>
-                <AppText variant="tiny" color="muted" centered maxFontSizeMultiplier={1}>
-                  {bellText(semester.bells[period - 1])}
-                </AppText>
-              </View>
-            </View>
-          ))}
+          <PeriodRows count={periodCount} bells={semester.bells} rowHeight={rowHeight} />
           <View style={styles.columns}>
             {columns.map(({ weekday, blocks }, index) => (
               <View key={weekday} testID={`day-${weekday}`} style={{ flex: shares[index] }}>
@@ -85,10 +70,11 @@ export function WeekGrid({
                     onLongPress={({ nativeEvent }) => onAddAt({ weekday, period: periodAt(nativeEvent.locationY) })}
                   />
                 )}
-                {blocks.map((block, order) => (
+                {/* Nothing here names the date, so a class that also meets next week is not drawn again. */}
+                {blocks.map(({ date: _date, ...block }) => (
                   <ClassBlock
-                    key={order}
-                    block={block}
+                    key={`${block.session.startPeriod} ${block.lane}`}
+                    {...block}
                     rowHeight={rowHeight}
                     roomy={isWide && scroll}
                     onPress={onPressClass}
@@ -104,9 +90,7 @@ export function WeekGrid({
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
-  row: { borderTopWidth: space.hair, borderTopColor: colors.fill },
-  gutter: { width: size.gridGutter, flex: 1, alignItems: 'center', justifyContent: 'center' },
+const useStyles = themedStyles(({ space }) => ({
   columns: { position: 'absolute', top: 0, bottom: 0, left: size.gridGutter, right: space.xxs, flexDirection: 'row' },
   emptyCells: { flex: 1 },
 }));
