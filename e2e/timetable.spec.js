@@ -151,6 +151,24 @@ test('a full store is shown, and nothing is lost once there is room', async ({ p
   await expect(blocks(page, 1)).toHaveAccessibleName(/Optics/);
 });
 
+test('two browser tabs keep each other’s changes', async ({ page }) => {
+  await openGrid(page);
+  await expect(heading(page, 'Week 1')).toBeVisible();
+  const other = await page.context().newPage();
+  await other.goto('timetable');
+  for (const [tab, name] of [
+    [page, 'Optics'],
+    [other, 'Choir'],
+  ]) {
+    await button(tab, 'Add session').click();
+    await tab.getByLabel('Course name').fill(name);
+    await button(tab, 'Save').click();
+  }
+  await expect(blocks(page, 1)).toHaveText([/Optics/, /Choir/]);
+  await other.reload();
+  await expect(blocks(other, 1)).toHaveText([/Optics/, /Choir/]);
+});
+
 test.describe('on a device far from campus', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

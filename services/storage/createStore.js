@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { onOutsideChange } from './onOutsideChange';
 import { reportStorage, useStorageHealth } from './storageHealth';
 
 const PREFIX = 'campus.';
@@ -26,18 +27,17 @@ export function createStore({ name, initial, migrations = [], schema }) {
 
   // Gives the trouble, if any. Until this allows writing, what is on the device cannot be overwritten.
   async function load() {
+    writable = false;
     const raw = await AsyncStorage.getItem(key);
     let trouble;
     try {
-      if (raw !== null) {
-        const found = v.parse(envelope, JSON.parse(raw));
-        if (found.version > version) return 'newer';
-        const migrated = migrations.slice(found.version - 1).reduce((state, migrate) => migrate(state), found.state);
-        const state = { ...initial, ...migrated };
-        if (schema) v.assert(schema, state);
-        stored = state;
-        setState(state, true);
-      }
+      const found = raw === null ? { version, state: initial } : v.parse(envelope, JSON.parse(raw));
+      if (found.version > version) return 'newer';
+      const migrated = migrations.slice(found.version - 1).reduce((state, migrate) => migrate(state), found.state);
+      const state = { ...initial, ...migrated };
+      if (schema) v.assert(schema, state);
+      stored = state;
+      setState(state, true);
     } catch {
       await AsyncStorage.setItem(`${PREFIX}unreadable.${name}.${Date.now()}`, raw);
       await AsyncStorage.removeItem(key);
@@ -62,14 +62,18 @@ export function createStore({ name, initial, migrations = [], schema }) {
     }
   }
 
+  const open = () =>
+    load()
+      .catch(() => 'unopened')
+      .then((trouble) => reportStorage(name, trouble));
+
   store.saved = () => (writing = writing.then(() => store.ready).then(write));
-  store.ready = load()
-    .catch(() => 'unopened')
-    .then((trouble) => {
-      reportStorage(name, trouble);
-      loaded = true;
-      store.subscribe(store.saved);
-    });
+  store.ready = open().then(() => {
+    loaded = true;
+    store.subscribe(store.saved);
+    // Otherwise the next change here would write over the other's.
+    onOutsideChange(key, () => (writing = writing.then(open)));
+  });
   // A change made before the first read finishes is applied on top of it.
   store.setState = (...change) => (loaded ? setState(...change) : store.ready.then(() => setState(...change)));
   store.forget = () => {

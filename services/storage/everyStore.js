@@ -1,4 +1,5 @@
 // Modules run on first use, and a store starts to read only then. These run at launch, so `storesReady` knows them all.
+import '@/services/account/revocations';
 import '@/services/account/session';
 import '@/services/backend/drafts';
 import '@/services/backend/sendQueue';
