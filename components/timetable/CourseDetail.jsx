@@ -64,7 +64,7 @@ export function CourseDetail({ semesterId, entryId }) {
         </Row>
       </Column>
       {groups.map(({ type, entries: ofType }) => (
-        <Section key={type} title={t(`common.type.${type}`)}>
+        <Section key={type} title={groups.length > 1 ? t(`common.type.${type}`) : t('timetable.course.times')}>
           {ofType.map((entry) => (
             <EntryCard key={entry.id} semester={semester} entry={entry} actions={actionsFor(entry)} />
           ))}
