@@ -116,7 +116,10 @@ test('edited bell times reach Today, and wrong ones are refused', async ({ page 
   await page.getByLabel('Period 3 starts').fill('11:00');
   await page.getByLabel('Number of weeks').fill('10');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText('The end must be after the start');
+  await expect(page.getByRole('alert')).toHaveText([
+    'Some classes meet after that week',
+    'The end must be after the start',
+  ]);
   await page.getByLabel('Period 3 starts').fill('09:50');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Some classes meet after that week');
