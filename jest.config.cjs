@@ -6,7 +6,6 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   '@bacons',
-  '@shopify/flash-list',
   'sonner-native',
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
