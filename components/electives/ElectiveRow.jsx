@@ -21,6 +21,7 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
   const styles = useStyles();
   const teachers = teachersOf([offering ?? [], currentOfferings(elective, termKey)].flat());
   const isRated = summary.reviewCount > 0;
+  const isPooled = summary.reviewCount > 1 && teachersOf(elective.offerings).length > 1;
   return (
     <View testID="elective-row">
       <Card
@@ -30,13 +31,13 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
         onPress={() => onOpen(elective.id)}
       >
         <Column gap="xxs">
-          <Row align="baseline" style={styles.besideBookmark}>
+          <Row align="baseline" wrap style={[styles.besideBookmark, styles.names]}>
             <AppText variant="subheading" numberOfLines={2} style={styles.name}>
               {elective.name}
             </AppText>
-            <AppText variant="caption" color="muted" numberOfLines={1} grow>
+            {Boolean(elective.altName) && (<AppText variant="caption" color="muted" numberOfLines={1} style={styles.altName}>
               {elective.altName}
-            </AppText>
+            </AppText>)}
           </Row>
           <AppText variant="caption" color="muted" numberOfLines={1} style={styles.besideBookmark}>
             {joinFacts(
@@ -67,7 +68,7 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
           <Cautions summary={summary} />
           {hasFewReviews(summary) && <Badge label={t('electives.fewReviews')} />}
           <AppText variant="caption" color="muted" style={styles.count}>
-            {t('electives.reviewCount', { count: summary.reviewCount })}
+            {t(isPooled ? 'electives.reviewsOfAll' : 'electives.reviewCount', { count: summary.reviewCount })}
           </AppText>
         </Row>
       </Card>
@@ -80,7 +81,10 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
 
 const useStyles = themedStyles(({ space }) => ({
   card: { paddingVertical: space.md },
+  names: { rowGap: 0 },
   name: { flexShrink: 1 },
+  // With less room than this beside the name, the other name takes a line of its own.
+  altName: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   besideBookmark: { marginRight: space.xl + space.xs },
   badges: { marginTop: space.xs },
   count: { marginLeft: 'auto' },

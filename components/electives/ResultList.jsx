@@ -54,8 +54,13 @@ export const ResultList = memo(function ResultList({
       ref={list}
       data={found.items}
       keyExtractor={placeKey}
-      renderItem={({ item }) => (
+      renderItem={({ item: { isGuess, ...item }, index }) => (
         <View style={styles.item}>
+          {isGuess && index > 0 && !found.items[index - 1].isGuess && (
+            <AppText variant="label" color="muted" role="heading" style={styles.guesses}>
+              {t('electives.nearMatches')}
+            </AppText>
+          )}
           <ElectiveRow {...item} termKey={termKey} selected={item.elective.id === selectedId} onOpen={onOpen} />
         </View>
       )}
@@ -107,5 +112,6 @@ export const ResultList = memo(function ResultList({
 const useStyles = themedStyles(({ space }) => ({
   head: { paddingLeft: space.lg, paddingRight: space.sm },
   notice: { marginTop: space.sm, marginRight: space.sm },
+  guesses: { marginTop: space.sm, marginBottom: space.md },
   item: { paddingHorizontal: space.lg, paddingTop: space.xxs, paddingBottom: space.md - space.xxs },
 }));
