@@ -3,23 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
-import { Loading } from '@/components/common/Loading';
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
 import { themedStyles } from '@/context/theme';
 import { leadersOf, MAX_COMPARED } from '@/domain/electives/comparison';
-import { currentOfferings, teachersOf } from '@/domain/electives/offerings';
+import { currentOfferings, peopleOf } from '@/domain/electives/offerings';
 import { hasFewReviews } from '@/domain/electives/ratings';
-import { useCatalogueStore } from '@/services/catalogue/catalogueStore';
+import { useIsWide } from '@/helpers/useIsWide';
 import { useCatalogueElectives } from '@/services/catalogue/useCatalogue';
 import { useFit } from '@/services/catalogue/useFit';
 import { Cautions } from './Cautions';
 import { FitBadge } from './FitBadge';
-import { formatAssessment, formatCredit, formatList, formatWhen } from './labels';
-import { openElective, openElectives } from './routes';
+import { formatAssessment, formatCredit, formatSome, formatWhen } from './labels';
+import { NothingHere } from './NothingHere';
+import { openElective } from './routes';
 import { AVERAGES, Score } from './Score';
 
 // The other aspects are labelled as their filters are.
@@ -30,6 +29,9 @@ const OWN_LABELS = {
   reviews: 'compare.reviews',
   teachers: 'compare.teachers',
 };
+
+/** Too long for a third of a phone's width at the usual size. */
+const LONG_WORD = /[a-z]{11}/i;
 
 const Fact = ({ text, ...props }) => (
   <AppText variant="caption" numberOfLines={4} {...props}>
@@ -59,20 +61,15 @@ function Aspect({ label, items, cell }) {
 export function CompareScreen({ ids }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opened = useCatalogueStore((state) => state.opened);
   const items = useCatalogueElectives(useMemo(() => [...new Set(ids.split(','))].slice(0, MAX_COMPARED), [ids]));
   const { checker } = useFit();
+  const isWide = useIsWide();
   const title = t('electives.compare.title');
 
   if (items.length < 2) {
-    const action = { label: t('electives.browse'), onPress: openElectives };
     return (
       <Screen title={title}>
-        {opened ? (
-          <EmptyState icon="git-compare-outline" title={t('electives.compare.needsTwo')} action={action} />
-        ) : (
-          <Loading />
-        )}
+        <NothingHere icon="git-compare-outline" title={t('electives.compare.needsTwo')} />
       </Screen>
     );
   }
@@ -81,12 +78,13 @@ export function CompareScreen({ ids }) {
   const aspect = (name, cell) => (
     <Aspect key={name} label={t(`electives.${OWN_LABELS[name] ?? `filters.${name}`}`)} items={items} cell={cell} />
   );
-  const fact = (name, textOf) => aspect(name, (item) => <Fact text={textOf(item)} />);
+  const fact = (name, textOf) => items.some(textOf) && aspect(name, (item) => <Fact text={textOf(item)} />);
+  const isTight = !isWide && items.length === MAX_COMPARED && items.some(({ elective }) => LONG_WORD.test(elective.name));
   const names = (
     <Row gap="md" align="stretch" style={styles.names}>
       {items.map(({ elective }) => (
         <Touchable key={elective.id} style={styles.name} onPress={() => openElective(elective.id)}>
-          <AppText variant="label" color="primary" numberOfLines={3}>
+          <AppText variant={isTight ? 'small' : 'label'} color="primary" numberOfLines={3}>
             {elective.name}
           </AppText>
           <AppText variant="small" color="muted" numberOfLines={1}>
@@ -134,7 +132,7 @@ export function CompareScreen({ ids }) {
           })}
         {fact('assessment', ({ elective, summary }) => formatAssessment(t, elective, summary))}
         {fact('credit', ({ elective }) => formatCredit(t, elective))}
-        {fact('teachers', ({ elective }) => formatList(t, teachersOf(currentOfferings(elective, checker?.termKey))))}
+        {fact('teachers', ({ elective }) => formatSome(t, peopleOf(currentOfferings(elective, checker?.termKey)), 'people'))}
         {fact('category', ({ elective }) => elective.category)}
         {fact('department', ({ elective }) => elective.department)}
       </Card>

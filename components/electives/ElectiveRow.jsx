@@ -6,12 +6,12 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
-import { currentOfferings, teachersOf } from '@/domain/electives/offerings';
+import { currentOfferings, peopleOf, teachersOf } from '@/domain/electives/offerings';
 import { cautionsOf, hasFewReviews } from '@/domain/electives/ratings';
 import { joinFacts } from '@/helpers/format';
 import { Cautions } from './Cautions';
 import { edgeFor, FitBadge } from './FitBadge';
-import { formatAssessment, formatCredit, formatList, formatWhen } from './labels';
+import { formatAssessment, formatCredit, formatSome, formatWhen } from './labels';
 import { AVERAGES, Score } from './Score';
 import { ShortlistButton } from './ShortlistButton';
 
@@ -19,7 +19,7 @@ import { ShortlistButton } from './ShortlistButton';
 export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, offering, termKey, selected, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const teachers = teachersOf([offering ?? [], currentOfferings(elective, termKey)].flat());
+  const teachers = peopleOf([offering ?? [], currentOfferings(elective, termKey)].flat());
   const isRated = summary.reviewCount > 0;
   const isPooled = summary.reviewCount > 1 && teachersOf(elective.offerings).length > 1;
   return (
@@ -39,12 +39,12 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
               {elective.altName}
             </AppText>)}
           </Row>
-          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.besideBookmark}>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {joinFacts(
               !elective.altName && elective.code,
               formatCredit(t, elective),
               formatAssessment(t, elective, summary),
-              formatList(t, teachers),
+              formatSome(t, teachers, 'people'),
             )}
           </AppText>
         </Column>

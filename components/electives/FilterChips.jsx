@@ -54,6 +54,6 @@ export function FilterChips() {
 
 const useStyles = themedStyles(({ space }) => ({
   chips: { paddingVertical: space.xs },
-  line: { flexDirection: 'row', columnGap: space.xs + space.xxs, paddingHorizontal: space.lg },
+  line: { flexDirection: 'row', columnGap: space.xs, paddingHorizontal: space.lg },
   wrapping: { flexWrap: 'wrap' },
 }));

@@ -3,9 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
 import { IconLine } from '@/components/common/IconLine';
-import { Loading } from '@/components/common/Loading';
 import { Screen } from '@/components/common/Screen';
 import { WeekGrid } from '@/components/timetable/WeekGrid';
 import { WeekSwitcher } from '@/components/timetable/WeekSwitcher';
@@ -14,28 +12,17 @@ import { nearestWeek } from '@/domain/timetable/semester';
 import { joinFacts } from '@/helpers/format';
 import { goBack } from '@/helpers/goBack';
 import { useToday } from '@/services/campus/now';
-import { useCatalogueStore } from '@/services/catalogue/catalogueStore';
 import { addedSessions, replaceSessions } from '@/services/catalogue/timetableOfferings';
 import { useCatalogueElective } from '@/services/catalogue/useCatalogue';
 import { useFitFor } from '@/services/catalogue/useFit';
 import { formatClashes } from './labels';
-import { openElectives } from './routes';
+import { NothingHere } from './NothingHere';
 
-function Unavailable({ title, text, action }) {
+function Unavailable(state) {
   const { t } = useTranslation();
-  const opened = useCatalogueStore((state) => state.opened);
   return (
     <Screen title={t('electives.preview.title')}>
-      {opened ? (
-        <EmptyState
-          icon="calendar-outline"
-          title={title ?? t('electives.preview.gone')}
-          text={text}
-          action={action ?? { label: t('electives.browse'), onPress: openElectives }}
-        />
-      ) : (
-        <Loading />
-      )}
+      <NothingHere icon="calendar-outline" title={t('electives.preview.gone')} {...state} />
     </Screen>
   );
 }

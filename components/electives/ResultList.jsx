@@ -7,6 +7,7 @@ import { Banner } from '@/components/common/Banner';
 import { Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
 import { activeFilters } from '@/domain/electives/filters';
+import { formatTerm } from '@/helpers/format';
 import { useCatalogueStore } from '@/services/catalogue/catalogueStore';
 import { setFilter } from '@/services/catalogue/choices';
 import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
@@ -89,7 +90,7 @@ export const ResultList = memo(function ResultList({
               tone="neutral"
               icon="help-circle"
               title={t('electives.timeUnknown.title', { count: found.timeUnknownCount })}
-              text={t('electives.timeUnknown.text')}
+              text={t('electives.timeUnknown.text', { term: formatTerm(t, termKey) })}
               action={{ label: t('electives.timeUnknown.show'), onPress: () => setFilter('includeTimeUnknown', true) }}
             />
           )}

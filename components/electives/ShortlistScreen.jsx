@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { MAX_COMPARED } from '@/domain/electives/comparison';
@@ -9,7 +8,8 @@ import { useChoices } from '@/services/catalogue/choices';
 import { useCatalogueElectives } from '@/services/catalogue/useCatalogue';
 import { useFit } from '@/services/catalogue/useFit';
 import { ElectiveRow } from './ElectiveRow';
-import { openComparison, openElective, openElectives } from './routes';
+import { NothingHere } from './NothingHere';
+import { openComparison, openElective } from './routes';
 
 export function ShortlistScreen() {
   const { t } = useTranslation();
@@ -43,11 +43,10 @@ export function ShortlistScreen() {
   return (
     <Screen title={t('electives.shortlist.title')} footer={footer}>
       {items.length === 0 && (
-        <EmptyState
+        <NothingHere
           icon="bookmarks-outline"
           title={t('electives.shortlist.emptyTitle')}
           text={t('electives.shortlist.emptyText')}
-          action={{ label: t('electives.browse'), onPress: openElectives }}
         />
       )}
       {items.map(({ elective, summary }) => {

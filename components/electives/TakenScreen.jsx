@@ -3,14 +3,14 @@ import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
 import { IconLine } from '@/components/common/IconLine';
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { joinFacts } from '@/helpers/format';
 import { toggleNotToReview } from '@/services/catalogue/choices';
 import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
-import { openElectives, openReviewForm } from './routes';
+import { NothingHere } from './NothingHere';
+import { openReviewForm } from './routes';
 
 export function TakenScreen() {
   const { t } = useTranslation();
@@ -26,11 +26,10 @@ export function TakenScreen() {
   return (
     <Screen title={t('electives.taken.title')}>
       {courses.length === 0 ? (
-        <EmptyState
+        <NothingHere
           icon="checkmark-done"
           title={t('electives.taken.emptyTitle')}
           text={t('electives.taken.emptyText')}
-          action={{ label: t('electives.browse'), onPress: openElectives }}
         />
       ) : (
         <IconLine icon="lock-closed-outline" text={t('electives.taken.privacy')} />

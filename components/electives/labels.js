@@ -6,6 +6,7 @@ import { formatRun } from '@/domain/timetable/numbers';
 import { shortWeekday } from '@/helpers/format';
 
 const MEETINGS_SHOWN = 2;
+const NAMES_SHOWN = 2;
 const LONGEST_FILTER = 36;
 
 export const formatAverage = (average) => average?.toFixed(1) ?? '–';
@@ -32,6 +33,12 @@ function formatMeeting(t, meeting) {
 }
 
 export const formatList = (t, items) => items.join(t('electives.listSeparator'));
+
+/** The first few names, and how many more there are. `kind` is 'people' or 'courses'. */
+export function formatSome(t, names, kind) {
+  const [shown, count] = [formatList(t, names.slice(0, NAMES_SHOWN)), names.length - NAMES_SHOWN];
+  return count > 0 ? t(`electives.andMore.${kind}`, { names: shown, count }) : shown;
+}
 
 /** An offering's first meetings, in brief. */
 export function formatWhen(t, offering) {

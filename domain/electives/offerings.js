@@ -33,6 +33,14 @@ export function currentOfferings(elective, termKey) {
 
 export const teachersOf = (offerings) => [...new Set(offerings.map((offering) => offering.teacher).filter(Boolean))];
 
+// A comma parts Chinese names, but belongs inside "Okafor, D".
+const BETWEEN_PEOPLE = /\s*(?:[;；、，]|,(?=\s*[\u3400-\u9fff]))\s*/;
+
+/** Like `teachersOf`, with those who teach a class together named one by one. */
+export const peopleOf = (offerings) => [
+  ...new Set(teachersOf(offerings).flatMap((names) => names.split(BETWEEN_PEOPLE).filter(Boolean))),
+];
+
 /**
  * Gives `{ sessions }`, or `{ obstacle }` when the semester cannot hold every meeting: 'periods' or 'weeks'.
  * Nothing is clipped. A meeting with no stated weeks runs all term.

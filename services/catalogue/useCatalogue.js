@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { findElective } from '@/domain/electives/electiveIndex';
 import { queryClient } from '@/services/backend/queryClient';
 import { openCatalogue, syncCatalogue, useCatalogueStore } from './catalogueStore';
+import { useChoices } from './choices';
 
 const FRESH_MS = 60_000;
 
@@ -43,4 +44,10 @@ export function useCatalogueElectives(ids) {
     () => (catalogue ? ids.map((id) => findElective(catalogue.index, id)).filter(Boolean) : []),
     [catalogue, ids],
   );
+}
+
+/** Leaves out the courses that the catalogue no longer has, if it is open. It does not open it. */
+export function useShortlistCount() {
+  const index = useCatalogueStore((state) => state.catalogue?.index);
+  return useChoices(({ shortlist }) => shortlist.filter((id) => !index || findElective(index, id)).length);
 }

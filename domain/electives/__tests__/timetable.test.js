@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { conflict } from '../../timetable/conflicts.js';
 import { ascending, range } from '../../timetable/numbers.js';
 import { createFitChecker } from '../fit.js';
-import { semesterToFit, sessionsFor, tellingWeek } from '../offerings.js';
+import { peopleOf, semesterToFit, sessionsFor, tellingWeek } from '../offerings.js';
 import { searchElectives } from '../search.js';
 import { coursesTaken } from '../taken.js';
 import { course, indexOf, meeting, namesFound, offering, rated, semester } from './catalogue.js';
@@ -94,6 +94,11 @@ test('an offering becomes sessions, or says why it cannot', () => {
   assert.deepEqual(convert(byClock('12:00', '13:00')), { obstacle: 'periods' });
   assert.deepEqual(convert(offering([meeting(1, 12, 13)])), { obstacle: 'periods' });
   assert.deepEqual(convert(offering([meeting(1, 1, 2, [19])])), { obstacle: 'weeks' });
+});
+
+test('teachers are named one by one, and once', () => {
+  const offerings = ['李娜,王芳', '王芳、赵磊', 'Okafor, D;Lind, M', ''].map((teacher) => offering([], { teacher }));
+  assert.deepEqual(peopleOf(offerings), ['李娜', '王芳', '赵磊', 'Okafor, D', 'Lind, M']);
 });
 
 test('a preview opens on a week that shows the clash, else on the next in which the class meets', () => {
