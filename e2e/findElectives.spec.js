@@ -88,7 +88,6 @@ test('the catalogue is neither read nor fetched before the tab is opened', async
     };
   });
   const fetched = [];
-  await page.goto('about:blank');
   page.on('request', (request) => /\/(catalogue|ratings)/.test(request.url()) && fetched.push(request.url()));
   await page.goto('');
   for (const tab of ['Timetable', 'Planner', 'News', 'Today']) await openTab(page, tab);

@@ -79,7 +79,8 @@ export function CompareScreen({ ids }) {
     <Aspect key={name} label={t(`electives.${OWN_LABELS[name] ?? `filters.${name}`}`)} items={items} cell={cell} />
   );
   const fact = (name, textOf) => items.some(textOf) && aspect(name, (item) => <Fact text={textOf(item)} />);
-  const isTight = !isWide && items.length === MAX_COMPARED && items.some(({ elective }) => LONG_WORD.test(elective.name));
+  const isTight =
+    !isWide && items.length === MAX_COMPARED && items.some(({ elective }) => LONG_WORD.test(elective.name));
   const names = (
     <Row gap="md" align="stretch" style={styles.names}>
       {items.map(({ elective }) => (
@@ -132,7 +133,9 @@ export function CompareScreen({ ids }) {
           })}
         {fact('assessment', ({ elective, summary }) => formatAssessment(t, elective, summary))}
         {fact('credit', ({ elective }) => formatCredit(t, elective))}
-        {fact('teachers', ({ elective }) => formatSome(t, peopleOf(currentOfferings(elective, checker?.termKey)), 'people'))}
+        {fact('teachers', ({ elective }) =>
+          formatSome(t, peopleOf(currentOfferings(elective, checker?.termKey)), 'people'),
+        )}
         {fact('category', ({ elective }) => elective.category)}
         {fact('department', ({ elective }) => elective.department)}
       </Card>

@@ -35,9 +35,11 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
             <AppText variant="subheading" numberOfLines={2} style={styles.name}>
               {elective.name}
             </AppText>
-            {Boolean(elective.altName) && (<AppText variant="caption" color="muted" numberOfLines={1} style={styles.altName}>
-              {elective.altName}
-            </AppText>)}
+            {Boolean(elective.altName) && (
+              <AppText variant="caption" color="muted" numberOfLines={1} style={styles.altName}>
+                {elective.altName}
+              </AppText>
+            )}
           </Row>
           <AppText variant="caption" color="muted" numberOfLines={2}>
             {joinFacts(

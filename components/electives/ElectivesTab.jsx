@@ -68,7 +68,9 @@ export function ElectivesTab() {
         </>
       }
     >
-      {isVisited && <Results q={q} isFiltering={isFiltering} onCloseFilters={closeFilters} onClearSearch={clearSearch} />}
+      {isVisited && (
+        <Results q={q} isFiltering={isFiltering} onCloseFilters={closeFilters} onClearSearch={clearSearch} />
+      )}
     </TabScreen>
   );
 }

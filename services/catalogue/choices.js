@@ -4,12 +4,18 @@ import { SORTS } from '@/domain/electives/order';
 import { createStore } from '@/services/storage/createStore';
 
 const ids = v.array(v.string());
+const [limit, choices] = [v.nullish(v.number()), v.optional(v.array(v.union([v.string(), v.number()])))];
+
+const filtersSchema = v.looseObject({
+  ...v.entriesFromList(['minGrading', 'minOverall', 'maxWorkload'], limit),
+  ...v.entriesFromList(['assessment', 'credit', 'department', 'category', 'weekday', 'timeOfDay'], choices),
+});
 
 export const useChoices = createStore({
   name: 'electives',
   // `notToReview` holds the courses that the student removed from "Review a course you took".
   initial: { filters: {}, sort: SORTS[0], shortlist: [], notToReview: [] },
-  schema: v.object({ filters: v.looseObject({}), sort: v.picklist(SORTS), shortlist: ids, notToReview: ids }),
+  schema: v.object({ filters: filtersSchema, sort: v.picklist(SORTS), shortlist: ids, notToReview: ids }),
 });
 
 /** A value of undefined turns the filter off. */

@@ -1,4 +1,8 @@
 // The phone's side of the catalogue: the real store and file code over a folder in memory and a scripted backend.
+// stored/ holds a small sample of what each release keeps.
+import { searchElectives } from '@/domain/electives/search';
+import release from './stored/0.1.0.json';
+
 const mockFiles = new Map();
 const mockDisk = { isFull: false };
 const mockBackend = { get: jest.fn(), request: jest.fn() };
@@ -88,12 +92,22 @@ test('a failed sync keeps the copy and does not block the next', async () => {
   expect(app.counts()).toEqual([2, 6]);
 });
 
-test('a damaged file is fetched again without its ETag', async () => {
-  mockFiles.set('documents/catalogue.json', '{"format":1,"val');
+const DAMAGE = {
+  'cut short': '{"format":1,"val',
+  empty: '',
+  'of the wrong shape': '{"format":1,"value":{"etag":"1","version":1,"items":[null,null],"summaries":{"a":null}}}',
+  'of a later format': '{"format":2,"value":{}}',
+};
+
+test.each(Object.keys(DAMAGE))('files that are %s are fetched again in full', async (damage) => {
+  for (const name of mockFiles.keys()) mockFiles.set(name, DAMAGE[damage]);
   const app = launch();
-  await app.sync({ version: 1, full: false, items: [] }, catalogueOf('"1"', 'a', 'b'));
+  await app.open();
+  expect(app.state()).toMatchObject({ opened: true, catalogue: null });
+  await app.sync({ version: 1, full: true, items: [reviewed('a', 2)] }, catalogueOf('"1"', 'a', 'b'));
+  expect(mockBackend.get).toHaveBeenLastCalledWith('/ratings', { since: undefined });
   expect(mockBackend.request.mock.lastCall[0].headers).toEqual({});
-  expect(app.counts()).toEqual([2, 5]);
+  expect(app.counts()).toEqual([2, 0]);
 });
 
 test('a full disk is reported, and leaves the old copy whole', async () => {
@@ -101,7 +115,47 @@ test('a full disk is reported, and leaves the old copy whole', async () => {
   const app = launch();
   await app.sync({ version: 1, full: false, items: [] }, catalogueOf('"2"', 'a'));
   expect([app.counts(), app.state().unsaved]).toEqual([[2], true]);
+  expect([...mockFiles.keys()].sort()).toEqual(['documents/catalogue.json', 'documents/ratings.json']);
   const restarted = launch();
   await restarted.open();
   expect(restarted.counts()).toEqual([2, 5]);
+});
+
+test('a copy that could not be saved is saved by the next sync, even an offline one', async () => {
+  mockDisk.isFull = true;
+  const app = launch();
+  await app.sync({ version: 2, full: false, items: [reviewed('a', 3)] }, catalogueOf('"2"', 'a'));
+  mockDisk.isFull = false;
+  mockBackend.get.mockRejectedValueOnce(new Error('unreachable'));
+  await expect(app.syncCatalogue()).rejects.toThrow('unreachable');
+  expect(app.state().unsaved).toBe(false);
+  const restarted = launch();
+  await restarted.open();
+  expect(restarted.counts()).toEqual([3]);
+});
+
+async function choicesFrom(stored) {
+  const storage = require('@react-native-async-storage/async-storage');
+  await (storage.default ?? storage).setItem('campus.electives', JSON.stringify(stored));
+  const { useChoices } = require('../choices');
+  await useChoices.ready;
+  return useChoices.getState();
+}
+
+test('a phone of release 0.1.0 keeps its catalogue, filters and shortlist, offline', async () => {
+  for (const [name, file] of Object.entries(release.files)) mockFiles.set(`documents/${name}`, JSON.stringify(file));
+  const app = launch();
+  await app.open();
+  const { filters, sort, shortlist, notToReview } = await choicesFrom(release.storage['campus.electives']);
+  const found = (query) => searchElectives(app.state().catalogue.index, query).items;
+  expect(found({ ...filters, sort, q: 'taoyi' })).toMatchObject([
+    { elective: { id: shortlist[0], name: '陶艺制作' }, summary: { reviewCount: 4 } },
+  ]);
+  expect(found({ credit: 3 })).toMatchObject([{ elective: { id: notToReview[0], name: 'Logic' } }]);
+});
+
+test('filters of the wrong shape are set aside, not shown', async () => {
+  launch();
+  const { filters } = await choicesFrom({ version: 1, state: { filters: { weekday: 'Tuesday' } } });
+  expect(filters).toEqual({});
 });
