@@ -131,7 +131,7 @@ test('the first Monday can be put right in a first preview, which is not left wi
   await page.getByRole('button', { name: 'First Monday' }).click();
   await button(page, '1 Sep 2026').click();
   await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await button(page, 'Stay').click();
   await button(page, 'Confirm import').click();
   await expect(page.getByRole('radio', { name: 'Week 2', exact: true })).toBeChecked();
 });

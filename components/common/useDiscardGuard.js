@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 
 /** For a form in a sheet: `mayDiscard()` asks first if there are changes. Render `question` in the sheet. */
-export function useDiscardQuestion(isDirty) {
+export function useDiscardQuestion(isDirty, wordsKey = 'common.discard') {
   const { t } = useTranslation();
   const [confirm, question] = useConfirm();
-  const mayDiscard = async () => !isDirty || confirm(t('common.discard', { returnObjects: true }));
+  const mayDiscard = async () => !isDirty || confirm(t(wordsKey, { returnObjects: true }));
   return { mayDiscard, question };
 }
 
 /** For a form that is a screen: going back asks first if there are changes. Call `allowLeaving()` once saved. */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, wordsKey) {
   const navigation = useNavigation();
-  const { mayDiscard, question } = useDiscardQuestion(isDirty);
+  const { mayDiscard, question } = useDiscardQuestion(isDirty, wordsKey);
   const saved = useRef(false);
   usePreventRemove(isDirty, async ({ data }) => {
     if (saved.current || (await mayDiscard())) navigation.dispatch(data.action);

@@ -24,7 +24,7 @@ export function ImportPreview({ result, opened, onOtherTerm }) {
   const [isConfirmed, setConfirmed] = useState(false);
   const plan = useImportPlan(result, opened);
   // Getting back here would take another sign-in.
-  const { question, allowLeaving } = useDiscardGuard(true);
+  const { question, allowLeaving } = useDiscardGuard(true, 'import.leave');
   const count = countCourses(importedEntries(plan.after));
   const { lacksMonday } = plan;
 
