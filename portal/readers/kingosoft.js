@@ -1,7 +1,8 @@
 // 青果: the grid of the newer version, class grids with a footnote, and the course lists of both versions.
 import { findOne, hasClass } from '../html/query.js';
 import { courseLists, timedEntries } from '../tables/courseList.js';
-import { entriesOfCell, rolesByLook } from '../tables/freeCell.js';
+import { entriesOfCell } from '../tables/freeCell.js';
+import { rolesByLook } from '../tables/rolesByLook.js';
 import { gridsHolding, weekGrids } from '../tables/weekGrid.js';
 import { footnoteEntries } from '../timetable/remarks.js';
 

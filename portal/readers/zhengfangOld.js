@@ -2,7 +2,8 @@
 import { findOne, isNamed, selectedOption } from '../html/query.js';
 import { linesOf, textOf } from '../html/text.js';
 import { otherCourses } from '../tables/courseList.js';
-import { entriesOfCell, rolesByLook } from '../tables/freeCell.js';
+import { entriesOfCell } from '../tables/freeCell.js';
+import { rolesByLook } from '../tables/rolesByLook.js';
 import { gridsHolding, weekGrids } from '../tables/weekGrid.js';
 import { termOfYear } from '../timetable/calendar.js';
 

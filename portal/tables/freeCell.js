@@ -9,6 +9,7 @@ import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
 import { labelledFields } from './labelledFields.js';
+import { rolesByLook } from './rolesByLook.js';
 
 // Weeks, then periods in brackets, with no unit on either: `1-16 单 [1-2]`, `1-16(3,4)`.
 const COMPACT_TIME = /([单双]?\d(?:[\d,\- 单双]|\([单双]\)){0,80})[[(](\d[\d,-]{0,30})节?[\])][,; ]?/gy;
@@ -18,13 +19,10 @@ const SEPARATOR = /^[-—_=]{3,}$/;
 const COURSE_NATURE = /^(?:.{0,6}(?:[必选辅重]修|[任限公通必]选)课?|课外|[(（][调换停补]\d*[)）])$/;
 const TYPE_LINE = /^[(（[【]?(?:理论|讲课|实验|上机|实践)课?(?:学时)?[)）\]】]?$/;
 const PERIODS_LINE = /^[[(（第]{0,2}\d[\d,，~～-]*节[\])）]?$/;
-const ROOM = /\d|.[楼馆场室厅房区]|[东南西北大]操|平台|线上|网[络课]|中心|\b(?:room|lab|hall)\b/i;
-// A head count, a campus or a code may be the best that a cell has for a room, but seldom is.
-const DOUBTFUL_ROOM = /^\d{1,3}$|校区$|^[(（].*[)）]$/;
-const EXAM = /20\d\d[-年]\d.{0,16}\d:\d\d/;
+// A date and a clock time, and no periods.
+const EXAM = /^[^节]{0,20}20\d\d[-年]\d[^节]{0,16}\d:\d\d[^节]*$/;
 const BRACKETED = /^\[[^\]]*\]$/;
 const FEWEST_ENTRY_LINES = 3;
-const CLASS_GROUP = /\d班|班$|\d人[)）]?$|^[\w.-]{9,}$/;
 
 function timesOf(line) {
   const alone = (weeks, periods) => ({ weeks: parseWeeks(weeks), periods, before: '', after: '' });
@@ -34,6 +32,8 @@ function timesOf(line) {
   if (ONLY_WEEKS.test(line)) return [alone(line.replace(/^\d节\//, ''))];
   return /周|week/i.test(line) && !EXAM.test(line) ? scanTimes(line).filter((time) => time.weeks) : [];
 }
+
+const givesTime = (line) => line.times.length > 0;
 
 function linesWithBreaks(element) {
   const lines = [];
@@ -56,7 +56,7 @@ function boxesOf(element) {
   );
   if (children.length > 1 && children.every(hasTag('div'))) {
     const boxes = children.map(linesWithBreaks).filter((box) => box.length > 0);
-    const isEntry = (box) => box.length > 1 && box.some((line) => line.times.length > 0);
+    const isEntry = (box) => box.length > 1 && box.some(givesTime);
     const isUnreadable = (box) => box.length >= FEWEST_ENTRY_LINES;
     if (boxes.some(isEntry) && boxes.every((box) => isEntry(box) || isUnreadable(box))) return boxes;
   }
@@ -71,12 +71,14 @@ function untimedRuns(lines) {
     runs.at(-1).push(line);
   }
   const isEntryLike = (run) => run.length >= FEWEST_ENTRY_LINES && !run.some((line) => EXAM.test(line.text));
-  return runs.filter((run) => isEntryLike(run) && run.every((line) => line.times.length === 0));
+  // A run just above a time is the head of that entry, whose blank field made the break.
+  const headsNext = (index) => index + 1 < runs.length && givesTime(runs[index + 1][0]);
+  return runs.filter((run, index) => isEntryLike(run) && !run.some(givesTime) && !headsNext(index));
 }
 
 /** An entry starts after a break, or else as many lines before its time as the cell's first entry does. */
 function blocksOf(lines) {
-  const anchors = lines.flatMap((line, index) => (line.times.length > 0 ? [index] : []));
+  const anchors = lines.flatMap((line, index) => (givesTime(line) ? [index] : []));
   const starts = anchors.map((anchor, n) => {
     if (n === 0) return 0;
     const earliest = anchors[n - 1] + 1;
@@ -90,18 +92,6 @@ function blocksOf(lines) {
     below: texts(anchor + 1, starts[n + 1]),
     text: texts(starts[n], starts[n + 1]).join(' '),
   }));
-}
-
-/** Tells teachers from rooms by their labels or their look, for products that keep no fixed order. */
-export function rolesByLook(above, below = []) {
-  const lines = [...above, ...below];
-  const labelled = labelledFields(lines.join(' '));
-  const rest = lines.filter((line) => !/[:：]/.test(line) && !CLASS_GROUP.test(line));
-  const rooms = rest.filter((line) => ROOM.test(line));
-  return {
-    teacher: labelled.teacher ?? rest.find((line) => !ROOM.test(line) && !/^考[试查]$/.test(line)),
-    location: labelled.location ?? rooms.findLast((line) => !DOUBTFUL_ROOM.test(line)) ?? rooms[0],
-  };
 }
 
 const wordsOf = (text = '') =>
@@ -130,7 +120,7 @@ function partsOf({ times, above, below }) {
 }
 
 function entriesOfLines(lines, place, rolesOf) {
-  if (lines.every((line) => line.times.length === 0)) {
+  if (!lines.some(givesTime)) {
     const [name, ...others] = lines.map((line) => line.text);
     return statesNothing(name) ? [] : [{ name, ...place, ...rolesByLook(others), text: [name, ...others].join(' ') }];
   }
