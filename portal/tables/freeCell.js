@@ -2,7 +2,7 @@
 import { scanTimes } from '../../domain/notation/meetings.js';
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { halfWidth } from '../../domain/notation/spelling.js';
-import { parseWeeks } from '../../domain/notation/weeks.js';
+import { parseWeeks, weeksPicked } from '../../domain/notation/weeks.js';
 import { hasTag } from '../html/query.js';
 import { spacedLinesOf, textOf } from '../html/text.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
@@ -18,10 +18,11 @@ const ONLY_WEEKS = /^(?:周[次数][:：]|\d节\/[单双]?周(?=\())[\d,，\-单
 const SEPARATOR = /^[-—_=]{3,}$/;
 const COURSE_NATURE = /^(?:.{0,6}(?:[必选辅重]修|[任限公通必]选)课?|课外|[(（][调换停补]\d*[)）])$/;
 const TYPE_LINE = /^[(（[【]?(?:理论|讲课|实验|上机|实践)课?(?:学时)?[)）\]】]?$/;
+const PARITY_LINE = /^[[(（]?([单双])周?[\])）]?(?=$|\[)/;
 const PERIODS_LINE = /^[[(（第]{0,2}\d[\d,，~～-]*节[\])）]?$/;
 // A date and a clock time, and no periods.
 const EXAM = /^[^节]{0,20}20\d\d[-年]\d[^节]{0,16}\d:\d\d[^节]*$/;
-const BRACKETED = /^\[[^\]]*\]$/;
+const BRACKETED = /^(?:\[[^\]]*\]){1,3}$/;
 const FEWEST_ENTRY_LINES = 3;
 
 function timesOf(line) {
@@ -101,21 +102,25 @@ const wordsOf = (text = '') =>
     .split(/\/.*\//.test(text) ? /[\s/]+/ : /[\s◇;；]+/)
     .filter(Boolean);
 
-/** Parts a block's lines into the name, the type, the periods, and the other lines above and below the time. */
+/** Parts a block's lines into the name, the type, the periods, odd or even, and the other lines above and below the time. */
 function partsOf({ times, above, below }) {
   const beside = wordsOf(times[0].before);
   const lines = above.length > 0 ? [...above, beside.join(' ')].filter(Boolean) : beside;
   // A line in brackets is a room or a note, and never a name.
   const [title, ...rest] = BRACKETED.test(lines[0]) ? ['', ...lines] : lines;
-  const [typeLine, periodsLine] = [TYPE_LINE, PERIODS_LINE].map((kind) =>
+  const [typeLine, periodsLine, parityLine] = [TYPE_LINE, PERIODS_LINE, PARITY_LINE].map((kind) =>
     [...rest, ...below].find((line) => kind.test(line)),
   );
-  const isOther = (line) => line !== typeLine && line !== periodsLine;
+  const others = (some) =>
+    some
+      .map((line) => line.replace(PARITY_LINE, ''))
+      .filter((line) => line && line !== typeLine && line !== periodsLine);
   return {
     course: title && { name: labelledFields(title).name ?? title, type: typeOfWord(typeLine) },
-    above: title === undefined ? undefined : rest.filter(isOther),
+    above: title === undefined ? undefined : others(rest),
     ownPeriods: periodsLine && parsePeriods(periodsLine),
-    below: below.filter(isOther),
+    parity: PARITY_LINE.exec(parityLine)?.[1],
+    below: others(below),
   };
 }
 
@@ -141,7 +146,7 @@ function entriesOfLines(lines, place, rolesOf) {
       ...(isShared && index > 0 && block.times[index - 1].after && { teacher: block.times[index - 1].after }),
       weekday,
       periods: periods ?? parts.ownPeriods ?? place.periods,
-      weeks,
+      weeks: weeksPicked(weeks, parts.parity),
       text: block.text,
     }));
   });
