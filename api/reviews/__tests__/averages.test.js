@@ -95,5 +95,8 @@ test('the stored averages are those of the visible reviews when the steps race',
   }
   // Short waves, or a later write to the same course would recount it and cover up a mistake.
   const anyWave = fc.array(anyStep, { minLength: 2, maxLength: 5 });
-  await fc.assert(fc.asyncProperty(fc.array(anyWave, { minLength: 8, maxLength: 10 }), holds), { seed: 5, numRuns: 10 });
+  await fc.assert(fc.asyncProperty(fc.array(anyWave, { minLength: 8, maxLength: 10 }), holds), {
+    seed: 5,
+    numRuns: 10,
+  });
 });
