@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SplitView } from '@/components/common/SplitView';
+import { toastWithUndo } from '@/components/common/toastWithUndo';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { openTimetable } from '@/components/timetable/links';
 import { countCourses, importedEntries } from '@/domain/import/courses';
@@ -37,15 +37,7 @@ export function ImportPreview({ result, opened, onOtherTerm }) {
     allowLeaving();
     confirmImport(plan.before, plan.after);
     openTimetable(plan.after.id);
-    const id = toast.success(t('import.done', { count }), {
-      action: {
-        label: t('common.undo'),
-        onClick() {
-          undoLastImport();
-          toast.dismiss(id);
-        },
-      },
-    });
+    toastWithUndo(t('import.done', { count }), undoLastImport);
   }
 
   const summary = <PreviewSummary plan={plan} result={result} onOtherTerm={onOtherTerm} />;
