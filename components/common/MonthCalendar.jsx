@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, memo, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Calendar from 'react-native-calendars/src/calendar';
 import { themedStyles } from '@/context/theme';
@@ -37,40 +37,64 @@ function MonthHeader({ month, onChange }) {
 
 const NoHeader = () => null;
 
-export function MonthCalendar({ value, onChange, minDate = '' }) {
+// The library takes a component for its days and passes it only the date.
+const Choice = createContext(null);
+
+const DayCell = memo(function DayCell({ date, isChosen, isToday, isInMonth, disabled, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const restingColor = isInMonth ? 'text' : 'muted';
+  return (
+    <Touchable
+      aria-label={formatDate(t, date)}
+      disabled={disabled}
+      style={[styles.day, isToday && styles.today, isChosen && styles.chosen]}
+      onPress={() => onChange(date)}
+    >
+      <AppText color={isChosen ? 'onPrimary' : restingColor}>{dayOfMonth(date)}</AppText>
+    </Touchable>
+  );
+});
+
+function Day({ date: { dateString: date } }) {
+  const { value, today, month, minDate, onChange } = useContext(Choice);
+  return (
+    <DayCell
+      date={date}
+      isChosen={date === value}
+      isToday={date === today}
+      isInMonth={firstOfMonth(date) === month}
+      disabled={date < minDate}
+      onChange={onChange}
+    />
+  );
+}
+
+const Weeks = memo(function Weeks({ month }) {
+  const styles = useStyles();
+  return (
+    <Calendar
+      initialDate={month}
+      firstDay={1}
+      showSixWeeks
+      customHeader={NoHeader}
+      dayComponent={Day}
+      style={styles.calendar}
+      // The library reads its theme once, so a colour here would outlast a switch to dark.
+      theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
+    />
+  );
+});
+
+export function MonthCalendar({ value, onChange, minDate = '' }) {
   const today = useToday();
   const [month, setMonth] = useState(firstOfMonth(value || today));
-
-  function Day({ date: { dateString: date } }) {
-    const restingColor = firstOfMonth(date) === month ? 'text' : 'muted';
-    return (
-      <Touchable
-        aria-label={formatDate(t, date)}
-        disabled={date < minDate}
-        style={[styles.day, date === today && styles.today, date === value && styles.chosen]}
-        onPress={() => onChange(date)}
-      >
-        <AppText color={date === value ? 'onPrimary' : restingColor}>{dayOfMonth(date)}</AppText>
-      </Touchable>
-    );
-  }
-
   return (
     <Column gap="xs">
       <MonthHeader month={month} onChange={setMonth} />
-      <Calendar
-        key={month}
-        initialDate={month}
-        firstDay={1}
-        showSixWeeks
-        customHeader={NoHeader}
-        dayComponent={Day}
-        style={styles.calendar}
-        // The library reads its theme once, so a colour here would outlast a switch to dark.
-        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 0 }}
-      />
+      <Choice value={{ value, today, month, minDate, onChange }}>
+        <Weeks key={month} month={month} />
+      </Choice>
     </Column>
   );
 }
