@@ -13,7 +13,7 @@ export function WeekSwitcher({ semester, week, onChange }) {
     () =>
       range(1, semester.weekCount).map((value) => ({
         value,
-        text: t('timetable.weekPill', { week: value }),
+        text: value,
         caption: t(value === thisWeek ? 'timetable.nowCaption' : 'timetable.weekCaption'),
         label: formatWeeks(t, [value]),
         current: value === thisWeek,
