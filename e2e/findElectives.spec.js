@@ -213,7 +213,7 @@ test('an offering is previewed, added, switched for another and removed', async 
   await button(page, 'View or remove').click();
   await button(page, 'Remove from timetable').click();
   await expect.poll(musicDays).toEqual([]);
-  await page.getByText('Removed from your timetable').locator('..').getByText('Undo').click();
+  await button(page, 'Undo').last().click();
   await expect.poll(musicDays).toEqual([4]);
 });
 

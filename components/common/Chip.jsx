@@ -5,13 +5,28 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A checkbox, or with `role` a radio or a button. The touch target is taller than the pill that is drawn. */
-export function Chip({ label, icon, trailingIcon, selected = false, tone = 'primary', role = 'checkbox', ...props }) {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  selected = false,
+  dense,
+  tone = 'primary',
+  role = 'checkbox',
+  ...props
+}) {
   const { colors } = useTheme();
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'text';
   return (
     <Touchable role={role} aria-checked={role === 'button' ? undefined : selected} style={styles.target} {...props}>
-      <View style={[styles.pill, selected && { backgroundColor: colors[tone], borderColor: colors[tone] }]}>
+      <View
+        style={[
+          styles.pill,
+          dense && styles.dense,
+          selected && { backgroundColor: colors[tone], borderColor: colors[tone] },
+        ]}
+      >
         {icon && <Icon name={icon} size="iconSmall" color={selected ? ink : tone} />}
         <AppText variant="label" color={ink} style={styles.label}>
           {label}
@@ -37,5 +52,6 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  dense: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
 }));

@@ -18,7 +18,7 @@ export function FilterChips() {
   const quickChips = Object.entries(QUICK_FILTERS).map(([key, filter]) => {
     const isOn = isQuickFilterOn(filters, filter);
     const toggle = () => setFilter(filter.name, isOn ? undefined : filter.value);
-    return <Chip key={key} label={t(`electives.quick.${key}`)} selected={isOn} onPress={toggle} />;
+    return <Chip key={key} dense label={t(`electives.quick.${key}`)} selected={isOn} onPress={toggle} />;
   });
   const otherChips = activeFilters(filters)
     .filter((name) => !quickFilterFor(filters, name))
@@ -54,6 +54,6 @@ export function FilterChips() {
 
 const useStyles = themedStyles(({ space }) => ({
   chips: { paddingVertical: space.xs },
-  line: { flexDirection: 'row', columnGap: space.xs, paddingHorizontal: space.lg },
+  line: { flexDirection: 'row', columnGap: space.xs + space.xxs, paddingHorizontal: space.lg },
   wrapping: { flexWrap: 'wrap' },
 }));

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { Button } from '@/components/common/Button';
 import { IconLine } from '@/components/common/IconLine';
 import { Screen } from '@/components/common/Screen';
+import { toastWithUndo } from '@/components/common/toastWithUndo';
 import { WeekGrid } from '@/components/timetable/WeekGrid';
 import { WeekSwitcher } from '@/components/timetable/WeekSwitcher';
 import { sessionsFor, tellingWeek } from '@/domain/electives/offerings';
@@ -35,7 +35,7 @@ function Decision({ elective, offering, sessions, semester, rest, clashes }) {
 
   function change(into, message) {
     const undo = replaceSessions(semester, elective, offering, into);
-    toast.success(t(`electives.preview.${message}`), { action: { label: t('common.undo'), onClick: undo } });
+    toastWithUndo(t(`electives.preview.${message}`), undo);
     goBack();
   }
 

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Stack';
 import { Meter } from '@/components/reviews/Meter';
@@ -5,6 +6,7 @@ import { averagesOf, standingOf } from '@/domain/electives/ratings';
 import { MAX_SCORE } from '@/domain/schemas/review';
 import { formatAverage } from './labels';
 
+const LARGE_TEXT = 1.05;
 const INKS = { good: 'success', poor: 'danger' };
 
 export const AVERAGES = ['avgOverall', 'avgGrading', 'avgWorkload'];
@@ -13,14 +15,17 @@ export const AVERAGES = ['avgOverall', 'avgGrading', 'avgWorkload'];
 export function Score({ name, summary, children }) {
   const average = averagesOf(summary)[name];
   const ink = INKS[standingOf(name, summary)];
+  // Left to wrap, some of a row's labels would drop a line and others not.
+  const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const Figure = isStacked ? Column : Row;
   return (
     <Column gap="xxs" grow>
-      <Row gap="xs" align="baseline" wrap>
+      <Figure gap={isStacked ? 'xxs' : 'xs'} align={isStacked ? 'flex-start' : 'baseline'}>
         <AppText variant="heading" color={ink}>
           {formatAverage(average)}
         </AppText>
         {children}
-      </Row>
+      </Figure>
       <Meter value={average ?? 0} max={MAX_SCORE} tone={ink ?? 'outline'} />
     </Column>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconLine } from '@/components/common/IconLine';
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
+import { toastWithUndo } from '@/components/common/toastWithUndo';
 import { joinFacts } from '@/helpers/format';
 import { toggleNotToReview } from '@/services/catalogue/choices';
 import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
@@ -18,9 +18,7 @@ export function TakenScreen() {
 
   function skip({ id, name }) {
     toggleNotToReview(id);
-    toast(t('electives.taken.skipped', { name }), {
-      action: { label: t('common.undo'), onClick: () => toggleNotToReview(id) },
-    });
+    toastWithUndo(t('electives.taken.skipped', { name }), () => toggleNotToReview(id));
   }
 
   return (

@@ -21,7 +21,7 @@ function useDrawnAhead(total) {
 function FiveTabs() {
   const { t } = useTranslation();
   const tabs = Object.entries(TAB_ICONS);
-  const drawn = useDrawnAhead(tabs.length - 1);
+  const drawn = useDrawnAhead(tabs.length);
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map(([name, icon], index) => (
