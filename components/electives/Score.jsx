@@ -7,6 +7,7 @@ import { MAX_SCORE } from '@/domain/schemas/review';
 import { formatAverage } from './labels';
 
 const LARGE_TEXT = 1.05;
+const STACKED = { flexDirection: 'column', alignItems: 'flex-start', gap: 0 };
 const INKS = { good: 'success', poor: 'danger' };
 
 export const AVERAGES = ['avgOverall', 'avgGrading', 'avgWorkload'];
@@ -17,15 +18,14 @@ export function Score({ name, summary, children }) {
   const ink = INKS[standingOf(name, summary)];
   // Left to wrap, some of a row's labels would drop a line and others not.
   const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
-  const Figure = isStacked ? Column : Row;
   return (
     <Column gap="xxs" grow>
-      <Figure gap={isStacked ? 'xxs' : 'xs'} align={isStacked ? 'flex-start' : 'baseline'}>
+      <Row gap="xs" align="baseline" wrap style={isStacked && STACKED}>
         <AppText variant="heading" color={ink}>
           {formatAverage(average)}
         </AppText>
         {children}
-      </Figure>
+      </Row>
       <Meter value={average ?? 0} max={MAX_SCORE} tone={ink ?? 'outline'} />
     </Column>
   );

@@ -32,7 +32,9 @@ function formatMeeting(t, meeting) {
     : `${day} ${formatRun(meeting.start, meeting.end)}`;
 }
 
-export const formatList = (t, items) => items.join(t('electives.listSeparator'));
+/** Names such as "Okafor, D" need more than a comma between them. */
+export const formatList = (t, items) =>
+  items.join(items.some((item) => String(item).includes(', ')) ? '; ' : t('electives.listSeparator'));
 
 /** The first few names, and how many more there are. `kind` is 'people' or 'courses'. */
 export function formatSome(t, names, kind) {

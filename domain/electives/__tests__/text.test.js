@@ -84,6 +84,10 @@ test('a character with two readings is found by either', () => {
   for (const q of ['shineiyue', 'snyyz', 'xieming', 'jieming']) assert.equal(namesFound(courses, { q }).length, 1, q);
 });
 
+test('a rare character does not shift the readings after it', () => {
+  assert.equal(namesFound(indexOf([course('𠮷㐀室内乐')]), { q: 'shineiyue' }).length, 1);
+});
+
 test('what was searched before never changes an answer', () => {
   const courses = index.listed.map((row) => ({ ...row.elective, summary: row.summary }));
   const typed = fc.constantFrom(...Object.values(FINDS).map(([q]) => q));
