@@ -1,6 +1,6 @@
 // A rating summary is `{ reviewCount, sumOverall, sumGrading, sumWorkload, reportedAssessment }` over visible reviews.
 
-export const ENOUGH_REVIEWS = 3;
+const ENOUGH_REVIEWS = 3;
 export const NO_REVIEWS = { reviewCount: 0, sumOverall: 0, sumGrading: 0, sumWorkload: 0, reportedAssessment: null };
 
 export const GOOD_AVERAGE = 4;

@@ -6,7 +6,7 @@ import { say } from './validate.js';
 
 export const ASSESSMENTS = ['exam', 'paper', 'project', 'attendance', 'mixed'];
 export const MAX_CREDIT = 100;
-export const MAX_OFFERINGS = 2000;
+const MAX_OFFERINGS = 2000;
 export const MAX_MEETINGS = 100;
 
 /** The most characters that each text of an elective or an offering may have. */

@@ -4,7 +4,7 @@ import { say } from './validate.js';
 
 export const NEWS_CATEGORIES = ['notice', 'lecture', 'hot', 'story'];
 export const ARTICLE_STATUSES = ['draft', 'published', 'withdrawn'];
-export const MAX_BODY_LENGTH = 20_000;
+const MAX_BODY_LENGTH = 20_000;
 export const MAX_IMAGES = 12;
 export const MAX_IMAGE_BYTES = 15 * 1024 * 1024;
 

@@ -8,9 +8,9 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** A device-zone Date on that calendar day. Noon, because some zones skip midnight when the clocks change. */
-export const atNoon = (date) => new Date(+date.slice(0, 4), date.slice(5, 7) - 1, +date.slice(8, 10), 12);
+const atNoon = (date) => new Date(+date.slice(0, 4), date.slice(5, 7) - 1, +date.slice(8, 10), 12);
 
-export const calendarDateOf = (local) =>
+const calendarDateOf = (local) =>
   `${local.getFullYear()}-${twoDigits(local.getMonth() + 1)}-${twoDigits(local.getDate())}`;
 
 export const isCalendarDate = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && calendarDateOf(atNoon(text)) === text;

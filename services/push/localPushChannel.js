@@ -14,7 +14,7 @@ const IDS_REMEMBERED = 200;
 const [onMessage, deliver] = createSignal();
 
 /** `reason` is one of the alert store's problems. */
-export class RegistrationFailed extends Error {
+class RegistrationFailed extends Error {
   constructor(reason) {
     super(`Lecture alerts could not be registered: ${reason}`);
     this.reason = reason;

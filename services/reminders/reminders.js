@@ -38,7 +38,7 @@ async function schedule() {
 let lastRun = Promise.resolve();
 
 /** Runs take turns, or an older one could bring back a reminder that a newer one cancelled. */
-export function syncReminders() {
+function syncReminders() {
   lastRun = lastRun.then(schedule).catch(() => toast.error(i18next.t('planner.reminders.failed')));
   return lastRun;
 }
