@@ -20,8 +20,9 @@ export function ElectivesTab() {
   const [isVisited, setIsVisited] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      startTransition(() => setIsVisited(true));
       refreshStaleCatalogue();
+      // The header is shown first.
+      requestAnimationFrame(() => startTransition(() => setIsVisited(true)));
     }, []),
   );
   const hasCatalogue = useCatalogueStore((state) => state.catalogue !== null);

@@ -1,6 +1,6 @@
 // The distinct words of one field, each with the catalogue rows that hold it.
-import { isLatin } from './words.js';
 
+const RECURRING = /^([a-z]+|\d+|[\u4e00-\u9fff])$/;
 const [U, V] = [...'uv'].map((letter) => 1 << letter.charCodeAt(0));
 
 /** A bit for each letter in a word, in either case, which rules most words out unread. Pinyin's ü is u or v. */
@@ -29,7 +29,7 @@ export function addWords(lexicon, row, words) {
 
 /**
  * The positions of the words that `fit` a stem, which they can only if they have all its letters. Stems are three
- * letters at most, and an empty answer is kept only for the few thousand Latin ones, so this memory is bounded.
+ * letters at most, and an empty answer is kept only for the recurring kinds, so this memory is bounded.
  */
 export function candidates({ words, letters, narrowed }, stem, fit) {
   let positions = narrowed.get(stem);
@@ -42,6 +42,6 @@ export function candidates({ words, letters, narrowed }, stem, fit) {
     const position = among ? among[i] : i;
     if ((letters[position] & needed) === needed && fit(words[position])) positions.push(position);
   }
-  if (positions.length > 0 || isLatin(stem)) narrowed.set(stem, positions);
+  if (positions.length > 0 || RECURRING.test(stem)) narrowed.set(stem, positions);
   return positions;
 }

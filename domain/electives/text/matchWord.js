@@ -21,7 +21,11 @@ const COMMON_WORD_ROWS = 10;
 
 export const noMatch = (index) => ({ positions: [], scores: new Uint8Array(index.rowCount) });
 
-const holding = (fragment) => (field) => candidates(field, fragment, (word) => word.includes(fragment));
+function holding(fragment) {
+  // One Han character leaves few words, and there are too many pairs and triples to remember each.
+  const stem = isHan(fragment) ? fragment[0] : fragment;
+  return (field) => candidates(field, stem, (word) => word.includes(stem));
+}
 
 function spelling(start) {
   const initial = start[0].toUpperCase();

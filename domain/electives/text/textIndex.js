@@ -67,6 +67,17 @@ function recall(index, word) {
   return match;
 }
 
+/** Each word's match, or null as soon as one has none, which spares guessing at the rest. */
+function matchEach(index, words) {
+  const matches = [];
+  for (const [at, word] of words.entries()) {
+    // After another word, one digit is a course's part, as in "calculus 2", and not the start of a code's number.
+    matches.push(at > 0 && /^\d$/.test(word) ? matchAsTyped(index, word, index.prose) : recall(index, word));
+    if (matches[at].positions.length === 0) return null;
+  }
+  return matches;
+}
+
 function raiseTitles(index, text, { positions, scores }) {
   const start = text.charCodeAt(0);
   for (const { texts, starts } of index.titles) {
@@ -83,11 +94,9 @@ export function scoreText(index, text) {
   const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
   if (words.length === 0) return noMatch(index).scores;
   const joined = words.join('');
-  // After another word, one digit is a course's part, as in "calculus 2", and not the start of a code's number.
-  const matches = words.map((word, at) =>
-    at > 0 && /^\d$/.test(word) ? matchAsTyped(index, word, index.prose) : recall(index, word),
-  );
-  const match = addShared(words.length > 1 ? matchAsTyped(index, joined) : noMatch(index), matches);
+  const match = words.length > 1 ? matchAsTyped(index, joined) : noMatch(index);
+  const matches = matchEach(index, words);
+  if (matches) addShared(match, matches);
   raiseTitles(index, joined, match);
   return match.scores;
 }
