@@ -31,7 +31,7 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
         onPress={() => onOpen(elective.id)}
       >
         <Column gap="xxs">
-          <Row align="baseline" wrap style={[styles.besideBookmark, styles.names]}>
+          <Row gap="xxs" align="baseline" wrap style={styles.besideBookmark}>
             <AppText variant="subheading" numberOfLines={2} style={styles.name}>
               {elective.name}
             </AppText>
@@ -83,8 +83,7 @@ export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, o
 
 const useStyles = themedStyles(({ space }) => ({
   card: { paddingVertical: space.md },
-  names: { rowGap: 0 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: space.xs + space.xxs },
   // With less room than this beside the name, the other name takes a line of its own.
   altName: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   besideBookmark: { marginRight: space.xl + space.xs },
