@@ -1,13 +1,20 @@
 import { groupBy } from '../../domain/catalogue/groupBy.js';
-import { offeringKey } from '../../domain/catalogue/offeringKey.js';
+import { meetingKey, offeringKey } from '../../domain/catalogue/offeringKey.js';
+import { withoutRepeats } from '../../domain/catalogue/values.js';
 import { offeringsMark } from '../electives/entered.js';
 
-const OFFERING_FIELD_COUNT = 3;
+const GIST = {
+  teacher: ({ teacher }) => withoutRepeats(teacher),
+  location: ({ location }) => withoutRepeats(location),
+  timeText: ({ timeText, meetings }) => [timeText, meetings.map(meetingKey)],
+};
 
-/** A file without, say, a time column leaves the times alone: stored offerings that agree with it stand for its own. */
+/**
+ * Stored offerings that agree with the file stand for its own. They keep the ids that students' timetables know, and a
+ * file without, say, a time column leaves the times alone.
+ */
 function completeOfferings(incoming, stored, fields) {
-  if (fields.length === OFFERING_FIELD_COUNT) return incoming;
-  const statedPart = (offering) => JSON.stringify(fields.map((field) => offering[field]));
+  const statedPart = (offering) => JSON.stringify(fields.map((field) => GIST[field](offering)));
   const agreeing = groupBy(stored, statedPart);
   return [...new Set(incoming.flatMap((offering) => agreeing.get(statedPart(offering)) ?? [offering]))];
 }
@@ -41,7 +48,7 @@ export function mergeCourse(stored, course, offeringFields) {
     return isFree;
   };
   const elective = { ...stored, offerings: mergeOfferings(stored, course, offeringFields, record) };
-  const { code, offerings, place, ...stated } = course;
+  const { aliases, offerings, place, ...stated } = course;
   for (const [field, to] of Object.entries({ archived: false, ...stated })) {
     if (to !== stored[field] && record(field, { field, from: stored[field], to })) elective[field] = to;
   }

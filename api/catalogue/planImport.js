@@ -1,6 +1,7 @@
 import { codeKey } from '../../domain/catalogue/values.js';
 import { electiveSchema } from '../../domain/schemas/elective.js';
 import { validate } from '../../domain/schemas/validate.js';
+import { matchCourses } from './matchCourses.js';
 import { mergeCourse } from './mergeCourse.js';
 
 const labelOf = ({ code, name }) => ({ code, name });
@@ -9,24 +10,6 @@ const labelOf = ({ code, name }) => ({ code, name });
 function sampleOf({ code, name, credit = null, creditMax = null, offerings }) {
   const offering = offerings.find(({ timeText }) => timeText) ?? offerings[0] ?? null;
   return { code, name, credit, creditMax, offeringCount: offerings.length, offering };
-}
-
-/** A code that has lost its leading zeros or its space must not part a course from its reviews. */
-const looseKey = ({ code, name }) => `${codeKey(code).replace(/^0+| /g, '')} ${name}`;
-
-/** Gives each course's stored elective, and leaves in `unmatched` those that the file lacks. */
-function matchCourses(stored, courses) {
-  const byCode = new Map(stored.map((elective) => [codeKey(elective.code), elective]));
-  const exactly = new Map(stored.map((elective) => [elective.code, elective]));
-  const matches = courses.map(({ code }) => exactly.get(code) ?? byCode.get(codeKey(code)));
-  const unmatched = new Set(stored);
-  matches.forEach((match) => unmatched.delete(match));
-  const byLooseKey = new Map([...unmatched].map((elective) => [looseKey(elective), elective]));
-  courses.forEach((course, index) => {
-    const match = byLooseKey.get(looseKey(course));
-    if (!matches[index] && unmatched.delete(match)) matches[index] = match;
-  });
-  return { matches, unmatched };
 }
 
 /** What importing a read file into the `stored` electives comes to: the electives to save, and lists for a preview. */
@@ -42,16 +25,17 @@ export function planImport(stored, { courses, offeringFields, refused }, { archi
     return Boolean(value);
   }
 
-  courses.forEach((course, index) => {
-    if (!matches[index]) {
+  for (const course of courses) {
+    const match = matches.get(course);
+    if (!match) {
       if (save(course, course)) lists.added.push(sampleOf(course));
-      return;
+      continue;
     }
-    const { elective, changes, kept } = mergeCourse(matches[index], course, offeringFields);
+    const { elective, changes, kept } = mergeCourse(match.elective, { ...course, code: match.code }, offeringFields);
     if (kept.length > 0) lists.kept.push({ ...labelOf(elective), changes: kept });
     if (changes.length === 0) lists.unchanged.push(labelOf(elective));
     else if (save(elective, course)) lists.changed.push({ ...labelOf(elective), changes });
-  });
+  }
 
   // A course whose row was refused is not missing from the file.
   const refusedCodes = new Set(refused.map(({ code }) => codeKey(code)));

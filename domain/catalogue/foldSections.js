@@ -49,8 +49,15 @@ function foldCourse(rows) {
     course.creditMax = highest > course.credit ? highest : null;
   }
   const otherName = rows.find((row) => row.course.name !== course.name);
-  return { course: { ...course, offerings: offeringsOf(rows) }, place: rows[0].place, otherName };
+  const aliases = distinct(
+    rows.flatMap((row) => row.aliases),
+    (alias) => JSON.stringify(alias),
+  );
+  return { course: { ...course, aliases, offerings: offeringsOf(rows) }, place: rows[0].place, otherName };
 }
 
-/** One course for each code, with only the fields that the file fills. `otherName` is a row that names it otherwise. */
+/**
+ * One course for each code, with only the fields that the file fills. Its `aliases` are the codes and names that other
+ * columns would have given it. `otherName` is a row that names it otherwise.
+ */
 export const foldSections = (rows) => [...groupBy(rows, ({ course }) => codeKey(course.code)).values()].map(foldCourse);

@@ -125,6 +125,10 @@ export function headingFinder(headings) {
   };
 }
 
+/** The indexes of all the headings that are known for one of the roles. */
+export const headingsFor = (headings, roles) =>
+  [...headings.keys()].filter((index) => roles.map(knownHeadingFinder([headings[index]])).includes(0));
+
 /** How many of a row's cells are known headings. */
 export function countHeadings(cells) {
   return new Set([...RANKS.keys()].map(knownHeadingFinder(cells)).filter((index) => index !== undefined)).size;

@@ -1,7 +1,7 @@
 // A mapping gives each field the indexes of the columns that hold it.
 import { say } from '../schemas/validate.js';
 import { columnIndex } from './columns.js';
-import { headingFinder, IMPORT_FIELDS } from './headings.js';
+import { headingFinder, headingsFor, IMPORT_FIELDS } from './headings.js';
 import { ImportRefused } from './ImportRefused.js';
 import { readTimeText } from './times.js';
 import { splitCodeAndName } from './values.js';
@@ -43,6 +43,11 @@ function findCode(find, rows) {
   if (mostly(rows, find('name'), splitCodeAndName)) return [find('name')];
   return [[find('looseCode'), find('number')].find((index) => mostly(rows, index, like(/^(?=.*\d)[\w .-]{5,20}$/)))];
 }
+
+/** The columns that a course's code could be taken from, whichever of them it is. */
+export const codeLikeColumns = (columns, mapping) => [
+  ...new Set([...headingsFor(columns, ['code', 'number', 'looseCode', 'name']), ...mapping.code, ...mapping.name]),
+];
 
 /** A file can repeat a column for each meeting: 上课时间1, 上课时间2. */
 const unnumbered = (heading) => heading?.replace(/(?<=\S)[ #.]{0,2}\d{1,3}$/, '');

@@ -1,6 +1,7 @@
 import { parseTermKey } from '../notation/term.js';
 import { MAX_CREDIT, MAX_LENGTHS } from '../schemas/elective.js';
 import { say } from '../schemas/validate.js';
+import { codeLikeColumns } from './mapping.js';
 import { roomsIn } from './periodMeetings.js';
 import { readTimes, WORDING } from './timeColumns.js';
 import {
@@ -11,6 +12,7 @@ import {
   readCredit,
   readTerm,
   splitCodeAndName,
+  withoutRepeats,
 } from './values.js';
 import { readWeekdays } from './weekdays.js';
 
@@ -31,12 +33,6 @@ function remembering(read) {
   };
 }
 
-/** A column with an entry for each meeting often gives them all one room or teacher. */
-function withoutRepeats(text) {
-  const different = [...new Set(text.split(/ ?[;；] ?/))].filter(Boolean);
-  return different.length > 1 ? text : (different[0] ?? '');
-}
-
 /** A room's name often starts with its building's. */
 const placeOf = (parts) =>
   withoutRepeats(oneLine(parts.filter((part, at) => !parts[at + 1]?.startsWith(part.slice(0, 2))).join(' ')));
@@ -51,13 +47,14 @@ function refusalOf({ code, name }) {
 }
 
 /**
- * Gives a function from a row's cells and its sheet's titles to `{ course, offering, section, statesTerm, warnings }`,
- * to `{ refusal, code }`, or to null for a row of totals.
+ * Gives a function from a row's cells and its sheet's titles to `{ course, offering, aliases, section, statesTerm,
+ * warnings }`, to `{ refusal, code }`, or to null for a row of totals.
  */
 export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileName }) {
   const wording = /\p{Script=Han}/u.test(columns.join()) ? WORDING.zh : WORDING.en;
   const dayColumns = (mapping.days ?? []).map((index) => ({ index, weekday: readWeekdays(columns[index])[0] }));
   const clockColumns = ['time', 'start', 'end'].flatMap((field) => mapping[field] ?? []);
+  const codeColumns = codeLikeColumns(columns, mapping);
   const is24Hour = rows.some(({ cells }) => clockColumns.some((index) => PAST_NOON.test(cells[index])));
   const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour }));
   const [termOf, creditOf, roomsOf] = [readTerm, readCredit, roomsIn].map(remembering);
@@ -128,6 +125,11 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
       timeText: fitted('timeText', oneLine(timeText.replace(/;?\n+/g, '; '))),
       meetings,
     };
-    return { course, offering, section: lineOf('section'), statesTerm: Boolean(termOf(termText)), warnings };
+    const aliases = codeColumns
+      .map((index) => ({ code: oneLine(paragraphs(cells[index] ?? '')), name: named.name }))
+      .filter((alias) => alias.code && alias.code !== code && alias.code.length <= MAX_LENGTHS.code);
+    // Sections are numbered anew in each term, also in one that cannot be read.
+    const section = lineOf('section') && `${termText} ${lineOf('section')}`;
+    return { course, offering, aliases, section, statesTerm: Boolean(termOf(termText)), warnings };
   };
 }

@@ -27,6 +27,12 @@ export function paragraphs(cell) {
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ');
 
+/** A column with an entry for each meeting often gives them all one room or teacher. */
+export function withoutRepeats(text) {
+  const different = [...new Set(text.split(/ ?[;；] ?/))].filter(Boolean);
+  return different.length > 1 ? text : (different[0] ?? '');
+}
+
 /** Codes that differ only in case or width name one course. */
 export const codeKey = (code) => code.normalize('NFKC').toUpperCase();
 

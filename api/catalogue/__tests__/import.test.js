@@ -3,9 +3,12 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { electiveSchema } from '../../../domain/schemas/elective.js';
+import { validate } from '../../../domain/schemas/validate.js';
 import { runCommand, scratchFolder } from '../../__tests__/support/commandLine.js';
 import { standInFor } from '../../__tests__/support/standIn.js';
 import { isPostgres } from '../../db/dialect.js';
+import { changeCatalogue } from '../../electives/store.js';
 import { applyImport } from '../importCatalogue.js';
 import { readCatalogueFile } from '../readCatalogueFile.js';
 import { csvOf, HEADER, TABLE } from './support/files.js';
@@ -30,8 +33,9 @@ async function campusWith(t, table) {
   const importing = async (rows, query) => countsOf((await send('import', rows, query)).body);
   const all = async () => (await api.get('/catalogue')).body.items;
   const elective = async (code) => (await all()).find((one) => one.code === code);
+  const store = (fields) => changeCatalogue(api.db, () => [validate(electiveSchema, fields).value]);
   if (table) await importing(table);
-  return { api, admin, send, importing, all, elective };
+  return { api, admin, store, send, importing, all, elective };
 }
 
 test('a preview changes nothing, the import does what it showed, and a repeat changes nothing', async (t) => {
@@ -168,6 +172,47 @@ test('a code whose leading zeros a spreadsheet dropped is the same course', asyn
   ];
   const { importing } = await campusWith(t, fileWith('00130201'));
   assert.deepEqual(await importing(fileWith('130201')), { unchanged: 1 });
+});
+
+test('a course whose code is now taken from other cells of its row keeps its id', async (t) => {
+  const { store, send, importing, elective } = await campusWith(t);
+  const cases = [
+    ['Gardens (AR101)', 'Gardens (AR101)', 'AR101', ['Course|Credits', 'Gardens (AR101)|2']],
+    ['70412', 'Rocks (GE100)', 'GE100', ['ID|Title', '70412|Rocks (GE100)']],
+    ['110', 'Clay', 'Art 110', ['Subject|Course Number|Title', 'Law|110|Torts', 'Art|110|Clay']],
+  ];
+  for (const [from, name, to, lines] of cases) {
+    const [id] = await store({ code: from, name });
+    const rows = lines.map((line) => line.split('|'));
+    const { body } = await send('import', rows);
+    assert.deepEqual(body.changed.items[0].changes[0], { field: 'code', from, to });
+    assert.deepEqual([(await elective(to)).id, await elective(from)], [id, undefined]);
+    assert.equal((await importing(rows)).unchanged, rows.length - 1);
+  }
+});
+
+test('neither a shared name nor a code that two courses could claim moves a course', async (t) => {
+  const { importing } = await campusWith(t, [
+    ['Code', 'Title'],
+    ['EN101', 'English'],
+    ['499', 'Thesis'],
+  ]);
+  const rows = ['Subject|Number|Title|Prerequisite', 'EN|102|English|EN101', 'ART|499|Thesis|', 'LAW|499|Thesis|'];
+  assert.deepEqual(await importing(rows.map((line) => line.split('|'))), { added: 3, missing: 2 });
+});
+
+test('an offering keeps its id when its room is written once in place of once for each meeting', async (t) => {
+  const { store, importing, elective } = await campusWith(t);
+  const timeText = '另行通知';
+  const offerings = [{ teacher: '白露', location: '文楼101;文楼101', timeText }];
+  await store({ code: 'AR101', name: '园林', offerings });
+  const before = await elective('AR101');
+  const rows = [
+    ['课程号', '课程名', '教师', '地点', '时间'],
+    ['AR101', '园林', '白露', '文楼101', timeText],
+  ];
+  assert.deepEqual(await importing(rows), { unchanged: 1 });
+  assert.deepEqual(await elective('AR101'), before);
 });
 
 test('an import that fails near its end saves nothing', async (t) => {
