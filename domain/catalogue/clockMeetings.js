@@ -2,6 +2,7 @@
 import { scanTimes } from '../notation/meetings.js';
 import { halfWidth } from '../notation/spelling.js';
 import { clockTimeOf } from '../time/clock.js';
+import { distinct } from './groupBy.js';
 import { pickWeeks } from './parity.js';
 import { readWeekdays } from './weekdays.js';
 
@@ -42,7 +43,9 @@ function daysBeside(words, take) {
 function meetingsOfLine(line, is24Hour) {
   const times = scanTimes(line);
   const otherWords = times.flatMap(({ before, parity, after }) => [before, parity, after]).join(' ');
-  const weeks = pickWeeks(times.find((time) => time.weeks)?.weeks, times.length > 0 ? otherWords : line);
+  const [stated, other] = distinct(times.map((time) => time.weeks).filter(Boolean), String);
+  // Of two lists of weeks in one line, it is not known which range has which.
+  const weeks = other ? null : pickWeeks(stated, times.length > 0 ? otherWords : line);
   const ranges = [...line.matchAll(CLOCK_RANGE)].filter((range) => readRange(range, is24Hour));
   const gaps = [...ranges, { index: line.length }].map(({ index }, at) =>
     wordsOf(line.slice(at && ranges[at - 1].index + ranges[at - 1][0].length, index)),
@@ -52,6 +55,8 @@ function meetingsOfLine(line, is24Hour) {
     const before = daysBeside(gaps[at], (words, count) => words.slice(-count));
     if (before.length > 0) days = before;
     else if (ranges.length === 1) days = daysBeside(gaps[1], (words, count) => words.slice(0, count));
+    // `M,F 8-9am/2-3pm` may be two meetings or four.
+    else if (days.length > 1) return null;
     if (days.length === 0 || !weeks) return null;
     return days.map((weekday) => ({ weekday, ...readRange(range, is24Hour), weeks }));
   });

@@ -1,6 +1,7 @@
 import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
 import { distinct, groupBy } from './groupBy.js';
 import { meetingKey, offeringKey } from './offeringKey.js';
+import { isUnreadTime } from './times.js';
 import { codeKey } from './values.js';
 
 const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'description', 'assessment'];
@@ -20,10 +21,10 @@ function joinMeetings(offerings) {
     location: listOf('location', ', '),
     timeText: listOf('timeText', '; '),
   };
-  const meetings = distinct(
-    offerings.flatMap((offering) => offering.meetings),
-    meetingKey,
-  );
+  // Part of a schedule would pass for all of it. Bare hours name no day, so they hide no meeting.
+  const hidesMeeting = (offering) => isUnreadTime(offering) && /\p{L}/u.test(offering.timeText);
+  const known = offerings.some(hidesMeeting) ? [] : offerings.flatMap((offering) => offering.meetings);
+  const meetings = distinct(known, meetingKey);
   const fits = Object.entries(texts).every(([field, text]) => text.length <= MAX_LENGTHS[field]);
   return fits && meetings.length <= MAX_MEETINGS ? [{ term: offerings[0].term, ...texts, meetings }] : offerings;
 }

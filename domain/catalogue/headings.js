@@ -9,24 +9,26 @@ const HEADINGS = {
   altName: `课程英文名称 课程英文名 英文名称 英文课程名称 英文名 英文课名 課程英文名稱 英文課名 englishname englishtitle coursenameen
     nameen enname titleen kcywmc ywkcm altname`,
   credit: `学分 课程学分 学分数 总学分 學分 學分數 credit credits credithours credithrs coursecredits coursecredit creditpoints units
-    unit ects xf mincredit mincredits minimumcredits creditmin minunits minimumunits unitsminimum modulecredit cr cred points`,
+    unit ects xf mincredit mincredits minimumcredits creditmin minunits minimumunits unitsminimum modulecredit cr cred points
+    totalcredit`,
   creditMax: '最高学分 学分上限 creditmax maxcredit maxcredits maximumcredits maxunits maximumunits unitsmaximum',
   department: `开课学院 开课院系 开课单位 开课部门 开课系所 开课院部 开课系 开设单位 承担单位 開課單位 開課系所 kkxymc kkdwmc kkbmmc kkyxmc
     kkxy kkdw kkyx kkxsmc 院系 学院 院系名称 学院名称 所属院系 所属学院 系所 departmentname department dept deptname offeringdepartment
-    academicunit school faculty college offeredby subjectdescription subjectarea subject subj`,
+    academicunit school faculty college offeredby subjectdescription subjectarea subject coursesubject subj`,
   category: `通识类别 通选课类别 通识选修课类别 公选课类别 课程归属 课程性质 课程类别 课程类型 课程属性 课程分类 課程類別 必選修 xgxklb kcxzmc
     kclbmc kcxz kclb 课类 类别 性质 category coursecategory coursetype gened genedcategory distribution`,
   description: `课程简介 课程介绍 课程描述 内容简介 中文简介 简介 課程簡介 课程说明 kcjj coursedescription description descr desc summary
     overview synopsis`,
   assessment: `考核方式 考核形式 考试方式 考核类型 考试类型 考试形式 考核方法 考核 評量方式 khfsmc khfs ksfsmc assessment assessmentmethod
     assessmenttype examtype`,
-  term: `学年学期 开课学年学期 学年度学期 學年學期 xnxq xnxqmc xnxqdm 学期 开课学期 學期 term semester termname termdescription yearterm`,
+  term: `学年学期 开课学年学期 学年度学期 學年學期 xnxq xnxqmc xnxqdm 学期 开课学期 學期 term semester termname termdescription yearterm
+    academicperiod academicterm`,
   section: `选课课号 教学班号 教学班编号 教学班代码 课序号 课程序号 班号 教学班 教学班名称 课堂号 jxbid jxbmc kxh crn classnbr classnumber
     section sectionnumber sectionnum sectionno sectionnr classno sect sec classsection`,
   teacher: `任课教师 任课老师 授课教师 上课教师 主讲教师 授课老师 教师姓名 教师名称 开课教师 教师 老师 授課教師 任課教師 教師 skjs jsxm rkjs
     teaxms jszc instructors instructor instructorname primaryinstructor teacher teachers teachername lecturer lecturers professor`,
   location: `上课地点 教学地点 授课地点 上课教室 教室名称 教室 地点 场地名称 上課地點 上課教室 skdd jxdd cdmc jsmc location venue classroom
-    room roomnumber place position facility`,
+    room roomnumber classroomname roomname place position facility`,
   time: `上课时间 上课时间地点 上课时间及地点 上课时间与地点 时间地点 授课时间 教学时间 课程安排 教学安排 排课信息 上课信息 上课安排 星期节次
     上課時間 教室與上課時間 sksj sksjdd pksjdd timetext meetingtimes meetingtime meetingpattern meetingpatterns daystimes
     daysandtimes daytime classtime scheduletime schedule 时间 time times`,
@@ -41,7 +43,8 @@ const HEADINGS = {
 
 // Halves of a value that some files spread over two columns.
 const PART_HEADINGS = {
-  subject: 'subjectcode subject subj subjectarea prefix courseprefix departmentcode deptcode department dept',
+  subject:
+    'subjectcode subject coursesubject subj subjectarea prefix courseprefix departmentcode deptcode department dept',
   number: 'catalognumber catalognbr catalog catalogueno catno cat number num crse course no',
   year: '学年 学年度 开课学年 學年 學年度 xnmc xn academicyear year',
   termNumber: 'xq',
@@ -60,9 +63,9 @@ const KEYWORDS = {
   code: /(course|module|unit|act)\w*(code|cd)$|课程.{0,2}(代码|编号|编码)$/,
   name: /title1?$|课程.{0,3}名称$/,
   credit: /^(course)?cre?di?t|^chs?$|学分$/,
-  department: /department|(院系|学院|单位)(名称)?$/,
+  department: /department|dept$|(院系|学院|单位)(名称)?$/,
   description: /^course\w*descr?$/,
-  teacher: /instructor|teacher|lecturer|coordinator|facultyname|nameof\w*faculty|(教师|老师)(姓名)?$/,
+  teacher: /instructor|teacher|lecturer|coordinator|faculty(name|\d$)|nameof\w*faculty|(教师|老师)(姓名)?$/,
   weekday: /^(meet|mtg|class|sched)\w*days?$/,
   start: /(start|begin)(time|tm)$|time(start|begin)$/,
   end: /end(time|tm)$|timeend$/,
@@ -88,16 +91,18 @@ export const squeeze = (heading) =>
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 
-/** The heading whole, without its number or bracketed note, in each of its languages or alternatives, and by the ends of a JSON path. */
+/**
+ * The heading whole, without its number or bracketed note, in each of its languages or alternatives, by the end of its
+ * JSON path, and in the singular.
+ */
 function spellingsOf(heading) {
   if (heading.length > LONGEST_HEADING) return [];
   const bare = heading.normalize('NFKC').replace(/^\d+|[([].*?[)\]]/g, '');
   const path = bare.replace(/\.(name|zh|cn|nameZh|text)$/, '');
   const languages = /\p{Script=Han}/u.test(bare) ? [bare.replace(/[a-z]/gi, ''), bare.replace(/[^a-z]/gi, '')] : [];
   const alternative = bare.replace(/(?<=name|title)\/.*/i, '');
-  return [heading.replace(/#$/, 'no'), bare, ...languages, alternative, path.replace(/^\S*\.(?=\S+$)/, '')].map(
-    squeeze,
-  );
+  const [singular, leaf] = [bare.replace(/s$/i, ''), path.replace(/^\S*\.(?=\S+$)/, '')];
+  return [heading.replace(/#$/, 'no'), bare, ...languages, alternative, leaf, singular].map(squeeze);
 }
 
 function knownHeadingFinder(headings) {

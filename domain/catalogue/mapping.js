@@ -1,8 +1,10 @@
 // A mapping gives each field the indexes of the columns that hold it.
 import { say } from '../schemas/validate.js';
+import { findCode } from './codeColumns.js';
 import { columnIndex } from './columns.js';
-import { headingFinder, headingsFor, IMPORT_FIELDS } from './headings.js';
+import { headingFinder, IMPORT_FIELDS } from './headings.js';
 import { ImportRefused } from './ImportRefused.js';
+import { like, mostly } from './mostly.js';
 import { readTimeText } from './times.js';
 import { splitCodeAndName } from './values.js';
 import { readWeekdays } from './weekdays.js';
@@ -10,46 +12,21 @@ import { readWeekdays } from './weekdays.js';
 const SAMPLE_ROWS = 200;
 const WORKING_DAYS = 5;
 
-function mostly(rows, index, holds) {
-  const cells = rows.map((row) => row.cells[index]).filter(Boolean);
-  return cells.filter(holds).length > cells.length * 0.7;
-}
-
-const like = (pattern) => (cell) => pattern.test(cell.normalize('NFKC'));
+const isClock = like(/^\d\d?:\d\d(:\d\d)? ?([ap]m)?$/i);
 
 // Where no heading names these, their cells still give them away.
 const TELLTALES = {
+  name: splitCodeAndName,
   time: (cell) => readTimeText(cell).length > 0,
-  weekday: (cell) => /^(星期|周).$|^[a-z]{3,6}day$/i.test(cell) && readWeekdays(cell).length === 1,
+  weekday: (cell, heading) =>
+    (/day/i.test(heading) || /^(星期|周).$|^[a-z]{3,6}day$/i.test(cell)) && readWeekdays(cell).length > 0,
   weeks: like(/^第?\d{1,2}-[\d,-]{1,40}周/),
+  start: (cell, heading) => /start|begin|开始/i.test(heading) && isClock(cell),
+  end: (cell, heading) => /end|finish|结束/i.test(heading) && isClock(cell),
 };
 const NOT_A_CLASS = /考|exam|final|office/i;
 
-const SUBJECT_CODE = /^[A-Z][A-Z\d&/_ -]{0,9}$/;
-const SUBJECT = /^\p{Script=Latin}.{0,39}$/u;
-
-/** A course number such as 101 names a course only together with its subject. */
-function findCode(find, rows) {
-  const isCourseNumber = (index) => mostly(rows, index, like(/^[a-z]?\d{1,4}(\.\d+)?[a-z]{0,3}$/i));
-  const [code, subject] = [find('code'), find('subject')];
-  if (code !== undefined && !isCourseNumber(code)) return [code];
-  const number = [find('number'), code].find((index) => index !== undefined && isCourseNumber(index));
-  if (number !== undefined && subject !== undefined) {
-    const countOf = (...indexes) => new Set(rows.map(({ cells }) => indexes.map((at) => cells[at]).join())).size;
-    const needsSubject = number !== code || countOf(subject, number) > countOf(number);
-    if (mostly(rows, subject, like(needsSubject ? SUBJECT : SUBJECT_CODE))) return [subject, number];
-  }
-  if (code !== undefined) return [code];
-  if (mostly(rows, find('name'), splitCodeAndName)) return [find('name')];
-  return [[find('looseCode'), find('number')].find((index) => mostly(rows, index, like(/^(?=.*\d)[\w .-]{5,20}$/)))];
-}
-
-/** The columns that a course's code could be taken from, whichever of them it is. */
-export const codeLikeColumns = (columns, mapping) => [
-  ...new Set([...headingsFor(columns, ['code', 'number', 'looseCode', 'name']), ...mapping.code, ...mapping.name]),
-];
-
-/** A file can repeat a column for each meeting: 上课时间1, 上课时间2. */
+/** A file can repeat a column for each meeting or teacher: 上课时间1, 上课时间2. */
 const unnumbered = (heading) => heading?.replace(/(?<=\S)[ #.]{0,2}\d{1,3}$/, '');
 
 const FACULTY = /faculty|school|arts|science|engineering|studies|business|law|medicine/i;
@@ -63,6 +40,9 @@ function settleDoubts(single, find, { columns, rows }) {
     const isOfPeople = new Set(names).size > Math.min(MOST_FACULTIES, names.length / 2);
     if (isOfPeople && !mostly(rows, single.department, like(FACULTY))) move('department', 'teacher');
   }
+  // Some universities call a course a subject, and its number is no department.
+  const isNumber = single.department === find('subject') && mostly(rows, single.department, like(/^\d/));
+  if (isNumber) single.department = undefined;
   // 节 is often put into English as "section".
   const hasPeriodRanges = mostly(rows, single.section, like(/^(\d{1,2}-\d{1,2};?)+$/));
   if (single.periods === undefined && single.weekday !== undefined && hasPeriodRanges) move('section', 'periods');
@@ -83,21 +63,26 @@ export function recognise({ columns, rows }) {
   settleDoubts(single, find, { columns, rows: sample });
   for (const [field, isTelltale] of Object.entries(TELLTALES)) {
     const isFree = (index) => !Object.values(single).includes(index) && !NOT_A_CLASS.test(columns[index]);
-    single[field] ??= [...columns.keys()].find((index) => isFree(index) && mostly(sample, index, isTelltale));
+    single[field] ??= [...columns.keys()].find(
+      (index) => isFree(index) && mostly(sample, index, (cell) => isTelltale(cell, columns[index])),
+    );
   }
   const wholeOrParts = (field, ...parts) => (single[field] === undefined ? parts.map(find) : [single[field]]);
+  const withRepeats = (first) =>
+    [...columns.keys()].filter((at) => unnumbered(columns[at]) === unnumbered(columns[first]));
   const isDate = (index) => mostly(sample, index, like(/^\d{1,4}([-/.])\d\d?\1\d{1,4}$/));
   const days = [...columns.keys()].filter((index) => readWeekdays(columns[index]).length === 1);
   return {
     ...Object.fromEntries(Object.entries(single).map(([field, index]) => [field, [index]])),
-    code: findCode(find, sample),
+    code: findCode(find, single.name, { columns, rows: sample }),
     term: single.term === undefined ? [] : [find('year'), single.term],
     // An export from a web page can hold the caption of a link in place of the section's number.
     section: mostly(sample, single.section, like(/\w/)) ? [single.section] : [],
     location: [find('building'), single.location],
     start: isDate(single.start) ? [] : [single.start],
     end: isDate(single.end) ? [] : [single.end],
-    time: [...columns.keys()].filter((index) => unnumbered(columns[index]) === unnumbered(columns[single.time])),
+    teacher: withRepeats(single.teacher),
+    time: withRepeats(single.time),
     periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
     weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],
     days: days.length >= WORKING_DAYS ? days : [],

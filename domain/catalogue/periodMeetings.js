@@ -20,11 +20,13 @@ const timesIn = (text) => scanTimes(halfWidth(text).replace(BARE_WEEKDAY, '周$&
 export function readPeriodMeetings(text) {
   const times = timesIn(text).map((time) => ({ ...time, weeks: pickWeeks(time.weeks, time.parity ?? time.after) }));
   if (!times.every(({ weekday, periods, weeks }) => weekday && periods?.length > 0 && weeks)) return [];
+  // A time without weeks, among times that have them, may be an exam or may share its neighbour's.
+  if (new Set(times.map(({ weeks }) => weeks.length > 0)).size > 1) return [];
   return times.flatMap(({ weekday, periods, weeks }) => periodRuns(periods).map((run) => ({ weekday, ...run, weeks })));
 }
 
 /** A column of "time and place" has each room after its time. */
 export function roomsIn(text) {
-  const rooms = timesIn(text).map(({ after }) => after.replace(PARITY, ''));
+  const rooms = timesIn(text).map(({ after }) => after.replace(PARITY, '').replace(/每周 ?/, ''));
   return [...new Set(rooms)].filter(Boolean).join(', ');
 }

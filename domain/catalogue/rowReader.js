@@ -1,9 +1,11 @@
 import { parseTermKey } from '../notation/term.js';
 import { MAX_CREDIT, MAX_LENGTHS } from '../schemas/elective.js';
 import { say } from '../schemas/validate.js';
-import { codeLikeColumns } from './mapping.js';
+import { codeLikeColumns } from './codeColumns.js';
+import { digitsAsRanges, provesDigitPeriods } from './digitPeriods.js';
 import { roomsIn } from './periodMeetings.js';
 import { readTimes, WORDING } from './timeColumns.js';
+import { isUnreadTime } from './times.js';
 import {
   isRoundedCode,
   oneLine,
@@ -17,6 +19,7 @@ import {
 import { readWeekdays } from './weekdays.js';
 
 const TIME_FIELDS = ['time', 'weekday', 'periods', 'periodCount', 'start', 'end', 'weeks'];
+const PERIOD_FIELDS = ['time', 'periods', 'days'];
 const JOINERS = { time: '; ', teacher: ', ', description: '\n\n', periods: '-', weeks: '-' };
 // A data frame fills its empty cells with 0.
 const NEVER_ZERO = new Set(['teacher', 'location', ...TIME_FIELDS]);
@@ -33,9 +36,11 @@ function remembering(read) {
   };
 }
 
-/** A room's name often starts with its building's. */
+/** A room's name often starts with its building's, though room 1005 need not be in building 10. */
+const namesBuilding = (building, room) => /^\D\D/.test(building) && room?.startsWith(building.slice(0, 2));
+
 const placeOf = (parts) =>
-  withoutRepeats(oneLine(parts.filter((part, at) => !parts[at + 1]?.startsWith(part.slice(0, 2))).join(' ')));
+  withoutRepeats(oneLine(parts.filter((part, at) => !namesBuilding(part, parts[at + 1])).join(' ')));
 
 function refusalOf({ code, name }) {
   if (!code) return { sentence: say('The course code is missing'), value: name };
@@ -53,9 +58,11 @@ function refusalOf({ code, name }) {
 export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileName }) {
   const wording = /\p{Script=Han}/u.test(columns.join()) ? WORDING.zh : WORDING.en;
   const dayColumns = (mapping.days ?? []).map((index) => ({ index, weekday: readWeekdays(columns[index])[0] }));
-  const clockColumns = ['time', 'start', 'end'].flatMap((field) => mapping[field] ?? []);
+  const anyCell = (fields, holds) =>
+    fields.flatMap((field) => mapping[field] ?? []).some((index) => rows.some(({ cells }) => holds(cells[index])));
+  const is24Hour = anyCell(['time', 'start', 'end'], (cell) => PAST_NOON.test(cell));
+  const periodsOf = anyCell(PERIOD_FIELDS, provesDigitPeriods) ? digitsAsRanges : (cell) => cell;
   const codeColumns = codeLikeColumns(columns, mapping);
-  const is24Hour = rows.some(({ cells }) => clockColumns.some((index) => PAST_NOON.test(cells[index])));
   const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour }));
   const [termOf, creditOf, roomsOf] = [readTerm, readCredit, roomsIn].map(remembering);
   const termOfTitles = remembering((titles) => [...titles, fileName].map(parseTermKey).find(Boolean) ?? null);
@@ -66,6 +73,7 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
     const partsOf = (field) =>
       (mapping[field] ?? [])
         .map((index) => paragraphs(cells[index] ?? ''))
+        .map((part) => (PERIOD_FIELDS.includes(field) ? periodsOf(part) : part))
         .filter((part) => part && !(part === '0' && NEVER_ZERO.has(field)));
     const textOf = (field) => partsOf(field).join(JOINERS[field] ?? ' ');
     const lineOf = (field) => oneLine(textOf(field));
@@ -112,9 +120,11 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
     if (termText && !statedTerm) warn(say('The term could not be read. Name it for the whole file'), termText);
     const { timeText, meetings } = timesOf({
       ...Object.fromEntries(TIME_FIELDS.map((field) => [field, textOf(field).slice(0, 2 * MAX_LENGTHS.timeText)])),
-      days: dayColumns.flatMap(({ index, weekday }) => (weekday ? { weekday, cell: cells[index] ?? '' } : [])),
+      days: dayColumns.flatMap(({ index, weekday }) =>
+        weekday ? { weekday, cell: periodsOf(cells[index] ?? '') } : [],
+      ),
     });
-    if (/\d|节/.test(timeText) && meetings.length === 0) {
+    if (isUnreadTime({ timeText, meetings })) {
       warn(say('The time could not be read and is kept as text'), timeText);
     }
     const hasRoomsInTime = !mapping.location && meetings[0]?.startPeriod;

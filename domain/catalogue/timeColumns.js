@@ -19,6 +19,7 @@ export const WORDING = {
 };
 
 const BARE_NUMBERS = /^\d[\d ,，、~-]*$/;
+const SEVERAL_RANGES = /-\d+节?[,，、] ?第?\d/;
 const TICK = /^(y|yes|x|true|√|✓|是)$/i;
 const NO_TICK = /^(n|no|false|0|否)?$/i;
 
@@ -76,7 +77,9 @@ const spaced = (...parts) => parts.filter(Boolean).join(' ');
 
 /** Columns that list several meetings do so in step: `1;3` beside `1-2;5-6`. */
 function inStep(cells) {
-  const lists = cells.map((cell) => cell.split(/ ?[;；\n|] ?/));
+  // A bar in one column alone parts the days from their hours: `M W | 9:15 AM - 10:20 AM`.
+  const separator = cells.filter((cell) => cell.includes('|')).length > 1 ? / ?[;；\n|] ?/ : / ?[;；\n] ?/;
+  const lists = cells.map((cell) => cell.split(separator));
   const length = Math.max(...lists.map((list) => list.length));
   if (lists.some((list) => list.length !== 1 && list.length !== length)) return [cells];
   return Array.from({ length }, (_, at) => lists.map((list) => list[at] ?? list[0]));
@@ -87,14 +90,12 @@ function lineOf([day, period, count, from, to, rest, week], wording) {
   const clock = period || from === to ? '' : [from, to].filter(Boolean).join('-');
   // Beside a weekday, bare numbers are periods in Chinese and more likely hours in English.
   const namesPeriods = day && (wording === WORDING.zh || /\p{Script=Han}/u.test(day));
-  const when = spaced(
-    dayText(day, wording),
-    periodText(period, wording, count),
-    clock,
-    namesPeriods ? periodText(rest, wording) : rest,
-  );
+  const days = dayText(day, wording);
+  const when = spaced(days, periodText(period, wording, count), clock, namesPeriods ? periodText(rest, wording) : rest);
   const weeks = weekText(week, wording);
-  return { text: when && spaced(when, weeks ?? week), hasUnreadWeeks: Boolean(when) && weeks === null };
+  // `1,3` beside `1-2,5-6` may be two meetings or four.
+  const mayPair = days.includes(',') && SEVERAL_RANGES.test(period || (namesPeriods ? rest : ''));
+  return { text: when && spaced(when, weeks ?? week), isDoubtful: Boolean(when) && (weeks === null || mayPair) };
 }
 
 /** Gives `{ timeText, meetings }`. Weeks alone are no time, and a weeks column yields to weeks within the time. */
@@ -105,7 +106,7 @@ export function readTimes({ days, ...columns }, { wording, is24Hour }) {
   if (stated.some((meeting) => meeting.weeks.length > 0)) return { timeText: time, meetings: stated };
   const lines = inStep([weekday, periods, periodCount, start, end, time, weeks]).map((cells) => lineOf(cells, wording));
   const timeText = [...new Set(lines.map(({ text }) => text))].filter(Boolean).join('; ');
-  return { timeText, meetings: lines.some((line) => line.hasUnreadWeeks) ? [] : readTimeText(timeText, is24Hour) };
+  return { timeText, meetings: lines.some((line) => line.isDoubtful) ? [] : readTimeText(timeText, is24Hour) };
 }
 
 function withDays(columns, days, wording) {

@@ -14,3 +14,6 @@ export function readTimeText(text, is24Hour = false) {
   const isSound = meetings.length <= MAX_MEETINGS && meetings.every((one) => validate(meetingSchema, one).value);
   return isSound ? meetings : [];
 }
+
+/** True of a text that seems to state a time and gave no meeting, unlike `By arrangement`. */
+export const isUnreadTime = ({ timeText, meetings }) => meetings.length === 0 && /\d|节/.test(timeText);

@@ -2,18 +2,21 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { parseTermKey } from '../notation/term.js';
 
-const PLACEHOLDER = /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad]|arr(anged)?|n\/a|#n\/a|null|nan|none|staff)$/i;
+const PLACEHOLDER =
+  /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad](-tb[ad])?|arr(anged)?|n\/a|#n\/a|null|nan|none|staff)$/i;
 const LINE_BREAK_TAG = /<br ?\/?>|<\/(p|div|li)>/gi;
 const OTHER_TAG = /<\/?(p|div|span|font|a|b|i|u|em|strong|ul|ol|li)(\s[^<>]{0,500})?>/gi;
 // A whole number that passed through a column of decimals.
 const NEEDLESS_POINT = /^(\d+)\.0$/;
 
 const CODE_BEFORE_NAME = /^[[【]([\w.-]+)[\]】]\s*(.+)$/s;
+// With or without a section's number, and the empty brackets of a topic that was not set.
+const CODE_DASH_NAME = /^([A-Z_]{2,10} ?\d{1,4}[A-Z]{0,3})(?:-\w{1,5})? - (.+?)(?: \(-\))?$/s;
 const CODE_AFTER_NAME = /[([（【]([A-Z]{2,8} ?\d{3}[\w.-]{0,20}|\d{6,20})[)\]）】]$/;
 
-/** The two parts of `[MA101]Calculus` or `Calculus (MA101)`, where one column holds both. Else null. */
+/** The two parts of `[MA101]Calculus`, `MA 101-2 - Calculus` or `Calculus (MA101)`. Else null. */
 export function splitCodeAndName(text) {
-  const [before, after] = [CODE_BEFORE_NAME.exec(text), CODE_AFTER_NAME.exec(text)];
+  const [before, after] = [CODE_BEFORE_NAME.exec(text) ?? CODE_DASH_NAME.exec(text), CODE_AFTER_NAME.exec(text)];
   if (before) return { code: before[1], name: before[2] };
   return after && { code: after[1], name: text.slice(0, after.index).trim() };
 }
@@ -75,7 +78,9 @@ export const readTerm = (text) =>
       .replace(/^(20\d\d) (?=[1-3]$)/, (_, year) => academicYear(+year))
       .replace(/(?:^| )(1[0-4]\d)(?:[- ]|學年度?第?)(?=[12](?!\d))/, (_, year) => academicYear(+year + MINGUO_EPOCH))
       .replace(/\b(?=\d\d-\d\d\b)/g, '20')
-      .replace('/', ' '),
+      .replace('/', ' ')
+      .replace(/\bsum\b/i, 'summer')
+      .replace(/\bsem\b\.?/i, 'semester'),
   );
 
 const ASSESSMENT_WORDS = {

@@ -31,6 +31,7 @@ const SAME_AS_CLEAN = {
   'JSON lines': RECORDS.map((record) => JSON.stringify(record)).join('\n'),
   'JSON lists': JSON.stringify(TABLE),
   xlsx: workbookOf({ 课程: TABLE.map((cells) => cells.map((cell) => Number(cell) || cell)) }),
+  'xlsx with a chart on a sheet of its own': workbookOf({ 图表: null, 课程: TABLE }),
   'xlsx over several sheets': workbookOf({
     说明: [['请勿修改'], ['教务处']],
     文科: TABLE.slice(0, 3),

@@ -106,7 +106,8 @@ export async function readWorkbook(bytes) {
     // Packed again, so that the reader sees only what was checked.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
     const xml = sheetParts(parts);
-    return sheets.map(({ sheet, data }) => {
+    // A sheet that holds only a chart has no data.
+    return sheets.map(({ sheet, data = [] }) => {
       const rows = data.map((cells) => cells.map(cellText));
       return { name: sheet, rows: markMerges(rows, xml.get(sheet)) };
     });

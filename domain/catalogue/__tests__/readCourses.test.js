@@ -239,3 +239,75 @@ test('an unlisted heading is known by its words, unless they speak of something 
   ]);
   assert.deepEqual(mapping, { code: ['ACT_CD'], name: ['ACT_TITLE'], credit: ['Crdt'], teacher: ['Lead Instructor'] });
 });
+
+const clockTimesOf = ({ meetings }) => meetings.map(({ weekday, start, end }) => `${weekday} ${start}-${end}`);
+
+test('a number for each section or row is not taken for the code', () => {
+  const bySerial = ['Course ID|Course Number|Title', '70412|ART 110|Clay', '70413|ART 110|Clay'];
+  assert.deepEqual(codesOf(bySerial), ['ART 110']);
+  const bySection = ['Course Numbers|Course Names|Subjects|Numbers', 'ART 9A-1|Clay|ART|9A', 'ART 9A-2B|Clay|ART|9A'];
+  assert.deepEqual(codesOf(bySection), ['ART 9A']);
+  const byRow = ['No|ID|Department|Title', '1|ART110|Fine Art|Clay', '2|ART120|Fine Art|Glass'];
+  assert.deepEqual(codesOf(byRow), ['ART110', 'ART120']);
+});
+
+test('one cell can hold code, section and name, and another the days and their hours', () => {
+  const { courses } = read([
+    'Course Section|Course Subject|Course Number|Academic Period',
+    'ART 5-1 - Clay - Advanced (-)|Fine Art|5|Spring 2027 Quarter',
+    'ART 5-2 - Clay - Advanced|Fine Art|5|Spring 2027 Quarter',
+  ]);
+  assert.deepEqual(
+    courses.map(({ code, name, department, offerings }) => [code, name, department, offerings[0].term]),
+    [['ART 5', 'Clay - Advanced', 'Fine Art', '2026-2027-2']],
+  );
+  const rows = [
+    ['Code', 'Title', 'Meeting Patterns'],
+    ['ART5', 'Clay', 'T Th | 9:15 AM - 10:20 AM'],
+  ];
+  const [offering] = readCourses([{ name: '', rows }]).courses[0].offerings;
+  assert.deepEqual(clockTimesOf(offering), ['2 09:15-10:20', '4 09:15-10:20']);
+});
+
+test('unusual headings are told by their cells, and numbered teachers are joined', () => {
+  const [{ department, offerings }] = read([
+    'Code|Title|Subject|Faculty 1|Faculty 2|days_plain|begins_at|ends_at|Exam Start|Building|Room',
+    'ART110|Clay|110|Marsh, I|Reed, O|Mo,We|13:00|14:20|09:00|10|1005',
+  ]).courses;
+  const [{ teacher, location }] = offerings;
+  assert.deepEqual([department, teacher, location], [undefined, 'Marsh, I, Reed, O', '10 1005']);
+  assert.deepEqual(clockTimesOf(offerings[0]), ['1 13:00-14:20', '3 13:00-14:20']);
+});
+
+test('sections of the same number stay apart by term, whether or not the term can be read', () => {
+  const terms = ['2026-27 Sem 1', '2026-27 Sum Sem', 'Michaelmas', 'Lent'];
+  const lines = terms.map((term, at) => `${term}|ART110|Clay|1|Kiln ${at}`);
+  const [{ offerings }] = read(['Term|Code|Title|Section|Room', ...lines]).courses;
+  assert.deepEqual(
+    offerings.map(({ term }) => term),
+    ['2026-2027-1', '2026-2027-3', null, null],
+  );
+});
+
+test('12 is two periods only in a file that writes a digit for each period', () => {
+  const periodsIn = (heading, ...cells) =>
+    read([`课程号|课程名|${heading}`, ...cells.map((cell, at) => `A${at}|园林|${cell}`)]).courses.flatMap(
+      ({ offerings }) => timesOf(offerings[0]),
+    );
+  assert.deepEqual(periodsIn('上课时间', '一12', '二34 五567'), ['1:1-2:', '2:3-4:', '5:5-7:']);
+  assert.deepEqual(periodsIn('星期|节次', '一|12', '二|78'), ['1:1-2:', '2:7-8:']);
+  assert.deepEqual(periodsIn('星期|节次', '一|12', '二|7-8'), ['1:12-12:', '2:7-8:']);
+});
+
+test('a schedule that can be read in two ways, or only in part, stays text with a warning', () => {
+  for (const [heading, ...rows] of [
+    ['星期|节次', '1,3|1-2,5-6'],
+    ['Days|Times', 'MF|8:00am-9:50am/2:00pm-3:20pm'],
+    ['上课时间', '周一 8:00-9:40 1-8周,周三 10:00-11:40 9-16周'],
+    ['上课时间', '周二第3-4节 4-15周 考试:周五3-4节'],
+    ['上课时间', '周二第3-4节', '周五晚上第1次'],
+  ]) {
+    const { courses, warnings } = read([`课程号|课程名|课序号|${heading}`, ...rows.map((row) => `A1|园林|1|${row}`)]);
+    assert.deepEqual([courses[0].offerings.map(timesOf), warnings.length], [[[]], 1], rows.join());
+  }
+});

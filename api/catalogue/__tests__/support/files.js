@@ -32,7 +32,7 @@ function cellXml(cell, address) {
 const rowXml = (cells, index) =>
   `<row r="${index + 1}">${cells.map((cell, at) => cellXml(cell, String.fromCharCode(65 + at) + (index + 1))).join('')}</row>`;
 
-/** `sheets` maps each sheet's name to its rows, or to the XML of its rows. `merges` are the first sheet's, as `A1:A2`. */
+/** `sheets` maps each sheet's name to its rows, to their XML, or to null for a chart. `merges` are the first sheet's: `A1:A2`. */
 export function workbookOf(sheets, merges = []) {
   const types = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const each = (write) =>
@@ -41,10 +41,11 @@ export function workbookOf(sheets, merges = []) {
       .join('');
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${types}"><sheets>${each((n, name) => `<sheet name="${name}" sheetId="${n}" r:id="rId${n}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each((n) => `<Relationship Id="rId${n}" Type="${types}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}<Relationship Id="styles" Type="${types}/styles" Target="styles.xml"/></Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((n, name) => `<Relationship Id="rId${n}" Type="${types}/${sheets[name] ? 'worksheet' : 'chartsheet'}" Target="worksheets/sheet${n}.xml"/>`)}<Relationship Id="styles" Type="${types}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="20"/></cellXfs></styleSheet>',
   };
   Object.values(sheets).forEach((rows, index) => {
+    if (!rows) return;
     const data = typeof rows === 'string' ? rows : rows.map(rowXml).join('');
     const merged =
       index > 0 ? '' : `<mergeCells>${merges.map((ref) => `<mergeCell ref="${ref}"/>`).join('')}</mergeCells>`;
