@@ -25,6 +25,11 @@ function reuseStatements(connection) {
 
 /** Knex's SQLite client, set up for a server. */
 export class SqliteClient extends BetterSqliteClient {
+  /** The pool's one connection, if a read on it right now would see only what is committed. */
+  get settledConnection() {
+    return this.lastConnection?.open && !this.lastConnection.inTransaction ? this.lastConnection : undefined;
+  }
+
   transaction(...options) {
     return new ImmediateTransaction(this, ...options);
   }
@@ -39,6 +44,7 @@ export class SqliteClient extends BetterSqliteClient {
     // A course's reviews are scattered over the file, and mapping it spares a system call for each page.
     connection.pragma('mmap_size = 268435456');
     reuseStatements(connection);
+    this.lastConnection = connection;
     return connection;
   }
 }

@@ -28,18 +28,24 @@ export const pageFields = (position = v.strictTuple([cursorText, cursorText])) =
 });
 
 /**
- * One page of a Knex query ordered by `columns`, which together must be unique. Paging by the last row's values
- * keeps its place when rows are added meanwhile.
+ * Narrows a Knex query to one page in the order of `columns`, which together must be unique, and one row more.
+ * Paging by the last row's values keeps its place when rows are added meanwhile.
  */
-export async function pageOf(query, { limit, cursor }, { columns, order = 'desc', present = (row) => row }) {
+export function narrowToPage(query, { limit, cursor }, { columns, order = 'desc' }) {
   if (cursor) {
     const marks = (mark) => columns.map(() => mark).join(', ');
     query.whereRaw(`(${marks('??')}) ${order === 'desc' ? '<' : '>'} (${marks('?')})`, [...columns, ...cursor]);
   }
-  const rows = await query.orderBy(columns.map((column) => ({ column, order }))).limit(limit + 1);
+  return query.orderBy(columns.map((column) => ({ column, order }))).limit(limit + 1);
+}
+
+/** The list that the rows of a narrowed query make. */
+export function asPage(rows, { limit }, { columns, present = (row) => row }) {
   const position = (row) => columns.map((column) => row[column.split('.').at(-1)]);
   return {
     items: rows.slice(0, limit).map(present),
     nextCursor: rows.length > limit ? encodeCursor(position(rows[limit - 1])) : null,
   };
 }
+
+export const pageOf = async (query, page, options) => asPage(await narrowToPage(query, page, options), page, options);

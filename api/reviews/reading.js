@@ -1,9 +1,10 @@
+import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
 import { termKey, text } from '../../domain/schemas/fields.js';
 import { MAX_TEACHER_LENGTH, REVIEW_ORDERS } from '../../domain/schemas/review.js';
 import { fixedQuery } from '../db/fixedQuery.js';
 import { notFound, refuseField } from '../http/errors.js';
-import { cursorNumber, pageFields, pageOf } from '../http/paging.js';
+import { asPage, cursorNumber, narrowToPage, pageFields, pageOf } from '../http/paging.js';
 import { electiveOf, presentOwnReview, presentReview, reviewsWithElective } from './present.js';
 
 const ORDER_COLUMNS = { helpful: ['helpfulCount', 'position'], newest: ['position'] };
@@ -32,20 +33,32 @@ function reviewsSeenBy(db, viewer) {
     .select('reviews.*', 'voterId', 'reporterId');
 }
 
-export async function listReviews(db, electiveId, viewer, { sort, teacher, term, ...page }) {
-  const columns = ORDER_COLUMNS[sort];
-  if (page.cursor && page.cursor.length !== columns.length) {
+function pageQuery(db, electiveId, viewer, { sort, teacher, term, ...page }) {
+  const reviews = reviewsSeenBy(db, viewer).where({ electiveId, ...(teacher && { teacher }), ...(term && { term }) });
+  return narrowToPage(reviews, page, { columns: ORDER_COLUMNS[sort] });
+}
+
+// Nearly all readers ask one of a few queries, and differ only in the course.
+const strangersQueries = new LRUCache({
+  max: 100,
+  memoMethod: (query) => fixedQuery((db, electiveId) => pageQuery(db, electiveId, undefined, JSON.parse(query))),
+});
+
+export async function listReviews(db, electiveId, viewer, query) {
+  const columns = ORDER_COLUMNS[query.sort];
+  if (query.cursor && query.cursor.length !== columns.length) {
     throw refuseField(400, 'invalid', 'cursor', 'This cursor belongs to another order');
   }
-  const reviews = reviewsSeenBy(db, viewer).where({ electiveId, ...(teacher && { teacher }), ...(term && { term }) });
+  const rows = await (viewer
+    ? pageQuery(db, electiveId, viewer, query)
+    : strangersQueries.memo(JSON.stringify(query))(db, electiveId));
+  if (rows.length === 0) await requireElective(db, electiveId);
   function present(row) {
     const mine = row.authorId === viewer?.id;
     const marks = { mine, voted: Boolean(row.voterId), reported: Boolean(row.reporterId) };
     return Object.assign(presentReview(row, { toAuthor: mine }), marks);
   }
-  const list = await pageOf(reviews, page, { columns, present });
-  if (list.items.length === 0) await requireElective(db, electiveId);
-  return list;
+  return asPage(rows, query, { columns, present });
 }
 
 export const storedReview = fixedQuery((db, authorId, electiveId) =>
