@@ -1,13 +1,14 @@
+import { nameKeyOf } from '../electives/sameCourse.js';
 import { extendBells } from '../timetable/bells.js';
 import { entriesOf, splitEntries } from '../timetable/entries.js';
 import { MAX_NOTES_LENGTH } from '../timetable/limits.js';
+import { highest } from '../timetable/numbers.js';
 import { termKeyOf } from '../timetable/semester.js';
-import { courseKey, importedEntries, manualEntries } from './courses.js';
+import { importedEntries, manualEntries } from './courses.js';
 import { portalBells } from './portalBells.js';
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const linesOf = ({ notes }) => (notes ? notes.split('\n') : []);
-const highest = (numbers) => numbers.reduce((most, number) => Math.max(most, number), 0);
 
 /** Makes room for every entry: an import never clips. */
 function extendedFor(semester, spareBells) {
@@ -38,10 +39,10 @@ function termFrom({ term, startMonday, bells }, semester) {
 
 // Notes on entries that go are handed to another entry of their course.
 function inheritNotes(entries, departed) {
-  const heirs = new Map([...entries].reverse().map((entry) => [courseKey(entry), entry]));
+  const heirs = new Map([...entries].reverse().map((entry) => [nameKeyOf(entry), entry]));
   const notes = new Map();
   for (const gone of departed) {
-    const heir = gone.notes && heirs.get(courseKey(gone));
+    const heir = gone.notes && heirs.get(nameKeyOf(gone));
     if (heir) notes.set(heir, (notes.get(heir) ?? new Set([heir.notes])).add(gone.notes));
   }
   const joined = (entry) => [...notes.get(entry)].filter(Boolean).join('\n').slice(0, MAX_NOTES_LENGTH);
@@ -54,9 +55,9 @@ export function applyImport({ semester, result, rows, campusBells }) {
   const taken = entriesWhere((row) => !row.leftOut);
   const removed = entriesWhere((row) => row.leftOut && row.isGone);
   const leftOut = entriesWhere((row) => row.leftOut && !row.isGone);
-  const timed = new Set(splitEntries(taken).sessions.map(courseKey));
+  const timed = new Set(splitEntries(taken).sessions.map(nameKeyOf));
   const manual = manualEntries(semester);
-  const isDoubled = (entry) => entry.electiveId && timed.has(courseKey(entry));
+  const isDoubled = (entry) => entry.electiveId && timed.has(nameKeyOf(entry));
   const entries = [
     ...inheritNotes(taken, [...removed, ...manual.filter(isDoubled)]),
     ...manual.filter((entry) => !isDoubled(entry)),

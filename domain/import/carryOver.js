@@ -1,4 +1,5 @@
 // An imported entry keeps what the portal said in `imported`. Where the two differ, the student corrected it.
+import { groupBy } from '../groupBy.js';
 import { entriesOf } from '../timetable/entries.js';
 import { importedEntries } from './courses.js';
 
@@ -32,12 +33,7 @@ function pairUp(fresh, earlier) {
   const pairs = new Map();
   const unpaired = new Set(earlier);
   for (const fields of LIKENESSES) {
-    const waiting = new Map();
-    for (const old of unpaired) {
-      const key = keyOf(old.imported, fields);
-      if (waiting.has(key)) waiting.get(key).push(old);
-      else waiting.set(key, [old]);
-    }
+    const waiting = groupBy(unpaired, (old) => keyOf(old.imported, fields));
     for (const entry of fresh) {
       const old = !pairs.has(entry) && waiting.get(keyOf(entry, fields))?.shift();
       if (!old) continue;

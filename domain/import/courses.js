@@ -1,9 +1,7 @@
+import { nameKeyOf } from '../electives/sameCourse.js';
 import { entriesOf } from '../timetable/entries.js';
 
-/** Equal for the entries of one course, however its name is spaced or bracketed. */
-export const courseKey = ({ name }) => name.normalize('NFKC').replace(/\s/g, '').toLowerCase();
-
-export const countCourses = (entries) => new Set(entries.map(courseKey)).size;
+export const countCourses = (entries) => new Set(entries.map(nameKeyOf)).size;
 
 export const importedEntries = (semester) => entriesOf(semester).filter(({ source }) => source === 'import');
 

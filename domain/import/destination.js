@@ -1,13 +1,14 @@
+import { nameKeyOf } from '../electives/sameCourse.js';
 import { entriesOf } from '../timetable/entries.js';
 import { termKeyOf } from '../timetable/semester.js';
-import { courseKey, importedEntries } from './courses.js';
+import { importedEntries } from './courses.js';
 
 export const termKeyRead = ({ term, startMonday }) => term?.key ?? (startMonday ? termKeyOf(startMonday) : null);
 
 // Several portals name no term. A few courses run on from term to term, but most do not.
 function hasOtherCourses(result, semester) {
-  const known = new Set(importedEntries(semester).map((entry) => courseKey(entry.imported)));
-  const read = [...new Set(entriesOf(result).map(courseKey))];
+  const known = new Set(importedEntries(semester).map((entry) => nameKeyOf(entry.imported)));
+  const read = [...new Set(entriesOf(result).map(nameKeyOf))];
   return known.size > 0 && read.filter((key) => known.has(key)).length < read.length / 2;
 }
 

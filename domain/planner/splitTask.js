@@ -1,4 +1,5 @@
 // A chunk is `{ start, end }`. The `schedule` that chunks must fit is `{ calendar, items, now }`.
+import { groupBy } from '../groupBy.js';
 import { datePart } from '../time/clock.js';
 import { plusDays } from '../time/dates.js';
 import { classesOn } from '../timetable/classesOn.js';
@@ -27,10 +28,9 @@ export function openHours(date, now, deadline) {
 }
 
 function* unusedGaps({ calendar, items, now }, deadline) {
-  const itemsByDate = {};
-  for (const item of items) (itemsByDate[datePart(item.start)] ??= []).push(item);
+  const itemsByDate = groupBy(items, (item) => datePart(item.start));
   for (let date = datePart(now); date <= datePart(deadline); date = plusDays(date, 1)) {
-    const busy = [...classesOn(calendar, date).map(classSpan), ...(itemsByDate[date] ?? []).map(itemSpan)];
+    const busy = [...classesOn(calendar, date).map(classSpan), ...(itemsByDate.get(date) ?? []).map(itemSpan)];
     for (const gap of gapsIn(openHours(date, now, deadline), busy)) yield { date, ...gap };
   }
 }

@@ -1,5 +1,6 @@
 // A course's visible reviews, counted by score, teacher and term.
 import { averagesOf } from '../electives/ratings.js';
+import { groupBy } from '../groupBy.js';
 import { MAX_SCORE, SCORES } from '../schemas/review.js';
 import { reportedAssessments, summaryOf } from './summary.js';
 
@@ -11,12 +12,9 @@ function histogramOf(reviews, score) {
 
 /** Averages for each value of a field, in the order of those values. Reviews that leave it empty are left out. */
 function scoresBy(field, reviews) {
-  const groups = new Map();
-  for (const review of reviews) {
-    const value = review[field];
-    if (value) (groups.get(value) ?? groups.set(value, []).get(value)).push(review);
-  }
-  return [...groups.keys()].sort().map((value) => {
+  const groups = groupBy(reviews, (review) => review[field]);
+  const values = [...groups.keys()].filter(Boolean).sort();
+  return values.map((value) => {
     const summary = summaryOf(groups.get(value));
     return { [field]: value, reviewCount: summary.reviewCount, ...averagesOf(summary) };
   });

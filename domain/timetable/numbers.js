@@ -4,6 +4,9 @@ export const range = (first, last) => Array.from({ length: Math.max(0, last - fi
 
 export const ascending = (numbers) => [...new Set(numbers)].sort((a, b) => a - b);
 
+/** 0 for none. Unlike a spread into `Math.max`, it takes a list of any length. */
+export const highest = (numbers) => numbers.reduce((most, number) => Math.max(most, number), 0);
+
 /** [1, 2, 3, 5] gives [[1, 3], [5, 5]]. */
 export function runsOf(numbers, step = 1) {
   const runs = [];

@@ -3,7 +3,7 @@ import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeekday } from '../../domain/notation/weekday.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { WEEKDAYS } from '../../domain/time/dates.js';
-import { ascending } from '../../domain/timetable/numbers.js';
+import { ascending, highest } from '../../domain/timetable/numbers.js';
 import { bellsOfLabel } from '../timetable/bells.js';
 import { cellText, headedTables, ownCells, transposed } from './layOut.js';
 
@@ -94,12 +94,10 @@ function labelCount(cells) {
   return cells.length < FEWEST_DAYS ? 0 : Math.max(firstOther, 0);
 }
 
-const largest = (numbers) => numbers.reduce((most, number) => Math.max(most, number), 0);
-
 /** With no header, Monday is the first column after the labels. */
 function readHeadless(table, firstMarked) {
-  const width = largest(table.slots.map((cells) => cells.length));
-  const monday = largest(table.slots.map(labelCount)) || Math.min(firstMarked, Math.max(width - 7, 0));
+  const width = highest(table.slots.map((cells) => cells.length));
+  const monday = highest(table.slots.map(labelCount)) || Math.min(firstMarked, Math.max(width - 7, 0));
   const weekdays = [...Array(monday).fill(null), ...WEEKDAYS];
   return readGrid({ ...table, header: { weekdays }, firstRow: 0 });
 }

@@ -1,20 +1,11 @@
 // Turns tidy entries into sessions, so that no class is listed twice and none clashes with itself.
+import { groupsOf } from '../../domain/groupBy.js';
 import { periodRuns } from '../../domain/notation/periods.js';
 import { MAX_NAME_LENGTH } from '../../domain/timetable/limits.js';
 import { ascending } from '../../domain/timetable/numbers.js';
 import { typeOfName, typeOfRoom } from './types.js';
 
 const MOST_NAMES = 40;
-
-export function groupsOf(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
 
 const distinct = (values) => [...new Set(values)].filter(Boolean).slice(0, MOST_NAMES);
 
@@ -27,7 +18,7 @@ function joined(names, separator) {
 }
 
 /** What entries of one class say together. A room that another entry spells out more fully counts once. */
-export function describe(entries) {
+export function jointDetails(entries) {
   const { name } = entries[0];
   const rooms = distinct(entries.map((entry) => entry.location));
   const location = joined(
@@ -43,7 +34,7 @@ export const identityOf = ({ type, location, teacher }) => [type, location, ...t
 
 const maskOf = (weeks) => weeks.reduce((mask, week) => mask | (1 << week), 0);
 
-function overlap(entries) {
+function anyOverlap(entries) {
   const taken = [];
   return entries.some(({ periods, weeks }) => {
     const mask = maskOf(weeks);
@@ -61,7 +52,7 @@ function piecesOfWeek(entries, week) {
     const together = running.filter((entry) => entry.periods.includes(period));
     const firstType = together.find((entry) => entry.type)?.type;
     for (const group of groupsOf(together, (entry) => entry.type ?? firstType)) {
-      const details = describe(group);
+      const details = jointDetails(group);
       const goesOn = group.some((entry) => entry.periods.includes(period - 1));
       const before =
         goesOn && pieces.find((piece) => piece.endPeriod === period - 1 && identityOf(piece) === identityOf(details));
@@ -73,11 +64,11 @@ function piecesOfWeek(entries, week) {
 }
 
 function piecesOf(entries) {
-  if (entries.length > 1 && overlap(entries)) {
+  if (entries.length > 1 && anyOverlap(entries)) {
     return ascending(entries.flatMap((entry) => entry.weeks)).flatMap((week) => piecesOfWeek(entries, week));
   }
   return entries.flatMap((entry) =>
-    periodRuns(entry.periods).map((run) => ({ ...describe([entry]), ...run, weeks: entry.weeks })),
+    periodRuns(entry.periods).map((run) => ({ ...jointDetails([entry]), ...run, weeks: entry.weeks })),
   );
 }
 

@@ -1,5 +1,6 @@
+import { groupsOf } from '../../domain/groupBy.js';
 import { ascending } from '../../domain/timetable/numbers.js';
-import { describe, groupsOf, identityOf } from './merge.js';
+import { identityOf, jointDetails } from './merge.js';
 
 const weeksOf = (entries) => ascending(entries.flatMap((entry) => entry.weeks));
 
@@ -23,7 +24,7 @@ export function mergeUnscheduled(untimed, timed) {
       : mayRepeat && known.has(`${name}\n${weeks}`);
   const courses = untimed
     .filter((entry) => !isRepeat(entry))
-    .map((entry) => ({ ...describe([entry]), weeks: entry.weeks }));
+    .map((entry) => ({ ...jointDetails([entry]), weeks: entry.weeks }));
   return groupsOf(courses, (course) => `${course.name}\n${identityOf(course)}`).map((same) => ({
     ...same[0],
     weeks: weeksOf(same),

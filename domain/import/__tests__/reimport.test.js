@@ -72,6 +72,12 @@ test('an elective added from the catalogue is not doubled, and undo brings it ba
   assert.deepEqual(names(undone(addedAgain, before, [elective.id])), [elective.name]);
 });
 
+test('an added elective is not doubled when the portal writes its numeral another way', () => {
+  const before = semester({ sessions: [manual({ name: '音乐鉴赏(二)', electiveId: 'e1' })] });
+  for (const name of ['音乐鉴赏Ⅱ', '音乐鉴赏2']) assert.deepEqual(names(imported(before, [session({ name })])), [name]);
+  assert.equal(imported(before, [session({ name: '音乐鉴赏Ⅲ' })]).sessions.length, 2);
+});
+
 test('later periods and weeks extend the semester, and undo keeps room for sessions added since', () => {
   const after = imported(semester(), [
     session({ endPeriod: 14 }),
