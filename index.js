@@ -1,7 +1,8 @@
 import 'expo-router/entry';
+// A module runs only when first used. These must run at launch, also when the system starts the app with no screen.
 import './services/storage/everyStore';
+import './services/language';
 import './services/push/lectureAlerts';
 import { registerWidgets } from './widgets/homeScreen';
 
-// What runs while the app is closed is registered here, since no route loads then.
 registerWidgets();

@@ -1,4 +1,4 @@
-import { createSignal } from '@/services/backend/signal';
+import { createSignal } from '@/services/signal';
 
 /** The backend answered 401. */
 export const [onSignInNeeded, announceSignInNeeded] = createSignal();

@@ -9,6 +9,11 @@ export class BackendError extends Error {
     return this.kind !== 'refused';
   }
 
+  /** The backend itself says that what was asked for is not there. */
+  get isGone() {
+    return this.kind === 'refused' && [404, 410].includes(this.status);
+  }
+
   get needsSignIn() {
     return this.kind === 'refused' && this.status === 401;
   }

@@ -3,11 +3,11 @@
 import * as v from 'valibot';
 import { deviceOwnerId, signedInUser, useSession } from '@/services/account/session';
 import { newId } from '@/services/newId';
+import { createSignal } from '@/services/signal';
 import { createStore } from '@/services/storage/createStore';
 import { backend } from './client';
 import { discardDraft, returnToDrafts } from './drafts';
 import { refreshReads } from './queryClient';
-import { createSignal } from './signal';
 
 const FIRST_RETRY_MS = 5000;
 const LAST_RETRY_MS = 300_000;

@@ -18,7 +18,7 @@ export function useFeed(category) {
 
 export function useArticle(id) {
   const { data, error, refetch } = useRead({ key: articleKey(id), path: `/news/${encodeURIComponent(id)}` });
-  const isGone = error?.status === 404 && !error.transient;
+  const isGone = Boolean(error?.isGone);
   useEffect(() => {
     if (isGone) forgetArticles([id]);
   }, [isGone, id]);

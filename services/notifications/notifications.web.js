@@ -1,10 +1,11 @@
 // The browser's own notifications, which can be raised only while the page is open.
 import { toast } from 'sonner-native';
+import { createSignal } from '@/services/signal';
 
 // A longer delay overflows setTimeout and fires at once.
 const MAX_DELAY_MS = 2 ** 31 - 1;
 const timersByChannel = new Map();
-const tapListeners = new Set();
+const [onNotificationTap, announceTap] = createSignal();
 
 export async function notificationPermission() {
   if (!('Notification' in window)) return 'unsupported';
@@ -20,7 +21,7 @@ export async function notifyNow(channel, { id, title, body, url }) {
   try {
     new Notification(title, { body, tag: `${channel.id}/${id}` }).onclick = () => {
       window.focus();
-      tapListeners.forEach((open) => open(url));
+      announceTap(url);
     };
   } catch {
     // Phone browsers allow notifications only from a service worker.
@@ -39,10 +40,7 @@ export async function replacePending(channel, messages) {
   );
 }
 
-export function onNotificationTap(open) {
-  tapListeners.add(open);
-  return () => tapListeners.delete(open);
-}
+export { onNotificationTap };
 
 export const mayComeLate = () => false;
 

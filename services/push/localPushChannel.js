@@ -3,9 +3,9 @@
  * This one has no vendor behind it and receives nothing remote: `poll` looks at the feed instead.
  */
 import { backend } from '@/services/backend/client';
-import { createSignal } from '@/services/backend/signal';
 import { i18next } from '@/services/language';
 import { askNotificationPermission } from '@/services/notifications/notifications';
+import { createSignal } from '@/services/signal';
 import { useLectureAlerts } from './alertStore';
 
 const LECTURES_LOOKED_AT = 20;

@@ -1,4 +1,5 @@
 // Keeps the device's pending notifications equal to what the plan asks for, so reminders follow every edit.
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { toast } from 'sonner-native';
 import { create } from 'zustand';
@@ -35,13 +36,10 @@ async function schedule() {
   await replacePending(channel(), remindersToHold(usePlan.getState().items, getNow()).map(messageFor));
 }
 
-let lastRun = Promise.resolve();
+// An older run could otherwise bring back a reminder that a newer one cancelled.
+const inTurn = pLimit(1);
 
-/** Runs take turns, or an older one could bring back a reminder that a newer one cancelled. */
-function syncReminders() {
-  lastRun = lastRun.then(schedule).catch(() => toast.error(i18next.t('planner.reminders.failed')));
-  return lastRun;
-}
+const syncReminders = () => inTurn(schedule).catch(() => toast.error(i18next.t('planner.reminders.failed')));
 
 /** Asks for the permission if the system still allows asking. */
 export async function allowReminders() {

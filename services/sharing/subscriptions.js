@@ -51,7 +51,7 @@ export async function refreshSubscriptions() {
     try {
       amend('subscriptions', code, { semester: await fetchCopy(code) });
     } catch (error) {
-      if (error.transient || ![404, 410].includes(error.status)) throw error;
+      if (!error.isGone) throw error;
       amend('subscriptions', code, { ended: true });
     }
   }
