@@ -2,6 +2,7 @@
 import { timePart } from '@/domain/time/clock';
 import { weekdayOf } from '@/domain/time/dates';
 import { formatRun, summariseWeeks } from '@/domain/timetable/numbers';
+import { lastDayOf } from '@/domain/timetable/semester';
 
 export const weekdayName = (t, weekday) => t(`common.weekday.${weekday}`);
 
@@ -26,6 +27,10 @@ export const formatDay = (t, date) => t('common.format.day', dateParts(t, date))
 
 /** "6 Jan 2027" */
 export const formatDate = (t, date) => t('common.format.date', dateParts(t, date));
+
+/** "7 Sep 2026 – 24 Jan 2027" */
+export const formatSemesterDates = (t, semester) =>
+  `${formatDate(t, semester.startMonday)} – ${formatDate(t, lastDayOf(semester))}`;
 
 /** "Wed 6 Jan, 14:30" */
 export const formatMoment = (t, moment) =>
@@ -58,6 +63,9 @@ export const formatSlot = (t, session) => joinFacts(shortWeekday(t, session.week
 export const formatTerm = (t, key) => t('common.format.term', { years: key.slice(0, 9), term: key.slice(10) });
 
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+/** Choices for a ChipGroup, named by the strings under `prefix`. */
+export const optionsOf = (t, prefix, values) => values.map((value) => ({ value, label: t(`${prefix}.${value}`) }));
 
 /** Translates one of `validate`'s problems. */
 export const formatProblem = (t, { sentence, limit }) =>

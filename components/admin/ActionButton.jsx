@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '@/components/common/Button';
@@ -8,24 +8,20 @@ import { explainError } from '@/services/backend/explainError';
 /** A button that calls the backend, after asking `question` if there is one, and toasts `done` or the failure. */
 export function ActionButton({ run, question: words, done, ...button }) {
   const { t } = useTranslation();
-  const [busy, setBusy] = useState(false);
   const [confirm, question] = useConfirm();
+  const call = useMutation({
+    // Not `onSuccess`: by then the button may have become its opposite, with another `done`.
+    mutationFn: () => run().then(() => done && toast.success(done)),
+    onError: (error) => toast.error(explainError(error, t)),
+  });
 
   async function press() {
-    if (words && !(await confirm({ action: button.label, ...words }))) return;
-    setBusy(true);
-    try {
-      await run();
-      if (done) toast.success(done);
-    } catch (error) {
-      toast.error(explainError(error, t));
-    }
-    setBusy(false);
+    if (!words || (await confirm({ action: button.label, ...words }))) call.mutate();
   }
 
   return (
     <>
-      <Button kind="soft" compact busy={busy} onPress={press} {...button} />
+      <Button kind="soft" compact busy={call.isPending} onPress={press} {...button} />
       {question}
     </>
   );

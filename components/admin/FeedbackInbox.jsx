@@ -5,11 +5,12 @@ import { Card } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Row } from '@/components/common/Stack';
 import { FEEDBACK_STATUSES } from '@/domain/schemas/feedback';
+import { optionsOf } from '@/helpers/format';
 import { markFeedback } from '@/services/admin/changes';
 import { useAdminList } from '@/services/admin/reads';
 import { ActionButton } from './ActionButton';
 import { AdminList } from './AdminList';
-import { formatInstant, optionsOf } from './words';
+import { formatInstant } from './words';
 
 function FeedbackCard({ feedback: { id, text, status, createdAt } }) {
   const { t } = useTranslation();

@@ -7,9 +7,6 @@ import { getToday, momentAt } from '@/services/campus/now';
 /** The campus date of a server's timestamp. */
 export const formatInstant = (t, instant) => formatDate(t, momentAt(instant));
 
-/** Choices for a ChipGroup, named by the strings under `prefix`. */
-export const optionsOf = (t, prefix, values) => values.map((value) => ({ value, label: t(`${prefix}.${value}`) }));
-
 export const termName = (t, term) => (term ? formatTerm(t, term) : t('admin.everyTerm'));
 
 /** The terms around today, latest first, with `current` among them. */

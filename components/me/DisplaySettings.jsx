@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { SettingCard } from '@/components/common/SettingCard';
+import { optionsOf } from '@/helpers/format';
 import { APPEARANCES, LANGUAGES, useSettings } from '@/services/settings';
 
 function Choice({ setting, icon, values }) {
@@ -10,7 +11,7 @@ function Choice({ setting, icon, values }) {
     <SettingCard icon={icon} title={title}>
       <ChipGroup
         label={title}
-        options={values.map((value) => ({ value, label: t(`me.${setting}.${value}`) }))}
+        options={optionsOf(t, `me.${setting}`, values)}
         value={useSettings((settings) => settings[setting])}
         onChange={(value) => useSettings.setState({ [setting]: value })}
       />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { OfflineBanner } from '@/components/backend/OfflineBanner';
@@ -6,6 +5,7 @@ import { ReadFailure } from '@/components/backend/ReadState';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Loading } from '@/components/common/Loading';
 import { themedStyles } from '@/context/theme';
+import { usePullToRefresh } from '@/helpers/usePullToRefresh';
 import { ArticleCard } from './ArticleCard';
 
 function NoArticles({ feed }) {
@@ -18,12 +18,7 @@ function NoArticles({ feed }) {
 /** The articles of `feed`, which is useFeed's answer. */
 export function Feed({ feed, header, selectedId, onOpen }) {
   const styles = useStyles();
-  const [isPulled, setPulled] = useState(false);
-
-  function refresh() {
-    setPulled(true);
-    feed.refetch().finally(() => setPulled(false));
-  }
+  const pull = usePullToRefresh(feed.refetch);
 
   return (
     <>
@@ -45,8 +40,7 @@ export function Feed({ feed, header, selectedId, onOpen }) {
         ListFooterComponent={feed.isFetchingNextPage ? <Loading /> : null}
         contentContainerStyle={styles.list}
         initialNumToRender={6}
-        refreshing={isPulled}
-        onRefresh={refresh}
+        {...pull}
         onEndReached={feed.loadMore}
         onEndReachedThreshold={0.5}
       />

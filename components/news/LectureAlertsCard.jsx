@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { SettingCard } from '@/components/common/SettingCard';
@@ -8,12 +8,7 @@ import { switchLectureAlerts } from '@/services/push/lectureAlerts';
 export function LectureAlertsCard() {
   const { t } = useTranslation();
   const { enabled, problem } = useLectureAlerts();
-  const [isBusy, setBusy] = useState(false);
-
-  function change(wanted) {
-    setBusy(true);
-    switchLectureAlerts(wanted).finally(() => setBusy(false));
-  }
+  const switching = useMutation({ mutationFn: switchLectureAlerts });
 
   return (
     <SettingCard
@@ -21,8 +16,8 @@ export function LectureAlertsCard() {
       title={t('news.alerts.title')}
       text={t('news.alerts.text')}
       value={enabled}
-      onValueChange={change}
-      disabled={isBusy}
+      onValueChange={(wanted) => switching.mutate(wanted)}
+      disabled={switching.isPending}
     >
       {problem && <Banner tone="danger" icon="notifications-off-outline" text={t(`news.alerts.problem.${problem}`)} />}
     </SettingCard>

@@ -9,6 +9,7 @@ import { SplitView } from '@/components/common/SplitView';
 import { TabScreen } from '@/components/common/TabScreen';
 import { themedStyles } from '@/context/theme';
 import { NEWS_CATEGORIES } from '@/domain/schemas/news';
+import { optionsOf } from '@/helpers/format';
 import { useIsWide } from '@/helpers/useIsWide';
 import { articleLink } from '@/services/news/links';
 import { useFeed } from '@/services/news/newsReads';
@@ -48,7 +49,7 @@ export function NewsScreen() {
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.categories}>
           <ChipGroup
             label={t('news.category')}
-            options={[ALL, ...NEWS_CATEGORIES].map((value) => ({ value, label: t(`news.categories.${value}`) }))}
+            options={optionsOf(t, 'news.categories', [ALL, ...NEWS_CATEGORIES])}
             value={category}
             onChange={setCategory}
           />

@@ -14,7 +14,7 @@ import { CATEGORIES } from '@/domain/planner/limits';
 import { endIfMoved } from '@/domain/planner/suggestTimes';
 import { planItemSchema } from '@/domain/schemas/planner';
 import { datePart, timePart } from '@/domain/time/clock';
-import { formatDay } from '@/helpers/format';
+import { formatDay, optionsOf } from '@/helpers/format';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { deleteItem, saveItems } from '@/services/planner/planStore';
 import { useCalendar } from '@/services/timetable/calendar';
@@ -22,8 +22,12 @@ import { ReminderField } from './ReminderField';
 import { useRoom } from './useRoom';
 
 const formValues = ({ title = '', category = 'study', reminderMin = null, start, end }) => ({
-  ...{ title, category, reminderMin },
-  ...{ date: datePart(start), start: timePart(start), end: timePart(end) },
+  title,
+  category,
+  reminderMin,
+  date: datePart(start),
+  start: timePart(start),
+  end: timePart(end),
 });
 
 /** Edits an `item`, or adds one if it has only a `start` and an `end`. `onSaved` gets the item's date. */
@@ -33,7 +37,7 @@ export function PlanItemSheet({ item, onClose, onSaved }) {
   const discard = useDiscardQuestion(form.formState.isDirty);
   const [confirm, question] = useConfirm();
   const [findRoom, roomQuestion] = useRoom();
-  const categories = CATEGORIES.map((value) => ({ value, label: t(`planner.category.${value}`) }));
+  const categories = optionsOf(t, 'planner.category', CATEGORIES);
   // The three are judged together, so mending one can clear another's error.
   const recheckTimes = () => form.formState.isSubmitted && form.trigger(['date', 'start', 'end']);
   const timeField = (name, onChanged) => ({

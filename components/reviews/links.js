@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
 
-// Unlike a push, a double tap opens one form.
-export const writeReview = (id) => router.navigate({ pathname: '/elective/[id]/review', params: { id } });
+/** `taken` is a `{ term, teacher }` for a new review to start from. Unlike with a push, a double tap opens one form. */
+export const writeReview = (id, taken) =>
+  router.navigate({ pathname: '/elective/[id]/review', params: { id, ...taken } });

@@ -10,8 +10,8 @@ import { Screen } from '@/components/common/Screen';
 import { Row } from '@/components/common/Stack';
 import { useConfirm } from '@/components/common/useConfirm';
 import { openTimetable } from '@/components/timetable/links';
-import { byStart, lastDayOf, semesterOn } from '@/domain/timetable/semester';
-import { formatDate } from '@/helpers/format';
+import { byStart, semesterOn } from '@/domain/timetable/semester';
+import { formatSemesterDates } from '@/helpers/format';
 import { useToday } from '@/services/campus/now';
 import { deleteSemester, useSemesters } from '@/services/timetable/timetableStore';
 
@@ -41,10 +41,7 @@ export function SemesterList() {
               </AppText>
               {semester === running && <Badge tone="primary" label={t('timetable.semester.running')} />}
             </Row>
-            <IconLine
-              icon="calendar-outline"
-              text={`${formatDate(t, semester.startMonday)} – ${formatDate(t, lastDayOf(semester))}`}
-            />
+            <IconLine icon="calendar-outline" text={formatSemesterDates(t, semester)} />
             <IconLine icon="grid-outline" text={t('timetable.sessionCount', { count: semester.sessions.length })} />
             <Row spread>
               <Button

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Column } from '@/components/common/Stack';
-import { lastDayOf } from '@/domain/timetable/semester';
-import { formatDate, joinFacts } from '@/helpers/format';
+import { formatSemesterDates, joinFacts } from '@/helpers/format';
 
 export function SemesterSummary({ semester }) {
   const { t } = useTranslation();
-  const dates = `${formatDate(t, semester.startMonday)} – ${formatDate(t, lastDayOf(semester))}`;
+  const dates = formatSemesterDates(t, semester);
   return (
     <Column gap="xxs">
       <AppText variant="subheading">{semester.name}</AppText>

@@ -12,11 +12,11 @@ import { SettingCard } from '@/components/common/SettingCard';
 import { Row } from '@/components/common/Stack';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { ASSESSMENTS, electiveSchema } from '@/domain/schemas/elective';
+import { optionsOf } from '@/helpers/format';
 import { goBack } from '@/helpers/goBack';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { saveElective } from '@/services/admin/changes';
 import { RecordLoader } from '../RecordLoader';
-import { optionsOf } from '../words';
 import { OfferingsField } from './OfferingsField';
 import { ProtectedFields } from './ProtectedFields';
 

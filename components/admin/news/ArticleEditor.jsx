@@ -11,12 +11,12 @@ import { Row } from '@/components/common/Stack';
 import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { themedStyles } from '@/context/theme';
 import { articleSchema, NEWS_CATEGORIES } from '@/domain/schemas/news';
+import { optionsOf } from '@/helpers/format';
 import { goBack } from '@/helpers/goBack';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { deleteArticle, publishArticle, saveArticle } from '@/services/admin/changes';
 import { ActionButton } from '../ActionButton';
 import { RecordLoader } from '../RecordLoader';
-import { optionsOf } from '../words';
 import { ImagesField } from './ImagesField';
 
 const BLANK = { category: NEWS_CATEGORIES[0], title: '', source: '', body: '', imageKeys: [] };

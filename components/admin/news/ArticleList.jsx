@@ -8,12 +8,12 @@ import { Card } from '@/components/common/Card';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { Row } from '@/components/common/Stack';
 import { ARTICLE_STATUSES } from '@/domain/schemas/news';
-import { joinFacts } from '@/helpers/format';
+import { joinFacts, optionsOf } from '@/helpers/format';
 import { publishArticle, unpublishArticle } from '@/services/admin/changes';
 import { useAdminList } from '@/services/admin/reads';
 import { ActionButton } from '../ActionButton';
 import { AdminList } from '../AdminList';
-import { formatInstant, optionsOf } from '../words';
+import { formatInstant } from '../words';
 
 const TONES = { draft: 'warning', published: 'success', withdrawn: 'neutral' };
 

@@ -5,12 +5,12 @@ import { AppText } from '@/components/common/AppText';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { FormField } from '@/components/common/FormField';
 import { hidingSchema } from '@/domain/schemas/review';
+import { optionsOf } from '@/helpers/format';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { hideReview } from '@/services/admin/changes';
 import { useAdminList } from '@/services/admin/reads';
 import { AdminList } from '../AdminList';
 import { FormSheet } from '../FormSheet';
-import { optionsOf } from '../words';
 import { ModeratedReview } from './ModeratedReview';
 
 const VIEWS = ['waiting', 'all', 'hidden'];

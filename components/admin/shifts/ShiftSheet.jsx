@@ -8,11 +8,10 @@ import { DateField } from '@/components/common/DateField';
 import { FormField } from '@/components/common/FormField';
 import { calendarDate } from '@/domain/schemas/fields';
 import { shiftSchema } from '@/domain/schemas/shift';
-import { formatDay } from '@/helpers/format';
+import { formatDay, optionsOf } from '@/helpers/format';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { saveShift } from '@/services/admin/changes';
 import { FormSheet } from '../FormSheet';
-import { optionsOf } from '../words';
 import { describeShift } from './describeShift';
 
 // A forgotten second date must not publish a day off.

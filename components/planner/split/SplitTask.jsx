@@ -18,8 +18,12 @@ import { Proposal } from './Proposal';
 import { TaskFields } from './TaskFields';
 
 const blankTask = (now) => ({
-  ...{ title: '', date: plusDays(now, 7), time: '22:00' },
-  ...{ totalMin: null, chunkMin: 60, reminderMin: null },
+  title: '',
+  date: plusDays(now, 7),
+  time: '22:00',
+  totalMin: null,
+  chunkMin: 60,
+  reminderMin: null,
 });
 
 /** Takes a task, proposes its chunks, and creates nothing until they are accepted. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
 import { REVIEW_ORDERS } from '@/domain/schemas/review';
+import { optionsOf } from '@/helpers/format';
 import { MenuChip } from '../MenuChip';
 import { groupName } from '../detail/Breakdown';
 
@@ -31,7 +32,7 @@ export function AdviceControls({ elective, view, onChange }) {
       <MenuChip
         title={t('reviews.advice.order')}
         label={t(`reviews.advice.${view.sort}`)}
-        options={REVIEW_ORDERS.map((value) => ({ value, label: t(`reviews.advice.${value}`) }))}
+        options={optionsOf(t, 'reviews.advice', REVIEW_ORDERS)}
         value={view.sort}
         onChange={(sort) => onChange({ ...view, sort })}
       />

@@ -5,6 +5,7 @@ import { Section } from '@/components/common/Section';
 import { Column } from '@/components/common/Stack';
 import { space } from '@/constants/tokens';
 import { themedStyles } from '@/context/theme';
+import { usePullToRefresh } from '@/helpers/usePullToRefresh';
 import { refreshReads } from '@/services/backend/queryClient';
 import { reviewKeys, useOthersReviews } from '@/services/reviews/reviewReads';
 import { AdviceCard } from './AdviceCard';
@@ -21,18 +22,13 @@ export function AdviceList({ elective, isExplained, onScroll, children }) {
   const list = useRef(null);
   const adviceTop = useRef(0);
   const [view, setView] = useState({ sort: 'helpful' });
-  const [isRefreshing, setRefreshing] = useState(false);
+  const pull = usePullToRefresh(() => refreshReads(reviewKeys.elective(elective.id)));
   const hasReviews = elective.reviewCount > 0;
   const read = useOthersReviews(elective.id, view, { enabled: hasReviews });
 
   function showAdvice(filter) {
     setView({ sort: view.sort, ...filter });
     list.current.scrollToOffset({ offset: adviceTop.current });
-  }
-
-  function refresh() {
-    setRefreshing(true);
-    refreshReads(reviewKeys.elective(elective.id)).finally(() => setRefreshing(false));
   }
 
   return (
@@ -69,8 +65,7 @@ export function AdviceList({ elective, isExplained, onScroll, children }) {
       onEndReached={() => read.error || read.loadMore()}
       initialNumToRender={3}
       windowSize={7}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...pull}
       onScroll={onScroll}
       // The report sheet is a child of its card, so its first tap would otherwise only close the keyboard.
       keyboardShouldPersistTaps="handled"

@@ -9,6 +9,7 @@ import { FormField } from '@/components/common/FormField';
 import { Sheet } from '@/components/common/Sheet';
 import { useDiscardQuestion } from '@/components/common/useDiscardGuard';
 import { REPORT_REASONS, reportSchema } from '@/domain/schemas/review';
+import { optionsOf } from '@/helpers/format';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { discardReport, reportReview, unsentReport } from '@/services/reviews/reactions';
 
@@ -40,7 +41,7 @@ export function ReportSheet({ review, onClose }) {
         name="reason"
         as={ChoiceField}
         label={t('reviews.report.reason')}
-        options={REPORT_REASONS.map((value) => ({ value, label: t(`reviews.report.reasons.${value}`) }))}
+        options={optionsOf(t, 'reviews.report.reasons', REPORT_REASONS)}
       />
       <FormField form={form} name="note" label={t('reviews.report.note')} multiline />
       <FormRefusal form={form} />
