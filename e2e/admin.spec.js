@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { csvOf, HEADER, TABLE, workbookOf } from '../api/catalogue/__tests__/support/files.js';
+import { fillSignIn } from './support/account.js';
 import { campusToday, seedSemester } from './support/device.js';
 import { button, expect, expectAccessible, shown, test } from './support/test.js';
 
@@ -8,17 +9,11 @@ const card = (page, name) => page.getByRole('group', { name });
 const opener = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).last();
 const sheet = (page) => page.getByRole('dialog').last();
 
-async function signIn(page, { username, password }) {
-  await field(page, 'Username').fill(username);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').last().click();
-}
-
 async function openConsole(page, account, section) {
   await seedSemester(page);
   await page.goto('admin');
   await button(page, 'Sign in').click();
-  await signIn(page, account);
+  await fillSignIn(page, account);
   if (section) await opener(page, section).click();
 }
 
@@ -90,7 +85,7 @@ test('an article outlasts a failed call and an ended session, and is saved once'
   await field(page, 'Text').fill('On Tuesday morning.');
   await endSessionAt(page, '**/publish');
   await button(page, 'Publish').click();
-  await signIn(page, campus.admin);
+  await fillSignIn(page, campus.admin);
   await expect(field(page, 'Text')).toHaveValue('On Tuesday morning.');
   await button(page, 'Publish').click();
   await expect(card(page, 'Water cut')).toHaveCount(1);
@@ -103,7 +98,7 @@ test('a sheet keeps what was typed through an ended session', async ({ page, cam
   await field(page, 'Reason').fill('It names a classmate');
   await endSessionAt(page, '**/hide');
   await button(sheet(page), 'Hide').click();
-  await signIn(page, campus.admin);
+  await fillSignIn(page, campus.admin);
   await expect(field(page, 'Reason')).toHaveValue('It names a classmate');
   await button(sheet(page), 'Hide').click();
   await expect(shown(page, 'Review hidden')).toBeVisible();

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { aSession, seedSemester, setCampusTime } from './support/device.js';
-import { button, expect, expectAccessible, shown, test } from './support/test.js';
+import { blocks, button, expect, expectAccessible, shown, test } from './support/test.js';
 
 const HEADER = ['课程名称', '类型', '星期', '节次', '周次', '地点', '教师'];
 const ALGEBRA = ['线性代数', '理论', '一', '1-2', '1-16', '教一101', '林老师'];
@@ -8,8 +8,6 @@ const TURNING = ['金工实习', '实践', '五', '1-4', '1-2', '车工车间', 
 const CASTING = ['金工实习', '实践', '五', '1-4', '3-4', '铸造车间', '谭老师'];
 const pageOf = (rows, title = '') =>
   `<h2>${title}</h2><table>${[HEADER, ...rows].map((row) => `<tr><td>${row.join('</td><td>')}</td></tr>`).join('')}</table>`;
-
-const blocks = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
 
 async function importFile(page, ...contents) {
   await button(page, 'Import timetable').click();

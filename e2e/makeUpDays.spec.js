@@ -1,20 +1,19 @@
 import { aSession, seedSemester, setCampusTime } from './support/device.js';
 import { cutBackend, restoreBackend, returnToApp } from './support/network.js';
-import { expect, openTab, shown, test } from './support/test.js';
+import { blocks, expect, openTab, shown, test } from './support/test.js';
 
 const [FRIDAY, SUNDAY] = ['2026-10-09', '2026-10-11'];
-const classesOf = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
 
 async function publishShift(page, campus) {
   await seedSemester(page, { startMonday: '2026-09-07', sessions: [aSession({ name: 'Optics', weekday: 5 })] });
   await setCampusTime(page, `${SUNDAY}T07:00`);
   await page.goto('timetable');
-  await expect(classesOf(page, 5)).toHaveText([/Optics/]);
+  await expect(blocks(page, 5)).toHaveText([/Optics/]);
   const token = await campus.tokenOf(campus.admin);
   const body = { fromDate: FRIDAY, toDate: SUNDAY, note: 'National Day' };
   const { id } = await campus.call('POST', '/admin/shifts', { token, body });
   await page.reload();
-  await expect(classesOf(page, 7)).toHaveText([/Optics/]);
+  await expect(blocks(page, 7)).toHaveText([/Optics/]);
   return { withdraw: () => campus.call('DELETE', `/admin/shifts/${id}`, { token }) };
 }
 
@@ -23,7 +22,7 @@ test('acceptance 5: a shift from Friday to Sunday empties Friday and shows its c
   campus,
 }) => {
   await publishShift(page, campus);
-  await expect(classesOf(page, 5)).toHaveCount(0);
+  await expect(blocks(page, 5)).toHaveCount(0);
   await expect(shown(page, 'National Day')).toBeVisible();
   for (const tab of ['Today', 'Planner']) {
     await openTab(page, tab);
@@ -45,11 +44,11 @@ test('a shift holds offline, and goes from a device that had it once its withdra
   await withdraw();
   await cutBackend(page);
   await page.reload();
-  await expect(classesOf(page, 7)).toHaveText([/Optics/]);
+  await expect(blocks(page, 7)).toHaveText([/Optics/]);
 
   await restoreBackend(page);
   await returnToApp(page);
-  await expect(classesOf(page, 5)).toHaveText([/Optics/]);
-  await expect(classesOf(page, 7)).toHaveCount(0);
+  await expect(blocks(page, 5)).toHaveText([/Optics/]);
+  await expect(blocks(page, 7)).toHaveCount(0);
   await expect(shown(page, 'National Day')).toHaveCount(0);
 });

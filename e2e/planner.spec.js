@@ -1,5 +1,6 @@
 import { MAX_ITEMS } from '../domain/planner/limits.js';
 import { range } from '../domain/timetable/numbers.js';
+import { field } from './support/account.js';
 import { aSession, seedSemester, setCampusTime } from './support/device.js';
 import { button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
 
@@ -18,7 +19,6 @@ async function openPlanner(page, items = []) {
   await page.goto('planner');
 }
 
-const field = (page, label) => page.getByLabel(label, { exact: true });
 const slot = (page, hours) => page.getByRole('group', { name: `Free ${hours}` });
 const stored = (page) => page.evaluate(() => JSON.parse(localStorage.getItem('campus.planner')).state);
 

@@ -1,9 +1,8 @@
 import { seedSemester } from './support/device.js';
-import { button, expect, expectAccessible, shown, test } from './support/test.js';
+import { blocks, button, expect, expectAccessible, shown, test } from './support/test.js';
 
 const STUDENT_NUMBER = '20269876543';
 const PASSWORD = 'OnlyForThePortal42';
-const blocks = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
 const portalCookies = async (page) => (await page.context().cookies()).filter(({ path }) => path === '/sample-portal');
 
 async function signIn(page) {

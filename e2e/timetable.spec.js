@@ -1,8 +1,7 @@
 import { aSession, seedSemester, setCampusTime } from './support/device.js';
-import { button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
+import { blocks, button, expect, expectAccessible, openTab, shown, test } from './support/test.js';
 
 const AUTUMN = { startMonday: '2026-09-07', termKey: '2026-2027-1' };
-const blocks = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const showWeek = (page, week) => page.getByRole('radio', { name: `Week ${week}`, exact: true }).click();
 

@@ -37,6 +37,9 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
+/** The classes in one column of the week's grid. */
+export const blocks = (page, weekday) => page.getByTestId(`day-${weekday}`).getByRole('button');
+
 /** Text on the screen in front: screens behind it stay in the document. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
