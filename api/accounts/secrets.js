@@ -11,9 +11,9 @@ const KEY_BYTES = 32;
 
 // Hashing shares Node's four worker threads with compression. A rush of sign-ins must leave one free.
 const inTurn = pLimit(3);
-// A longer queue would outlast the ten seconds that the app waits, and then serve nobody.
-const MOST_HASHES_UNDER_WAY = 50;
-const QUEUE_SECONDS = 5;
+// A longer queue would outlast the 30 seconds that the app waits, and then serve nobody.
+const MOST_HASHES_UNDER_WAY = 300;
+const QUEUE_SECONDS = 30;
 
 function derive(password, salt, cost) {
   if (inTurn.activeCount + inTurn.pendingCount >= MOST_HASHES_UNDER_WAY) {

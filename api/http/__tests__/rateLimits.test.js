@@ -66,9 +66,9 @@ test('two servers count together, and start afresh when the window ends', onPost
   assert.equal((await sendFeedback(there, 'later')).status, 201);
 });
 
-test('a rush of password checks is refused past fifty, and served again afterwards', async () => {
+test('a rush of password checks is refused past 300, and served again afterwards', async () => {
   const cheapHash = `scrypt$16$1$1$salt$${Buffer.alloc(32).toString('base64url')}`;
   const check = () => passwordMatches('a guess', cheapHash).catch(({ status }) => status);
-  assert.deepEqual(await Promise.all(Array.from({ length: 52 }, check)), [...Array(50).fill(false), 429, 429]);
+  assert.deepEqual(await Promise.all(Array.from({ length: 302 }, check)), [...Array(300).fill(false), 429, 429]);
   assert.equal(await check(), false);
 });
