@@ -48,7 +48,13 @@ export default [
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { require: 'readonly', process: 'readonly', __DEV__: 'readonly', requestAnimationFrame: 'readonly' },
+      globals: {
+        require: 'readonly',
+        process: 'readonly',
+        __DEV__: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
+      },
     },
     settings: { react: { version: 'detect' } },
     rules: {

@@ -3,15 +3,12 @@ import { useLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Toasts } from '@/components/common/Toasts';
-import { PlannerBackground } from '@/components/planner/PlannerBackground';
 import { BackendProvider } from '@/context/BackendProvider';
 import { ThemeProvider } from '@/context/ThemeProvider';
-import { refreshCampus } from '@/services/campus/refreshCampus';
-import { followCampusLife } from '@/services/campusLife';
 import { followLanguage } from '@/services/language';
 import { clearAfterVisit } from '@/services/portal/portalTraces';
 import { storesReady } from '@/services/storage/createStore';
+import { AfterLaunch } from './AfterLaunch';
 
 preventAutoHideAsync();
 Ionicons.loadFont();
@@ -23,8 +20,6 @@ export function AppShell({ children }) {
 
   useEffect(followLanguage, [deviceLocales]);
   useEffect(clearAfterVisit, []);
-  useEffect(refreshCampus, []);
-  useEffect(followCampusLife, []);
   useEffect(() => {
     storesReady().then(() => {
       setReady(true);
@@ -38,9 +33,8 @@ export function AppShell({ children }) {
       <ThemeProvider>
         <BackendProvider>
           {children}
-          <PlannerBackground />
+          <AfterLaunch />
         </BackendProvider>
-        <Toasts />
       </ThemeProvider>
     </GestureHandlerRootView>
   );
