@@ -9,3 +9,6 @@ export function groupBy(items, keyOf) {
 }
 
 export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
+
+/** The first item of each key. */
+export const distinct = (items, keyOf) => groupsOf(items, keyOf).map(([first]) => first);

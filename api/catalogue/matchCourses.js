@@ -1,5 +1,5 @@
-import { groupBy } from '../../domain/catalogue/groupBy.js';
 import { codeKey } from '../../domain/catalogue/values.js';
+import { groupBy } from '../../domain/groupBy.js';
 
 /** A code that has lost its leading zeros or its space must not part a course from its reviews. */
 const looseKey = ({ code, name }) => `${codeKey(code).replace(/^0+| /g, '')} ${name}`;

@@ -1,6 +1,6 @@
-import { groupBy } from '../../domain/catalogue/groupBy.js';
 import { meetingKey, offeringKey } from '../../domain/catalogue/offeringKey.js';
 import { withoutRepeats } from '../../domain/catalogue/values.js';
+import { groupBy } from '../../domain/groupBy.js';
 import { offeringsMark } from '../electives/entered.js';
 
 const GIST = {

@@ -1,11 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { CopyCodeButton } from '@/components/common/CopyCodeButton';
-import { useConfirm } from '@/components/common/useConfirm';
+import { useDiscardGuard } from '@/components/common/useDiscardGuard';
 import { themedStyles } from '@/context/theme';
 import { goBack } from '@/helpers/goBack';
 import { AccountForm } from './AccountForm';
@@ -14,17 +12,10 @@ import { AccountForm } from './AccountForm';
 export function RecoveryCodeScreen({ code, replacesOld }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const [confirm, question] = useConfirm();
-  const isSaved = useRef(false);
-
-  usePreventRemove(true, async ({ data }) => {
-    const words = t('account.recoveryCode.leave', { returnObjects: true });
-    if (isSaved.current || (await confirm({ ...words, tone: 'primary' }))) navigation.dispatch(data.action);
-  });
+  const { question, allowLeaving } = useDiscardGuard(true, 'account.recoveryCode.leave', 'primary');
 
   function leave() {
-    isSaved.current = true;
+    allowLeaving();
     goBack();
   }
 

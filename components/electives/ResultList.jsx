@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { OfflineBanner } from '@/components/backend/OfflineBanner';
@@ -8,6 +8,7 @@ import { Row } from '@/components/common/Stack';
 import { themedStyles } from '@/context/theme';
 import { activeFilters } from '@/domain/electives/filters';
 import { formatTerm } from '@/helpers/format';
+import { usePullToRefresh } from '@/helpers/usePullToRefresh';
 import { useCatalogueStore } from '@/services/catalogue/catalogueStore';
 import { setFilter } from '@/services/catalogue/choices';
 import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
@@ -35,7 +36,7 @@ export const ResultList = memo(function ResultList({
   const toReview = useCoursesToReview();
   const unsaved = useCatalogueStore((state) => state.unsaved);
   const list = useRef(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pull = usePullToRefresh(onRefresh);
   const isBrowsing = query.q.trim() === '' && activeFilters(query).length === 0;
 
   // Listing the courses of unknown time only adds rows at the end, so the student keeps their place.
@@ -44,11 +45,6 @@ export const ResultList = memo(function ResultList({
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [asked]);
-
-  function refresh() {
-    setIsRefreshing(true);
-    onRefresh().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <FlatList
@@ -102,8 +98,7 @@ export const ResultList = memo(function ResultList({
       updateCellsBatchingPeriod={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...pull}
       onEndReached={showMore}
       onEndReachedThreshold={2}
     />

@@ -6,11 +6,11 @@ import { IconLine } from '@/components/common/IconLine';
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { toastWithUndo } from '@/components/common/toastWithUndo';
+import { writeReview } from '@/components/reviews/links';
 import { joinFacts } from '@/helpers/format';
 import { toggleNotToReview } from '@/services/catalogue/choices';
 import { useCoursesToReview } from '@/services/catalogue/useCoursesToReview';
 import { NothingHere } from './NothingHere';
-import { openReviewForm } from './routes';
 
 export function TakenScreen() {
   const { t } = useTranslation();
@@ -46,7 +46,9 @@ export function TakenScreen() {
               compact
               icon="create-outline"
               label={t('electives.taken.write')}
-              onPress={() => openReviewForm(course)}
+              onPress={() =>
+                writeReview(course.elective.id, { term: course.semester.termKey, teacher: course.teacher })
+              }
             />
             <Button
               kind="text"

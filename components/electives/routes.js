@@ -8,7 +8,3 @@ export const openElectives = () => router.dismissTo('/electives');
 
 export const openPreview = (elective, offering) =>
   router.push({ pathname: '/offering', params: { elective: elective.id, id: offering.id } });
-
-/** Opens the review form with the term and the teacher that the student's timetable gives. */
-export const openReviewForm = ({ elective, semester, teacher }) =>
-  router.push({ pathname: '/elective/[id]/review', params: { id: elective.id, term: semester.termKey, teacher } });

@@ -1,8 +1,8 @@
 // Meetings given by the clock, such as `MWF 9:00-9:50 AM; R 2-4pm` or `周三 18:30-20:05`.
+import { distinct } from '../groupBy.js';
 import { scanTimes } from '../notation/meetings.js';
 import { halfWidth } from '../notation/spelling.js';
 import { clockTimeOf } from '../time/clock.js';
-import { distinct } from './groupBy.js';
 import { pickWeeks } from './parity.js';
 import { readWeekdays } from './weekdays.js';
 

@@ -1,5 +1,5 @@
+import { distinct, groupsOf } from '../groupBy.js';
 import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
-import { distinct, groupBy } from './groupBy.js';
 import { meetingKey, offeringKey } from './offeringKey.js';
 import { isUnreadTime } from './times.js';
 import { codeKey } from './values.js';
@@ -8,7 +8,7 @@ const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'des
 
 /** What most sections say. A tie goes by the text, so that the order of the rows does not matter. */
 function commonest(values) {
-  const groups = [...groupBy(values.filter(Boolean), (value) => value).values()];
+  const groups = groupsOf(values.filter(Boolean), (value) => value);
   return groups.sort((a, b) => b.length - a.length || (a[0] < b[0] ? -1 : 1))[0]?.[0];
 }
 
@@ -30,8 +30,8 @@ function joinMeetings(offerings) {
 }
 
 function offeringsOf(rows) {
-  const sections = groupBy(rows, (row) => (row.section ? `${row.offering.term} ${row.section}` : row.firstRow));
-  const offerings = [...sections.values()].flatMap((section) => joinMeetings(section.map((row) => row.offering)));
+  const sections = groupsOf(rows, (row) => (row.section ? `${row.offering.term} ${row.section}` : row.firstRow));
+  const offerings = sections.flatMap((section) => joinMeetings(section.map((row) => row.offering)));
   const saysSomething = ({ term, teacher, location, timeText }) => term || teacher || location || timeText;
   return distinct(offerings.filter(saysSomething), offeringKey);
 }
@@ -61,4 +61,4 @@ function foldCourse(rows) {
  * One course for each code, with only the fields that the file fills. Its `aliases` are the codes and names that other
  * columns would have given it. `otherName` is a row that names it otherwise.
  */
-export const foldSections = (rows) => [...groupBy(rows, ({ course }) => codeKey(course.code)).values()].map(foldCourse);
+export const foldSections = (rows) => groupsOf(rows, ({ course }) => codeKey(course.code)).map(foldCourse);

@@ -1,7 +1,7 @@
 // The command line and the routes take the same options, in the same words.
+import { groupBy } from '../groupBy.js';
 import { parseTermKey } from '../notation/term.js';
 import { say } from '../schemas/validate.js';
-import { groupBy } from './groupBy.js';
 import { ImportRefused } from './ImportRefused.js';
 
 function splitPair(text, advice) {

@@ -1,7 +1,7 @@
+import { distinct } from '../groupBy.js';
 import { say } from '../schemas/validate.js';
 import { describeColumns, rowFilter } from './columns.js';
 import { foldSections } from './foldSections.js';
-import { distinct } from './groupBy.js';
 import { checkTextSize } from './ImportRefused.js';
 import { mapColumns } from './mapping.js';
 import { continueCourses } from './mergedCells.js';

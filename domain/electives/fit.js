@@ -1,6 +1,7 @@
 // Whether an offering fits a semester's timetable. This runs on the device only.
 import { periodTimes } from '../timetable/bells.js';
 import { sharePeriods } from '../timetable/conflicts.js';
+import { entriesOf } from '../timetable/entries.js';
 import { hasPeriods, isInTerm, overlapInTime } from './meetings.js';
 import { isSameCourse, nameKeyOf } from './sameCourse.js';
 
@@ -21,7 +22,7 @@ export function createFitChecker(semester) {
     const times = periodTimes(semester.bells, session);
     byWeekday[session.weekday].push({ session, times, weeks: weekBits(session.weeks) });
   }
-  const entries = [...semester.sessions, ...semester.unscheduled];
+  const entries = entriesOf(semester);
   const held = new Set(entries.map((entry) => entry.electiveId ?? nameKeyOf(entry)));
   const isTaking = (elective) =>
     (held.has(elective.id) || held.has(nameKeyOf(elective))) && entries.some((entry) => isSameCourse(elective, entry));

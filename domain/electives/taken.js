@@ -1,3 +1,4 @@
+import { entriesOf } from '../timetable/entries.js';
 import { byStart, lastDayOf } from '../timetable/semester.js';
 import { evidenceFor, nameKeyOf } from './sameCourse.js';
 
@@ -12,7 +13,7 @@ function entriesSoFar(semesters, today) {
   const latest = new Map();
   for (const semester of byStart(semesters).reverse()) {
     if (semester.startMonday > today) continue;
-    for (const entry of [...semester.sessions, ...semester.unscheduled]) {
+    for (const entry of entriesOf(semester)) {
       // One just added from the catalogue is a plan, not yet an experience.
       if (entry.electiveId && today <= lastDayOf(semester)) continue;
       if (!latest.has(nameKeyOf(entry))) latest.set(nameKeyOf(entry), { entry, semester, namesakes: [] });

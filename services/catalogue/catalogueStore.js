@@ -1,4 +1,5 @@
 // The whole catalogue on the device. Courses rarely change and come by ETag; ratings come as changes since a version.
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { createElectiveIndex, setSummaries } from '@/domain/electives/electiveIndex';
 import { backend } from '@/services/backend/client';
@@ -18,7 +19,7 @@ let ratings = { version: null, summaries: {} };
 /** What the device does not hold yet, by file name. */
 const unsaved = new Map();
 let opening;
-let syncing = Promise.resolve();
+const inTurn = pLimit(1);
 
 function rate(index, summaries, { full }) {
   setSummaries(index, summaries, { full });
@@ -80,6 +81,5 @@ async function syncCourses() {
 /** Brings the copy up to date, or throws the backend's error. Calls take turns, so an old answer never lands last. */
 export function syncCatalogue() {
   // Ratings go first, so that a first download never shows courses as unrated.
-  syncing = syncing.then(openCatalogue, openCatalogue).then(syncRatings).then(syncCourses).finally(saveChanges);
-  return syncing;
+  return inTurn(() => openCatalogue().then(syncRatings).then(syncCourses).finally(saveChanges));
 }
