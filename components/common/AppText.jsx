@@ -1,16 +1,18 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
-import { themedStyles, useTheme } from '@/context/theme';
+import { themedStyles } from '@/context/theme';
 
 /** `variant` names a step of the type scale, and `color` one of the theme's colours. */
-export function AppText({ variant = 'body', color = 'text', centered, grow, style, ...props }) {
-  const { colors } = useTheme();
+export const AppText = memo(function AppText({ variant = 'body', color = 'text', centered, grow, style, ...props }) {
   const styles = useStyles();
+  const inks = useInks();
   return (
-    <Text
-      style={[styles[variant], { color: colors[color] }, centered && styles.centered, grow && styles.grow, style]}
-      {...props}
-    />
+    <Text style={[styles[variant], inks[color], centered && styles.centered, grow && styles.grow, style]} {...props} />
   );
-}
+});
 
 const useStyles = themedStyles(({ type }) => ({ ...type, centered: { textAlign: 'center' }, grow: { flex: 1 } }));
+
+const useInks = themedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '@/context/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function Badge({ label, icon, tone = 'neutral' }) {
+export const Badge = memo(function Badge({ label, icon, tone = 'neutral' }) {
   const { tones } = useTheme();
   const styles = useStyles();
   return (
@@ -14,7 +15,7 @@ export function Badge({ label, icon, tone = 'neutral' }) {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ radius, space }) => ({
   badge: {

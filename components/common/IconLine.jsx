@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 
 /** A fact after its icon, such as a place. Nothing is drawn without a fact. */
-export function IconLine({ icon, text, color = 'muted' }) {
+export const IconLine = memo(function IconLine({ icon, text, color = 'muted' }) {
   if (!text) return null;
   return (
     <Row gap="xs">
@@ -13,4 +14,4 @@ export function IconLine({ icon, text, color = 'muted' }) {
       </AppText>
     </Row>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Column, Row } from '@/components/common/Stack';
@@ -6,11 +7,11 @@ import { themedStyles } from '@/context/theme';
 import { imageUrl } from '@/services/news/imageUrl';
 import { Byline, CATEGORY_LOOKS, CategoryBadge } from './ArticleFacts';
 
-export function ArticleCard({ article, selected, onPress }) {
+export const ArticleCard = memo(function ArticleCard({ article, selected, onOpen }) {
   const styles = useStyles();
   const [cover] = article.imageKeys;
   return (
-    <Card edge={CATEGORY_LOOKS[article.category].tone} selected={selected} onPress={onPress}>
+    <Card edge={CATEGORY_LOOKS[article.category].tone} selected={selected} onPress={() => onOpen(article.id)}>
       <Row gap="md" align="flex-start">
         <Column gap="sm" grow>
           <CategoryBadge category={article.category} />
@@ -23,7 +24,7 @@ export function ArticleCard({ article, selected, onPress }) {
       <Byline article={article} />
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, radius, size }) => ({
   cover: { width: size.emblem, height: size.emblem, borderRadius: radius.xs, backgroundColor: colors.fill },

@@ -31,7 +31,7 @@ export function Feed({ feed, header, selectedId, onOpen }) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ArticleCard article={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
+            <ArticleCard article={item} selected={item.id === selectedId} onOpen={onOpen} />
           </View>
         )}
         ListHeaderComponent={header}

@@ -19,6 +19,8 @@ import { LectureAlertsCard } from './LectureAlertsCard';
 
 const ALL = 'all';
 
+const openArticle = (id) => router.push(articleLink(id));
+
 export function NewsScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -63,7 +65,7 @@ export function NewsScreen() {
             feed={feed}
             header={category === 'lecture' ? <LectureAlertsCard /> : null}
             selectedId={isWide ? selectedId : undefined}
-            onOpen={isWide ? select : (id) => router.push(articleLink(id))}
+            onOpen={isWide ? select : openArticle}
           />
         }
         detail={

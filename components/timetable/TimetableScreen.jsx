@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Banner } from '@/components/common/Banner';
-import { IconButton } from '@/components/common/IconButton';
 import { TabScreen } from '@/components/common/TabScreen';
 import { EndedNotice } from '@/components/sharing/EndedNotice';
 import { SubscribedClassSheet } from '@/components/sharing/SubscribedClassSheet';
@@ -17,8 +15,9 @@ import { useToday } from '@/services/campus/now';
 import { useSubscribedOverlays } from '@/services/sharing/subscriptions';
 import { useSemesters } from '@/services/timetable/timetableStore';
 import { GridKey } from './GridKey';
-import { importLink, openCourse, openSessionEditor } from './links';
+import { openCourse, openSessionEditor } from './links';
 import { ShiftNotes } from './ShiftNotes';
+import { TimetableActions } from './TimetableActions';
 import { UnscheduledBanner } from './UnscheduledBanner';
 import { WeekGrid } from './WeekGrid';
 import { WeekSwitcher } from './WeekSwitcher';
@@ -44,29 +43,7 @@ function SemesterWeek({ semester, homeWeek }) {
     <TabScreen
       title={formatWeeks(t, [week])}
       subtitle={semester.name}
-      actions={
-        <>
-          {week !== homeWeek && (
-            <IconButton
-              icon="arrow-undo-outline"
-              color="primary"
-              label={t('timetable.thisWeek')}
-              onPress={() => setWeek(homeWeek)}
-            />
-          )}
-          <IconButton
-            icon="cloud-download-outline"
-            label={t('timetable.import')}
-            onPress={() => router.push(importLink(semester.id))}
-          />
-          <IconButton
-            icon="add"
-            filled
-            label={t('timetable.session.add')}
-            onPress={() => openSessionEditor(semester)}
-          />
-        </>
-      }
+      actions={<TimetableActions semester={semester} homeWeek={week !== homeWeek && homeWeek} onShowWeek={setWeek} />}
       below={<WeekSwitcher semester={semester} week={week} onChange={setWeek} />}
     >
       <ShiftNotes dates={WEEKDAYS.map((weekday) => dateInWeek(semester, week, weekday))} style={styles.notice} />
