@@ -1,6 +1,7 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Toasts } from '@/components/common/Toasts';
 import { PlannerBackground } from '@/components/planner/PlannerBackground';
+import { useIsDrawn } from '@/helpers/useIsDrawn';
 import { refreshCampus } from '@/services/campus/refreshCampus';
 import { followCampusLife } from '@/services/campusLife';
 
@@ -16,11 +17,4 @@ function Background() {
 }
 
 /** All that runs for as long as the app does but can wait until the first screen is drawn. */
-export function AfterLaunch() {
-  const [isDrawn, setDrawn] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return isDrawn && <Background />;
-}
+export const AfterLaunch = () => useIsDrawn() && <Background />;
