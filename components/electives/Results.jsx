@@ -35,16 +35,13 @@ export const Results = memo(function Results({ q, isFiltering, onCloseFilters, o
   ) : (
     <View style={styles.centred}>{error ? <ReadFailure error={error} onRetry={refetch} /> : <Loading />}</View>
   );
-  const detail = selectedId ? (
-    <ElectiveDetail key={selectedId} electiveId={selectedId} />
-  ) : (
-    <View style={styles.centred}>
-      <EmptyState icon="school-outline" title={t('electives.pick.title')} text={t('electives.pick.text')} />
-    </View>
-  );
   return (
     <>
-      <SplitView list={list} detail={detail} />
+      <SplitView
+        list={list}
+        detail={selectedId && <ElectiveDetail key={selectedId} electiveId={selectedId} />}
+        prompt={<EmptyState icon="school-outline" title={t('electives.pick.title')} text={t('electives.pick.text')} />}
+      />
       {isFiltering && search.found && <FilterSheet total={search.found.total} onClose={onCloseFilters} />}
     </>
   );

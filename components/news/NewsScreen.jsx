@@ -68,13 +68,8 @@ export function NewsScreen() {
             onOpen={isWide ? select : openArticle}
           />
         }
-        detail={
-          selectedId ? (
-            <Article key={selectedId} id={selectedId} />
-          ) : (
-            <EmptyState icon="reader-outline" title={t('news.choose')} />
-          )
-        }
+        detail={selectedId && <Article key={selectedId} id={selectedId} />}
+        prompt={<EmptyState icon="reader-outline" title={t('news.choose')} />}
       />
     </TabScreen>
   );
