@@ -4,25 +4,19 @@ import { ImportRefused } from '../../domain/catalogue/ImportRefused.js';
 import { bytesIn, MAX_FILE_MEGABYTES } from '../../domain/catalogue/limits.js';
 import { text } from '../../domain/schemas/fields.js';
 import { ApiError } from '../http/errors.js';
+import { querySwitch, repeated } from '../http/queryFields.js';
 import * as shapes from '../http/shapes.js';
 import { applyImport, previewImport } from './importCatalogue.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
 
 const MAX_LISTED = 200;
 
-const repeatable = v.optional(
-  v.pipe(
-    v.union([text(500), v.array(text(500))]),
-    v.transform((given) => [given].flat()),
-  ),
-);
-
 const importQuery = v.object({
-  map: repeatable,
-  only: repeatable,
+  map: repeated(text(500)),
+  only: repeated(text(500)),
   term: v.optional(text(60)),
   fileName: v.optional(text(300)),
-  archiveMissing: v.optional(v.picklist(['true', 'false'])),
+  archiveMissing: querySwitch,
 });
 
 function present({ lists, ...report }) {
@@ -46,7 +40,7 @@ export function catalogueImportRoutes({ db }) {
     async handle({ query, body }) {
       try {
         const read = await readCatalogueFile(body, query);
-        return present(await run(db, read, { archiveMissing: query.archiveMissing === 'true' }));
+        return present(await run(db, read, { archiveMissing: query.archiveMissing }));
       } catch (error) {
         if (!(error instanceof ImportRefused)) throw error;
         throw new ApiError(422, 'importRefused', error.message, { file: error.sentence, detail: error.detail });

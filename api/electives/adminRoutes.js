@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import { createTextIndex, scoreText } from '../../domain/electives/text/textIndex.js';
 import { electiveEditSchema, electiveSchema } from '../../domain/schemas/elective.js';
 import { notFound } from '../http/errors.js';
+import { querySwitch } from '../http/queryFields.js';
 import * as shapes from '../http/shapes.js';
 import { oncePer } from '../oncePer.js';
 import { addElective, editElective } from './editing.js';
-import { cursorAfter, querySwitch, searchFields } from './listing.js';
+import { cursorAfter, searchFields } from './listing.js';
 
 // An elective can have hundreds of offerings.
 const MAX_ELECTIVE_BYTES = 2 * 1024 * 1024;

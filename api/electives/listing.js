@@ -10,23 +10,12 @@ import { MAX_SCORE } from '../../domain/schemas/review.js';
 import { answerCache } from '../http/answerCache.js';
 import { jsonBytes, jsonList } from '../http/jsonList.js';
 import { cursorNumber, encodeCursor, pageFields, queryNumber } from '../http/paging.js';
+import { querySwitch, repeated, repeatedOrJoined } from '../http/queryFields.js';
 import { oncePer } from '../oncePer.js';
 
 const CACHE_MEGABYTES = 48;
 
 const upTo = (most) => queryNumber(v.pipe(v.number(), v.minValue(0), v.maxValue(most)));
-
-const alternatives = (choice, split) =>
-  v.optional(v.pipe(v.union([v.string(), v.array(v.string())]), v.transform(split), v.array(choice)));
-const repeated = (choice) => alternatives(choice, (given) => [given].flat());
-const repeatedOrJoined = (choice) => alternatives(choice, (given) => String(given).split(','));
-
-export const querySwitch = v.optional(
-  v.pipe(
-    v.picklist(['true', 'false']),
-    v.transform((word) => word === 'true'),
-  ),
-);
 
 /** The fields of a searched list. Its order shifts with every review, so a cursor is an offset. */
 export const searchFields = { q: v.optional(text(MAX_QUERY_LENGTH)), ...pageFields(cursorNumber) };
