@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useIsDrawn } from '@/helpers/useIsDrawn';
 
+const UNSEEN = { visibility: 'hidden' };
 const PUT_AWAY = { contentVisibility: 'hidden' };
 
 /**
@@ -8,6 +9,6 @@ const PUT_AWAY = { contentVisibility: 'hidden' };
  * One that is drawn ahead gets a frame to be laid out first, and keeps that layout while it is put away.
  */
 export function useBehindStyle() {
-  const isDrawn = useIsDrawn();
-  return !useIsFocused() && isDrawn ? PUT_AWAY : null;
+  const hidden = useIsDrawn() ? PUT_AWAY : UNSEEN;
+  return useIsFocused() ? null : hidden;
 }
