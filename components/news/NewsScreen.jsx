@@ -30,8 +30,10 @@ export function NewsScreen() {
   const feed = useFeed(category === ALL ? undefined : category);
   const { refetch } = feed;
 
-  // A tab stays mounted, so coming back to it would otherwise show old news.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  // A tab stays mounted, so coming back to it would otherwise show old news. What it has is shown first.
+  useFocusEffect(
+    useCallback(() => void requestAnimationFrame(() => setTimeout(() => refetch({ cancelRefetch: false }))), [refetch]),
+  );
 
   return (
     <TabScreen

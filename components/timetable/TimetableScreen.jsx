@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -36,8 +36,12 @@ function SemesterWeek({ semester, homeWeek }) {
   const overlays = useSubscribedOverlays();
   const [subscribedBlock, showSubscribed] = useState(null);
   const openClass = useCallback((block) => (block.overlay ? showSubscribed(block) : openCourse(block)), []);
-  const withinTerm = (wanted) => Math.min(Math.max(wanted, 1), semester.weekCount);
-  const week = withinTerm(chosenWeek);
+  const { weekCount } = semester;
+  const week = Math.min(chosenWeek, weekCount);
+  const swipe = useMemo(
+    () => sideways((step) => setWeek((shown) => Math.min(Math.max(Math.min(shown, weekCount) + step, 1), weekCount))),
+    [weekCount],
+  );
 
   return (
     <TabScreen
@@ -52,7 +56,7 @@ function SemesterWeek({ semester, homeWeek }) {
       {semester.sessions.length === 0 && (
         <Banner tone="neutral" icon="hand-left-outline" text={t('timetable.emptyHint')} style={styles.notice} />
       )}
-      <GestureDetector gesture={sideways((step) => setWeek(withinTerm(week + step)))} touchAction="pan-y">
+      <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={styles.grid}>
           <WeekGrid
             semester={semester}
