@@ -5,6 +5,7 @@ import { Row } from '@/components/common/Stack';
 import { TabScreen } from '@/components/common/TabScreen';
 import { themedStyles } from '@/context/theme';
 import { activeFilters } from '@/domain/electives/filters';
+import { afterFrame } from '@/helpers/afterFrame';
 import { useCatalogueStore } from '@/services/catalogue/catalogueStore';
 import { useChoices } from '@/services/catalogue/choices';
 import { refreshStaleCatalogue, useShortlistCount } from '@/services/catalogue/useCatalogue';
@@ -19,11 +20,14 @@ export function ElectivesTab() {
   const styles = useStyles();
   const [isVisited, setIsVisited] = useState(false);
   useFocusEffect(
-    useCallback(() => {
-      refreshStaleCatalogue();
-      // The header is shown first.
-      requestAnimationFrame(() => startTransition(() => setIsVisited(true)));
-    }, []),
+    useCallback(
+      () =>
+        afterFrame(() => {
+          refreshStaleCatalogue();
+          startTransition(() => setIsVisited(true));
+        }),
+      [],
+    ),
   );
   const hasCatalogue = useCatalogueStore((state) => state.catalogue !== null);
   const filterCount = useChoices((choices) => activeFilters(choices.filters).length);

@@ -10,6 +10,7 @@ import { TabScreen } from '@/components/common/TabScreen';
 import { themedStyles } from '@/context/theme';
 import { NEWS_CATEGORIES } from '@/domain/schemas/news';
 import { optionsOf } from '@/helpers/format';
+import { afterFrame } from '@/helpers/afterFrame';
 import { useIsWide } from '@/helpers/useIsWide';
 import { articleLink } from '@/services/news/links';
 import { useFeed } from '@/services/news/newsReads';
@@ -30,10 +31,8 @@ export function NewsScreen() {
   const feed = useFeed(category === ALL ? undefined : category);
   const { refetch } = feed;
 
-  // A tab stays mounted, so coming back to it would otherwise show old news. What it has is shown first.
-  useFocusEffect(
-    useCallback(() => void requestAnimationFrame(() => setTimeout(() => refetch({ cancelRefetch: false }))), [refetch]),
-  );
+  // A tab stays mounted, so coming back to it would otherwise show old news.
+  useFocusEffect(useCallback(() => afterFrame(() => refetch({ cancelRefetch: false })), [refetch]));
 
   return (
     <TabScreen
