@@ -15,11 +15,20 @@ import { formatAssessment, formatCredit, formatSome, formatWhen } from './labels
 import { AVERAGES, Score } from './Score';
 import { ShortlistButton } from './ShortlistButton';
 
-/** `offering` is the one that earned the course its `fit`, if any did. */
-export const ElectiveRow = memo(function ElectiveRow({ elective, summary, fit, offering, termKey, selected, onOpen }) {
+/** `offering` is the one that earned the course its `fit`, if any did. `teacher` is one whom the search names. */
+export const ElectiveRow = memo(function ElectiveRow({
+  elective,
+  summary,
+  fit,
+  offering,
+  teacher,
+  termKey,
+  selected,
+  onOpen,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const teachers = peopleOf([offering ?? [], currentOfferings(elective, termKey)].flat());
+  const teachers = peopleOf([{ teacher }, offering ?? [], currentOfferings(elective, termKey)].flat());
   const isRated = summary.reviewCount > 0;
   const isPooled = summary.reviewCount > 1 && teachersOf(elective.offerings).length > 1;
   return (

@@ -2,6 +2,7 @@
 import { keepAllowed } from './columns.js';
 import { textIndexOf } from './electiveIndex.js';
 import { activeFilters, keepPassing } from './filters.js';
+import { taughtBy, teacherAmong, teachersNamedBy } from './namedTeachers.js';
 import { firstByScore, positionsInOrder } from './order.js';
 import { BEST_GUESS, BEST_SCORE, scoreText } from './text/textIndex.js';
 import { offeringTest, splitByTime } from './timeFilters.js';
@@ -15,18 +16,25 @@ function matchesOf(index, { q, sort = 'recommended' }) {
   const scores = scoreText(textIndexOf(index), q);
   // A chosen sort outranks how well the text matches, except that guesses still come last.
   const bestScore = sort === 'recommended' ? BEST_SCORE : BEST_GUESS + 1;
-  return { positions: keepAllowed(positions, scores, IS_MATCH), scores, bestScore };
+  return {
+    positions: keepAllowed(positions, scores, IS_MATCH),
+    scores,
+    bestScore,
+    teachersAt: teachersNamedBy(index, q),
+  };
 }
 
 /** The positions that pass every filter, in groups: under `fits`, those of unknown time may follow the rest. */
 function select(index, query, matches, checker) {
-  const { known, unknown } = splitByTime(index, query, keepPassing(index, query, matches.positions), checker);
+  const passing = keepPassing(index, query, matches.positions);
+  const { known, unknown } = splitByTime(index, query, passing, checker, matches.teachersAt);
   const groups = query.includeTimeUnknown ? [known, unknown] : [known];
   return { groups, total: groups.reduce((sum, group) => sum + group.length, 0), timeUnknownCount: unknown.length };
 }
 
 /**
- * Gives `{ items: [{ elective, summary, isGuess, fit, offering }], total, timeUnknownCount }` for one page.
+ * Gives `{ items: [{ elective, summary, isGuess, teacher, fit, offering }], total, timeUnknownCount }` for one page.
+ * `teacher` is one whom the text names, and then only that teacher's offerings are fitted and filtered.
  *
  * `query` holds any of `q`, `sort` (one of SORTS), the thresholds `minGrading`, `minOverall` and `maxWorkload`, the
  * switch `enoughReviews`, and `assessment`, `credit`, `department`, `category`, `weekday` and `timeOfDay`, each one
@@ -36,13 +44,16 @@ function select(index, query, matches, checker) {
 export function searchElectives(index, query, { offset = 0, limit = 20, checker } = {}) {
   const matches = matchesOf(index, query);
   const { groups, total, timeUnknownCount } = select(index, query, matches, checker);
-  const { scores, bestScore } = matches;
+  const { scores, bestScore, teachersAt } = matches;
   const firstOf = (group, count) => (scores ? firstByScore(group, scores, bestScore, count) : group.slice(0, count));
   const first = groups.reduce((found, group) => [...found, ...firstOf(group, offset + limit - found.length)], []);
   const isWanted = offeringTest(query, index.bells, checker?.termKey);
   const items = first.slice(offset).map((position) => {
     const { elective, summary } = index.listed[position];
-    return { elective, summary, isGuess: scores?.[position] <= BEST_GUESS, ...checker?.placeOf(elective, isWanted) };
+    const people = teachersAt?.(position);
+    const place = checker?.placeOf(elective, taughtBy(people, isWanted));
+    const teacher = people && (teacherAmong(people, place?.offering) ?? people[0]);
+    return { elective, summary, isGuess: scores?.[position] <= BEST_GUESS, teacher, ...place };
   });
   return { items, total, timeUnknownCount };
 }

@@ -1,6 +1,7 @@
 // The filters that read a course's offerings: weekday, time of day, and fitting the timetable.
 import { listOf } from './filters.js';
 import { isInTerm, timeOfDayOf } from './meetings.js';
+import { taughtBy } from './namedTeachers.js';
 
 const [UNJUDGED, DROPPED, KNOWN, UNKNOWN] = [0, 1, 2, 3];
 const VERDICTS = { taking: KNOWN, fits: KNOWN, unknown: UNKNOWN, clashes: DROPPED };
@@ -24,20 +25,23 @@ function verdictsFor(index, { weekday, timeOfDay, fits }, checker) {
 }
 
 /** The positions that pass, as those whose time is `known` and, under `fits`, those whose time is `unknown`. */
-export function splitByTime(index, query, positions, checker) {
+export function splitByTime(index, query, positions, checker, teachersAt) {
   const isWanted = offeringTest(query, index.bells, checker?.termKey);
   const mustFit = query.fits && checker;
   if (!isWanted && !mustFit) return { known: positions, unknown: [] };
 
-  function judge({ elective }) {
-    if (isWanted && !elective.offerings.some(isWanted)) return DROPPED;
-    return mustFit ? VERDICTS[checker.placeOf(elective, isWanted).fit] : KNOWN;
+  function judge(position) {
+    const { elective } = index.listed[position];
+    const isAskedFor = taughtBy(teachersAt?.(position), isWanted);
+    if (isWanted && !elective.offerings.some(isAskedFor)) return DROPPED;
+    return mustFit ? VERDICTS[checker.placeOf(elective, isAskedFor).fit] : KNOWN;
   }
-  const verdicts = verdictsFor(index, query, checker);
+  // Verdicts on one teacher's classes hold for this text alone.
+  const verdicts = teachersAt ? new Uint8Array(index.listed.length) : verdictsFor(index, query, checker);
   const [known, unknown] = [[], []];
   for (let i = 0, count = positions.length; i < count; i++) {
     const position = positions[i];
-    if (verdicts[position] === UNJUDGED) verdicts[position] = judge(index.listed[position]);
+    if (verdicts[position] === UNJUDGED) verdicts[position] = judge(position);
     if (verdicts[position] === KNOWN) known.push(position);
     else if (verdicts[position] === UNKNOWN) unknown.push(position);
   }

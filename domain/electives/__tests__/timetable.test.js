@@ -132,3 +132,22 @@ test('a course added from the catalogue counts as taken once its semester is ove
   assert.equal(coursesTaken(index, semesters, '2026-01-04').length, 0);
   assert.equal(coursesTaken(index, semesters, '2026-01-05').length, 1);
 });
+
+test('a search for a teacher judges that teacher’s classes, not a colleague’s', () => {
+  const by = (teacher, { meetings }) => offering(meetings, { teacher });
+  const index = indexOf([
+    offered('音乐鉴赏', by('王芳', free), by('赵磊,李娜', clashing)),
+    offered('Art History', by('Art Jones', clashing), by('Ada Smith', clashing), by('Tom Smith', free)),
+  ]);
+  const rowsFor = (query) => searchElectives(index, query, { checker }).items.map(({ teacher, fit }) => [teacher, fit]);
+  for (const q of ['李娜', '李娜老师', '李娜音乐', '音乐 李娜']) {
+    assert.deepEqual(rowsFor({ q }), [['李娜', 'clashes']], q);
+    assert.deepEqual(rowsFor({ q, fits: true }), [], q);
+    assert.deepEqual(rowsFor({ q, weekday: 2 }), [], q);
+  }
+  assert.deepEqual(rowsFor({ q: '王芳', fits: true }), [['王芳', 'fits']]);
+  assert.deepEqual(rowsFor({ q: '音乐', fits: true }), [[undefined, 'fits']]);
+  assert.deepEqual(rowsFor({ q: 'ada smith' }), [['Ada Smith', 'clashes']]);
+  assert.deepEqual(rowsFor({ q: 'smith' }), [['Tom Smith', 'fits']]);
+  assert.deepEqual(rowsFor({ q: 'art' }), [[undefined, 'fits']]);
+});

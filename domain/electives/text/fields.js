@@ -58,6 +58,7 @@ export function* textIndexSteps(electives) {
     literal: [...prose, fields.code],
     pinyin: [fields.namePinyin, fields.teacherPinyin, fields.departmentPinyin],
     titles,
+    teachers: fields.teacher.rowsByWord,
     recent: new Map(),
   };
 }

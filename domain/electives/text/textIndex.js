@@ -89,9 +89,19 @@ function raiseTitles(index, text, { positions, scores }) {
   }
 }
 
+const typedWords = (text) => wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
+
+/** The `words` of a text that are a whole word of a teacher's name, and the `rows` that have such a teacher. */
+export function teacherWordsIn({ teachers }, text) {
+  const words = typedWords(text)
+    .flatMap((word) => (isHan(word) && !teachers.has(word) ? otherReadings(word).flat() : word))
+    .filter((word) => word.length > 1 && teachers.has(word));
+  return { words, rows: new Set(words.flatMap((word) => teachers.get(word))) };
+}
+
 /** Each row's score. Every word must match, unless the words run together spell a name, its pinyin or a code. */
 export function scoreText(index, text) {
-  const words = wordsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
+  const words = typedWords(text);
   if (words.length === 0) return noMatch(index).scores;
   const joined = words.join('');
   const match = words.length > 1 ? matchAsTyped(index, joined) : noMatch(index);
