@@ -2,6 +2,7 @@
 import { linesOf } from '../html/text.js';
 import { courseLists, timedEntries } from '../tables/courseList.js';
 import { entriesOfCell } from '../tables/freeCell.js';
+import { rolesByLook } from '../tables/rolesByLook.js';
 import { weekGrids } from '../tables/weekGrid.js';
 import { footnoteEntries } from '../timetable/remarks.js';
 import { PRACTICE_TITLE, practiceEntries } from './zhengfangMarks.js';
@@ -18,7 +19,9 @@ function readHtml(page) {
   const listed = timedEntries(page);
   // A list beside a grid says all that the grid does, in clearer columns.
   if (grid && !listed.some((entry) => entry.weekday)) {
-    const entries = grid.cells.flatMap((cell) => entriesOfCell(cell));
+    const names = courseLists(page).flatMap((list) => list.entries.map((entry) => entry.name));
+    const courses = new Set([...names, ...grid.cells.map((cell) => linesOf(cell.element)[0])]);
+    const entries = grid.cells.flatMap((cell) => entriesOfCell(cell, rolesByLook, courses));
     if (entries.length > 0)
       return { entries: [...entries, ...notesUnder(page, grid, entries), ...listed], bells: grid.bells };
   }

@@ -2,6 +2,7 @@
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
+import { endsLikeCourse, hasCommonSurname } from '../timetable/looks.js';
 import { typeOfWord } from '../timetable/types.js';
 
 const LEGEND_ITEM = /([^\w\s\u4e00-\u9fa5()（）,，:：-]) ?[-:：] ?([\u4e00-\u9fa5]{2,8}|[A-Za-z]{3,20})/g;
@@ -9,10 +10,6 @@ const SHAPE = /[■-◿★☆※♠-♧⊙]/;
 export const PRACTICE_TITLE = /(实践课程|其[它他]课程)[:：]/;
 const PRACTICE_ITEM = /^([^]{1,300}?)(?:[(（]共?[\d.]{1,4}周[)）])?\/([\d,，()单双周 -]{0,200})(?:\/(.*))?$/;
 const NOTE = /^[(（]|[，。：:！/]|.{25}/;
-const COURSE_ENDING =
-  /(?:实[习践训验]|见习|设计|教[育学]|训练|论文|政策|技[能术]|[概理导]论|基础|指导|劳动|活动|调[查研]|测试|健康|安全|英语|体育|[课史)）\dA-Za-zⅠ-Ⅻ])$/;
-const COMMON_SURNAMES =
-  '王李张刘陈杨黄赵吴周徐孙马朱胡郭何林罗高郑梁谢宋唐许邓韩冯曹彭曾肖田董潘袁蔡蒋余于杜叶程魏苏吕丁任卢姚沈钟姜崔谭陆范汪廖石金韦贾夏付方邹熊白孟秦邱侯江尹薛闫雷龙黎史陶贺毛段郝顾龚邵万覃武钱戴严莫孔常汤赖';
 
 /** Marks differ between universities, so only the page's own legend gives them a meaning. */
 export const legendIn = (text) =>
@@ -31,8 +28,7 @@ function nameLength(head, { names, teachers }) {
   const evidenceFor = (length) => {
     const [name, teacher] = [first.slice(0, length), first.slice(length)];
     if (length < 2 || /[^\u4e00-\u9fa5]/.test(teacher)) return 0;
-    const hasSurname = teacher !== '' && COMMON_SURNAMES.includes(teacher[0]);
-    return 4 * teachers.has(teacher) + 2 * names.has(name) + 3 * COURSE_ENDING.test(name) + hasSurname;
+    return 4 * teachers.has(teacher) + 2 * names.has(name) + 3 * endsLikeCourse(name) + hasCommonSurname(teacher);
   };
   const lengths = [0, 3, 2, 4].map((teacherLength) => first.length - teacherLength);
   const best = lengths.reduce((chosen, length) => (evidenceFor(length) > evidenceFor(chosen) ? length : chosen));

@@ -9,7 +9,7 @@ import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
 import { labelledFields } from './labelledFields.js';
-import { rolesByLook } from './rolesByLook.js';
+import { holdsAnotherCourse, isCourseAndRoom, isRoom, rolesByLook } from './rolesByLook.js';
 
 // Weeks, then periods in brackets, with no unit on either: `1-16 单 [1-2]`, `1-16(3,4)`.
 const COMPACT_TIME = /([单双]?\d(?:[\d,\- 单双]|\([单双]\)){0,80})[[(](\d[\d,-]{0,30})节?[\])][,; ]?/gy;
@@ -35,6 +35,8 @@ function timesOf(line) {
 }
 
 const givesTime = (line) => line.times.length > 0;
+
+const textsOf = (lines) => lines.map((line) => line.text);
 
 function linesWithBreaks(element) {
   const lines = [];
@@ -65,13 +67,15 @@ function boxesOf(element) {
 }
 
 /** Runs of lines between breaks that are long enough to be an entry, but give no time. */
-function untimedRuns(lines) {
+function untimedRuns(lines, courses) {
   const runs = [];
   for (const line of lines) {
     if (line.followsBreak || runs.length === 0) runs.push([]);
     runs.at(-1).push(line);
   }
-  const isEntryLike = (run) => run.length >= FEWEST_ENTRY_LINES && !run.some((line) => EXAM.test(line.text));
+  const isEntryLike = (run) =>
+    (run.length >= FEWEST_ENTRY_LINES || (courses && run.length === 2 && isCourseAndRoom(textsOf(run), courses))) &&
+    !run.some((line) => EXAM.test(line.text));
   // A run just above a time is the head of that entry, whose blank field made the break.
   const headsNext = (index) => index + 1 < runs.length && givesTime(runs[index + 1][0]);
   return runs.filter((run, index) => isEntryLike(run) && !run.some(givesTime) && !headsNext(index));
@@ -86,8 +90,9 @@ function blocksOf(lines) {
     const broken = lines.slice(earliest, anchor).findLastIndex((line) => line.followsBreak);
     return broken >= 0 ? earliest + broken : Math.max(earliest, anchor - anchors[0]);
   });
-  const texts = (from, to) => lines.slice(from, to).map((line) => line.text);
+  const texts = (from, to) => textsOf(lines.slice(from, to));
   return anchors.map((anchor, n) => ({
+    lines: lines.slice(starts[n], starts[n + 1]),
     times: lines[anchor].times,
     above: texts(starts[n], anchor),
     below: texts(anchor + 1, starts[n + 1]),
@@ -124,16 +129,36 @@ function partsOf({ times, above, below }) {
   };
 }
 
-function entriesOfLines(lines, place, rolesOf) {
+/** Whether an entry with no weeks of its own has run into this block. */
+function isMixed({ lines }, isFirst, courses) {
+  const detailsOf = ({ text, times }) => {
+    if (times.length > 0) return [...wordsOf(times[0].before), ...wordsOf(times.at(-1).after)];
+    return TYPE_LINE.test(text) || PERIODS_LINE.test(text) || PARITY_LINE.test(text) ? [] : [text];
+  };
+  const [title = '', ...details] = lines.flatMap((line, index) =>
+    index > 0 && line.followsBreak && !givesTime(line) ? ['', ...detailsOf(line)] : detailsOf(line),
+  );
+  // What was taken for the name may end in a room, or be the room of the entry before.
+  const words = title.split(' ').slice(isFirst || lines[0].followsBreak ? 1 : 0);
+  const rooms = words.filter((word) => isRoom(word) && !courses.has(word));
+  return holdsAnotherCourse([...rooms, ...details.filter((line) => line !== title)], courses);
+}
+
+function entriesOfLines(lines, place, rolesOf, courses) {
   if (!lines.some(givesTime)) {
-    const [name, ...others] = lines.map((line) => line.text);
+    const [name, ...others] = textsOf(lines);
     return statesNothing(name) ? [] : [{ name, ...place, ...rolesByLook(others), text: [name, ...others].join(' ') }];
   }
-  const untimed = untimedRuns(lines);
+  const untimed = untimedRuns(lines, courses);
   const skipped = new Set(untimed.flat());
+  const blocks = blocksOf(lines.filter((line) => !skipped.has(line)));
+  const unread = untimed.map((run) => ({ text: textsOf(run).join(' ') }));
+  // One stray entry shifts the bounds of all the others.
+  if (courses && blocks.some((block, index) => isMixed(block, index === 0, courses)))
+    return [...blocks.map(({ text }) => ({ text })), ...unread];
   let course = {};
   let above = [];
-  const entries = blocksOf(lines.filter((line) => !skipped.has(line))).flatMap((block) => {
+  const entries = blocks.flatMap((block) => {
     const parts = partsOf(block);
     // A time with no name above it is a further meeting of the course before.
     course = parts.course || course;
@@ -150,7 +175,7 @@ function entriesOfLines(lines, place, rolesOf) {
       text: block.text,
     }));
   });
-  return [...entries, ...untimed.map((run) => ({ text: run.map((line) => line.text).join(' ') }))];
+  return [...entries, ...unread];
 }
 
 /** Whether a cell holds a class, though it may be in markup that its product is not known to use. */
@@ -159,6 +184,7 @@ export const mentionsWeeks = (element) => /\d.{0,2}周/.test(textOf(element));
 /**
  * The entries of a week grid's cell. `rolesOf(above, below)` gives `{ teacher, location }` from the lines around the
  * time, the name apart. Text with no time in it comes back as one entry, which has weeks only if the cell does.
+ * Where entries may lack weeks, `courses` is the set of names that the page is known to have.
  */
-export const entriesOfCell = ({ element, ...place }, rolesOf = rolesByLook) =>
-  boxesOf(element).flatMap((lines) => entriesOfLines(lines, place, rolesOf));
+export const entriesOfCell = ({ element, ...place }, rolesOf = rolesByLook, courses = null) =>
+  boxesOf(element).flatMap((lines) => entriesOfLines(lines, place, rolesOf, courses));

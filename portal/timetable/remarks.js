@@ -3,13 +3,9 @@ import { scanTimes } from '../../domain/notation/meetings.js';
 import { linesOf } from '../html/text.js';
 import { bounded, MAX_FIELD_LENGTH } from '../limits.js';
 import { statesNothing } from './entries.js';
-import { tidyTeachers } from './tidy.js';
+import { namesPeople } from './looks.js';
 
 const TITLE = /^(?:(?:备\s?注|注\d?|实践环节|未安排时间课程|无课表课程)\s?[:：]\s?)+/;
-const PEOPLE =
-  /^(?:(?:[\u4e00-\u9fa5]{2,4}\d{0,2}|[\u4e00-\u9fa5]+[·•][\u4e00-\u9fa5·•]+|[A-Za-z]{3,})(?:[,，、]|$))+$/;
-
-const namesPeople = (word) => PEOPLE.test(word) || PEOPLE.test(tidyTeachers(word).join());
 
 function entryOf(text) {
   const [time] = scanTimes(text.slice(0, MAX_FIELD_LENGTH));

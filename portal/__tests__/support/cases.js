@@ -55,6 +55,38 @@ const PLAIN_TABLES = [
       '?|班会',
     ],
   },
+  {
+    title: 'entries with no weeks, in cells that hold others too',
+    family: 'table',
+    sources: [
+      table(
+        '',
+        row('', ...DAYS),
+        dayRow('1-2节', {
+          1: '班会<br>主楼3<br><br>制图<br>1-2周<br>图楼1',
+          2: '班会<br>主楼3<br>制图<br>1-2周<br>图楼1<br>测绘<br>3周<br>图楼2',
+          3: '制图<br>1-2周<br>图楼1<br>大学英语(2)<br>主楼3',
+          4: '制图 1-2周 图楼1<br>形势与政策 主楼3',
+          5: '制图<br>1-2周<br><br>答疑',
+          6: '制图<br>1-2周<br>图楼2<br>高数',
+          7: '制图<br>GEO104<br>3学分<br>王一 讲师<br>1-2周<br>东区<br>图楼1<br><br>测绘<br>3学分<br>乙二<br>3周<br>图楼2',
+        }),
+      ) + list(['课程', '周次'], ['高数', '1-4']),
+    ],
+    lines: [
+      '1 1-2|制图|theory|1-2|图楼1|',
+      '7 1-2|制图|theory|1-2|图楼1|王一',
+      '7 1-2|测绘|theory|3|图楼2|乙二',
+      '-|高数|theory|1-4||',
+      '?|班会 主楼3',
+      '?|班会 主楼3 制图 1-2周',
+      '?|图楼1 测绘 3周 图楼2',
+      '?|制图 1-2周 图楼1 大学英语(2) 主楼3',
+      '?|制图 1-2周 图楼1 形势与政策 主楼3',
+      '?|制图 1-2周 答疑',
+      '?|制图 1-2周 图楼2 高数',
+    ],
+  },
 ];
 
 /** Made-up pages in each product's manner: `{ title, family, sources, lines, facts? }`. */
