@@ -13,7 +13,7 @@ export function parsePeriods(text) {
   const listed = plain.replace(DOUBLE_PERIODS, ' ');
   const spans = (/\d/.test(listed) ? listed : plain.replace(DOUBLE_PERIODS, doubled))
     .replace(/(\d{1,2})节连续(\d{1,2})节/, (_, first, count) => `${first}-${+first + +count - 1}`)
-    .replace(/\b(?:[01]\d){2,8}\b/g, (packed) => packed.match(/../g).join())
+    .replace(/\b(?:[01]\d){2,16}\b/g, (packed) => packed.match(/../g).join())
     .match(/\d+(?:-\d+)*/g);
   return numbersIn(
     (spans ?? []).map((span) => ({ text: span })),

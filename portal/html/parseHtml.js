@@ -65,7 +65,7 @@ export function parseHtml(html) {
       if (open.length > 1 && open.pop().tag === 'table') openTables.pop();
     },
   };
-  // The parser is much faster when it need not look for entities, and the attributes that are read have none.
+  // The parser is much faster when it need not look for entities, so attributes keep theirs.
   new Parser(handlers, { decodeEntities: false }).end(html);
   return { root, tables, scripts: scripts.map((script) => script.children.join('')) };
 }

@@ -5,22 +5,21 @@ import { withoutMarkup } from '../html/text.js';
 import { field, fieldsInLine, recordsIn } from '../source/json.js';
 import { bellOf } from '../timetable/bells.js';
 import { firstMondayFromStart, termOf } from '../timetable/calendar.js';
+import { parityOfCode } from '../timetable/entries.js';
 import { roomIn } from '../timetable/tidy.js';
-
-const PARITIES = new Map([
-  ['1', '单'],
-  ['2', '双'],
-]);
+import { typeOfWord } from '../timetable/types.js';
 
 function entryOf(row) {
   const [name, teacher, location] = [row.kcmc, row.tmc, row.croommc].map((value) => withoutMarkup(field(value)));
   return {
     name,
+    // The class's full name is `course【上机】number`.
+    type: typeOfWord(/【(.{2,4})】\w*$/.exec(field(row.name))?.[1]),
     teacher,
     location: location && roomIn(field(row.jxlmc), location),
     weekday: Number(field(row.xingqi)),
     periods: parsePeriods(field(row.djc, row.xjc)),
-    weeks: parseWeeks(field(row.zcstr, `${field(row.zc)} ${PARITIES.get(field(row.zctype)) ?? ''}`)),
+    weeks: parseWeeks(field(row.zcstr, `${field(row.zc)} ${parityOfCode(field(row.zctype))}`)),
     text: fieldsInLine(name, row.zcstr, row.xingqi, row.djc, location),
   };
 }

@@ -1,9 +1,13 @@
-// 乘方: the page's `kbxx` array, the newer version's responses, and the dates of one week.
+// 乘方: the page's `kbxx` array or the grid drawn from it, the newer version's responses, and the dates of one week.
+import { decodeHTML } from 'entities/decode';
 import { parsePeriods } from '../../domain/notation/periods.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
+import { findAll, findOne, hasClass } from '../html/query.js';
+import { linesOf } from '../html/text.js';
 import { bounded, MAX_ELEMENTS } from '../limits.js';
 import { field, fieldsInLine, parseJson, recordsIn } from '../source/json.js';
 import { bracketAt } from '../source/script.js';
+import { gridsHolding } from '../tables/weekGrid.js';
 import { firstMondayFrom, termOf } from '../timetable/calendar.js';
 import { periodsFrom } from '../timetable/entries.js';
 import { typeOfWord } from '../timetable/types.js';
@@ -25,13 +29,29 @@ function termOfCode(code) {
   return year && termOf(`${year}-${+year + 1}-${number}`);
 }
 
-function readHtml({ scripts }) {
-  for (const script of scripts) {
+const isBox = hasClass('kbdiv');
+
+/** A box shows `name★weeks` and the room. Only its tooltip has the teacher, and the whole of a long name. */
+function drawnEntry(box, { weekday, periods }) {
+  const [head = '', location] = linesOf(box);
+  const [shown, weeks] = head.split('★');
+  // The page writes the tooltip without quotes, so a space cuts it short. A line counts only if it has its end.
+  const tip = (label) => new RegExp(`${label}：(.*)[\r\n]`).exec(decodeHTML(field(box.attributes.title)))?.[1];
+  const name = shown.endsWith('...') ? tip('课程名称') : shown;
+  const text = fieldsInLine(head, location);
+  return { name, weekday, periods, weeks: parseWeeks(weeks), location, teacher: tip('授课教师'), text };
+}
+
+function readHtml(page) {
+  for (const script of page.scripts) {
     const start = /\bkbxx\s{0,9}=\s{0,9}(?=\[)/.exec(script);
     if (!start) continue;
     const items = bracketAt(script, start.index + start[0].length, MAX_ELEMENTS).items.filter(Boolean);
     return { entries: bounded(items).map((text) => recordsIn([parseJson(text)]).map(entryOf)[0] ?? { text }) };
   }
+  const [grid] = page.text.includes('kbdiv') ? gridsHolding(page, (cell) => findOne(cell, isBox)) : [];
+  const entriesOf = (cell) => findAll(cell.element, isBox).map((box) => drawnEntry(box, cell));
+  return grid && { entries: grid.cells.flatMap(entriesOf), bells: grid.bells };
 }
 
 const isMeeting = (row) => 'kcmc' in row && 'teaxms' in row && 'xq' in row;

@@ -2,9 +2,9 @@
 import { scanTimes } from '../../domain/notation/meetings.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { field, fieldsInLine, isRecord, recordsIn } from '../source/json.js';
-import { bellOf, clockOf } from '../timetable/bells.js';
+import { bellOf, clockSpanOf } from '../timetable/bells.js';
 import { firstMondayFrom, termOf } from '../timetable/calendar.js';
-import { periodsFrom } from '../timetable/entries.js';
+import { periodsFrom, statesNothing } from '../timetable/entries.js';
 import { unlistedIn } from '../timetable/tidy.js';
 import { typeOfWord } from '../timetable/types.js';
 
@@ -61,14 +61,13 @@ function printData(table) {
 
 /** A row is one meeting, with clock times and a count of periods but often no period number. */
 function meetingOf(row, course) {
-  const [start, end] = [clockOf(field(row.startTime)), clockOf(field(row.endTime))];
+  const span = clockSpanOf(field(row.startTime), field(row.endTime));
   return {
     name: course?.name,
     type: typeOfCode(row.lessonType) ?? course?.type,
     weekday: Number(field(row.weekday)),
     periods: periodsFrom(field(row.startUnit), field(row.endUnit)),
-    clock:
-      start && end && start < end ? { start, end, count: Math.max(parseInt(field(row.periods), 10), 0) } : undefined,
+    clock: span && { ...span, count: Math.max(parseInt(field(row.periods), 10), 0) },
     weeks: parseWeeks(field(row.weekIndex)),
     location: field(nameOf(row.room), row.customPlace),
     teacher: field(row.personName),
@@ -89,13 +88,16 @@ function datum({ lessonList, scheduleList }) {
   };
 }
 
-/** `1~16周 周一 第一节~第二节 campus room teacher`, once for each meeting. */
+/** `1~16周 周一 第一节~第二节 campus room teacher`, or `1~16周 room :1(1,2) teacher`, once for each meeting. */
 function describedLesson(lesson) {
   const course = courseOf(lesson);
-  const times = scanTimes(field(lesson.scheduleText?.dateTimePlacePersonText?.textZh));
-  if (times.length === 0) return [unscheduledOf(lesson)];
+  const described = lesson.scheduleText?.dateTimePlacePersonText;
+  const text = field(described?.textZh, described?.text);
+  if (statesNothing(text)) return [unscheduledOf(lesson)];
+  const times = scanTimes(text.replace(/周 (\S{0,40}) ?:([1-7])\(([\d,]{1,40})\)/g, '周 星期$2 第$3节 $1'));
+  if (times.length === 0) return [{ text: `${course.name} ${text}` }];
   return times.map(({ weekday, periods, weeks, after }) => {
-    const words = after.split(' ');
+    const words = after.split(/\s+/);
     const teacher = words.length > 1 ? words.pop() : course.teacher;
     return { ...course, weekday, periods, weeks, teacher, location: words.join(' ') };
   });

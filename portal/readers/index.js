@@ -8,6 +8,7 @@ import { eamsNew } from './eamsNew.js';
 import { kingosoft } from './kingosoft.js';
 import { plainTable } from './plainTable.js';
 import { qiangzhi } from './qiangzhi.js';
+import { qiangzhiJson } from './qiangzhiJson.js';
 import { urpNew } from './urpNew.js';
 import { urpOld } from './urpOld.js';
 import { wisedu } from './wisedu.js';
@@ -20,6 +21,7 @@ export const READERS = [
   zhengfangNew,
   zhengfangNewJson,
   qiangzhi,
+  qiangzhiJson,
   eams,
   eamsNew,
   wisedu,

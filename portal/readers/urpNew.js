@@ -1,10 +1,14 @@
-// The newer URP's `ajaxStudentSchedule/callback`.
+// The newer URP's `ajaxStudentSchedule/callback`, and the grid drawn from it.
 import { parseWeeks, weeksOfBits } from '../../domain/notation/weeks.js';
+import { findAll, findOne, hasClass } from '../html/query.js';
 import { field, fieldsInLine, recordsIn } from '../source/json.js';
+import { otherCourses } from '../tables/courseList.js';
+import { entriesOfCell } from '../tables/freeCell.js';
+import { gridsHolding } from '../tables/weekGrid.js';
 import { bellOf } from '../timetable/bells.js';
 import { termOf } from '../timetable/calendar.js';
 import { periodsFrom } from '../timetable/entries.js';
-import { roomIn } from '../timetable/tidy.js';
+import { roomIn, unlistedIn } from '../timetable/tidy.js';
 
 function entriesOf(course) {
   const entry = {
@@ -40,4 +44,16 @@ function readJson({ xkxx, dateList, jcsjbs }) {
   return { entries: courses.flatMap(entriesOf), bells, term };
 }
 
-export const urpNew = { family: 'urp-new', readJson };
+const isBox = hasClass('class_div');
+
+/** Each box has a line for the name with its class number, the teacher, the weeks, the periods and the room. */
+function readHtml(page) {
+  const [grid] = page.text.includes('class_div') ? gridsHolding(page, (cell) => findOne(cell, isBox)) : [];
+  if (!grid) return null;
+  const entries = grid.cells
+    .flatMap((cell) => findAll(cell.element, isBox).flatMap((element) => entriesOfCell({ ...cell, element })))
+    .map((entry) => ({ ...entry, name: entry.name?.replace(/_\w{1,4}$/, '') }));
+  return { entries: [...entries, ...unlistedIn(entries, otherCourses(page))], bells: grid.bells };
+}
+
+export const urpNew = { family: 'urp-new', readHtml, readJson };

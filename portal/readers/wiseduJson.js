@@ -20,7 +20,7 @@ const teacherOf = (...values) => field(...values).replace(/\/[\w-]+/g, '');
 // The graduate school's app has names of its own for some fields.
 const courseOf = (row) => ({
   name: field(row.KCM, row.KCMC),
-  type: field(row.SYXMMC) ? 'lab' : null,
+  type: field(row.SYXMMC) || field(row.SFSYK) === '1' ? 'lab' : null,
   weekday: Number(field(row.SKXQ, row.KSJCDM && row.XQ)),
   periods: periodsFrom(field(row.KSJC, row.KSJCDM), field(row.JSJC, row.JSJCDM)),
   weeks: weeksOf(field(row.SKZC, row.ZCBH), field(row.ZCMC)),

@@ -6,7 +6,7 @@ import { endsLikeCourse, hasCommonSurname } from '../timetable/looks.js';
 import { typeOfWord } from '../timetable/types.js';
 
 const LEGEND_ITEM = /([^\w\s\u4e00-\u9fa5()（）,，:：-]) ?[-:：] ?([\u4e00-\u9fa5]{2,8}|[A-Za-z]{3,20})/g;
-const SHAPE = /[■-◿★☆※♠-♧⊙]/;
+const SHAPE = /[■-◿★☆※♠-♧⊙*]/;
 export const PRACTICE_TITLE = /(实践课程|其[它他]课程)[:：]/;
 const PRACTICE_ITEM = /^([^]{1,300}?)(?:[(（]共?[\d.]{1,4}周[)）])?\/([\d,，()单双周 -]{0,200})(?:\/(.*))?$/;
 const NOTE = /^[(（]|[，。：:！/]|.{25}/;

@@ -41,13 +41,14 @@ function entriesOfItem(item, place, legend) {
   return entriesAt(time, { ...markedName(title, legend), ...place, location, teacher, text: textOf(item) });
 }
 
-/** Cell ids say where a cell is. In the list view the id is on the cell before the entries. */
-function placedItems({ slots }) {
+/** A cell's id says where it is, else its column. In the list view the id is on the cell before the entries. */
+function placedItems({ slots }, columns) {
   const items = [];
   let place;
   for (const { element } of slots.flatMap((_, row) => ownCells(slots, row))) {
     const [, weekday, periods] = CELL_ID.exec(element.attributes.id) ?? [];
     if (weekday) place = { weekday: Number(weekday), periods: parsePeriods(periods) };
+    else place = columns.get(element) ?? place;
     if (element.holdsTable) continue;
     const marked = findAll(element, isItem);
     for (const item of marked.length === 0 && weekday && mentionsWeeks(element) ? [element] : marked)
@@ -75,8 +76,10 @@ function readView({ table, items }) {
 
 function readHtml(page) {
   if (!/timetable_con|kb(?:grid|list)_table|尚无您的课表/.test(page.text)) return null;
+  const cells = weekGrids(page).flatMap((grid) => grid.cells);
+  const columns = new Map(cells.map(({ element, ...place }) => [element, place]));
   const views = page.tables
-    .map((table) => ({ table, items: placedItems(table), id: table.element.attributes.id }))
+    .map((table) => ({ table, items: placedItems(table, columns), id: table.element.attributes.id }))
     .filter(({ table, items, id }) => items.length > 0 || (/^kb(grid|list)_table/.test(id) && table.slots.length > 1));
   if (views.length === 0) return textOf(page.root).includes('尚无您的课表') && { entries: [] };
   const grids = views.filter((view) => view.id !== 'kblist_table');

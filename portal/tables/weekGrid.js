@@ -4,7 +4,7 @@ import { parseWeekday } from '../../domain/notation/weekday.js';
 import { parseWeeks } from '../../domain/notation/weeks.js';
 import { WEEKDAYS } from '../../domain/time/dates.js';
 import { ascending, highest } from '../../domain/timetable/numbers.js';
-import { bellsOfLabel } from '../timetable/bells.js';
+import { bellsOfLabels } from '../timetable/bells.js';
 import { cellText, headedTables, ownCells, transposed } from './layOut.js';
 
 const LONGEST_DAY_HEADER = 24;
@@ -67,7 +67,7 @@ function readGrid({ header: { weekdays, isByWeek }, slots, firstRow, element }) 
       }
     }
   }
-  return { element, cells, notes, bells: labels.flatMap(({ periods, text }) => bellsOfLabel(periods, text)) };
+  return { element, cells, notes, bells: bellsOfLabels(labels) };
 }
 
 /** A grid with a row for each weekday and a column for each period, turned the usual way round. */

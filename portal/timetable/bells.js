@@ -1,8 +1,9 @@
 // Readers give bells as `{ period, start, end }`, in any order and with gaps.
+import { groupsOf } from '../../domain/groupBy.js';
 import { halfWidth } from '../../domain/notation/spelling.js';
 import { clockTimeOf, isClockTime, minutesOf } from '../../domain/time/clock.js';
 import { MAX_PERIODS } from '../../domain/timetable/limits.js';
-import { range } from '../../domain/timetable/numbers.js';
+import { ascending, range } from '../../domain/timetable/numbers.js';
 
 const USUAL_MINUTES = 45;
 const MINUTES_WITH_BREAK = 55;
@@ -15,12 +16,17 @@ export function clockOf(value) {
   return isClockTime(time) ? time : null;
 }
 
+/** `{ start, end }` for two times in any of those forms, if the first is the earlier. */
+export function clockSpanOf(from, to) {
+  const [start, end] = [clockOf(from), clockOf(to)];
+  return start && end && start < end ? { start, end } : undefined;
+}
+
 /** `{ start, end, rest }` for text that holds `08:00-09:40`. */
 export function clockSpanIn(text) {
   const match = CLOCK_SPAN.exec(halfWidth(text));
-  const [start, end] = [clockOf(match?.[1]), clockOf(match?.[2])];
-  if (!start || !end || start >= end) return undefined;
-  return { start, end, rest: text.slice(match.index + match[0].length).replace(/^[\s,，>)）]+/, '') };
+  const span = match ? clockSpanOf(match[1], match[2]) : undefined;
+  return span && { ...span, rest: text.slice(match.index + match[0].length).replace(/^[\s,，>)）]+/, '') };
 }
 
 export const bellOf = (period, start, end) => ({ period: Number(period), start: clockOf(start), end: clockOf(end) });
@@ -35,10 +41,19 @@ function spread(periods, { start, end }) {
   });
 }
 
-export function bellsOfLabel(periods, label) {
-  const span = clockSpanIn(label);
-  return span ? spread(periods, span) : [];
+/** A label has a pair of times for each of its periods, or one for them all. */
+function spansOfLabel({ periods, text }) {
+  const spans = [];
+  for (let span = clockSpanIn(text); span; span = clockSpanIn(span.rest)) spans.push(span);
+  const isOwn = spans.length === periods.length && spans.every((span, i) => i === 0 || spans[i - 1].end <= span.start);
+  return spans.length > 0 ? periods.map((period, index) => ({ period, ...spans[isOwn ? index : 0] })) : [];
 }
+
+/** The bells of labels, each `{ periods, text }`. Several rows may repeat the times of the class that they make up. */
+export const bellsOfLabels = (labels) =>
+  groupsOf(labels.flatMap(spansOfLabel), ({ start, end }) => start + end).flatMap((same) =>
+    spread(ascending(same.map(({ period }) => period)), same[0]),
+  );
 
 /** `[{ start, end } | null]` by period, or null with no bells. The first bell given for a period holds. */
 export function bellTable(bells) {

@@ -14,6 +14,9 @@ const HIGHEST_PERIOD = 99;
 
 export const statesNothing = (text) => NOTHING.test(text ?? '');
 
+/** Responses give odd weeks as 1 and even weeks as 2. */
+export const parityOfCode = (code) => ['单', '双'][code - 1] ?? '';
+
 /** The periods from one number to another, which responses give as numbers or strings. */
 export function periodsFrom(first, last) {
   const ends = [Number(first), Number(last)];

@@ -1,4 +1,5 @@
 import { EAMS } from './eams.js';
+import { LATER_FORMS } from './laterForms.js';
 import { dayRow, DAYS, list, row, table } from './markup.js';
 import { OTHER_PRODUCTS } from './otherProducts.js';
 import { QIANGZHI } from './qiangzhi.js';
@@ -90,4 +91,12 @@ const PLAIN_TABLES = [
 ];
 
 /** Made-up pages in each product's manner: `{ title, family, sources, lines, facts? }`. */
-export const CASES = [...ZHENGFANG, ...QIANGZHI, ...EAMS, ...OTHER_PRODUCTS, ...PLAIN_TABLES, ...VARIATIONS];
+export const CASES = [
+  ...ZHENGFANG,
+  ...QIANGZHI,
+  ...EAMS,
+  ...OTHER_PRODUCTS,
+  ...PLAIN_TABLES,
+  ...VARIATIONS,
+  ...LATER_FORMS,
+];
