@@ -182,3 +182,20 @@ test.describe('on a device far from campus', () => {
     await expectAccessible(page);
   });
 });
+
+test('a refused save brings a wrong field into view, also one that takes no focus', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 560 });
+  await openGrid(page);
+  await button(page, 'Add session').click();
+  await button(page, 'Clear').click();
+  await page.getByLabel('Course name').fill('Optics');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Choose at least one week')).toBeInViewport();
+
+  await page.goto('semester');
+  await page.getByRole('button', { name: 'Bell times' }).click();
+  await page.getByLabel('Period 11 ends').fill('07:00');
+  await page.getByLabel('Term name').fill('Autumn');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'The end must be after the start')).toBeInViewport();
+});

@@ -19,12 +19,7 @@ export const ReviewFields = memo(function ReviewFields({ form, elective, anchors
   const { t } = useTranslation();
   const styles = useStyles();
   const term = useWatch({ control: form.control, name: 'term' });
-  const field = (name, as, props) => (
-    <View key={name} ref={anchors.anchor(name)}>
-      {/* With a ref, a failed check would focus the advice and scroll away from an earlier error. */}
-      <FormField form={form} name={name} as={as} ref={null} {...props} />
-    </View>
-  );
+  const field = (name, as, props) => <FormField key={name} form={form} name={name} as={as} {...props} />;
   const assessments = ASSESSMENTS.map((value) => ({ value, label: assessmentName(t, value) }));
   return (
     <>
@@ -35,7 +30,7 @@ export const ReviewFields = memo(function ReviewFields({ form, elective, anchors
       <Card style={styles.group}>{SCORES.map((score) => field(score, ScoreField, { score }))}</Card>
       <Card style={styles.group}>
         {field('assessment', ChoiceField, { label: t('reviews.fields.assessment'), options: assessments })}
-        {field('advice', AdviceField, anchors.holdWhileFocused('advice'))}
+        <View ref={anchors.anchor('advice')}>{field('advice', AdviceField, anchors.holdWhileFocused('advice'))}</View>
       </Card>
     </>
   );

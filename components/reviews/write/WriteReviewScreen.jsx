@@ -20,7 +20,7 @@ import { HiddenNotice, RefusalNotice } from '../mine/notices';
 import { DraftChoice } from './DraftChoice';
 import { ReviewFields } from './ReviewFields';
 import { useAnchors } from './useAnchors';
-import { FIELD_ORDER, useReviewForm } from './useReviewForm';
+import { useReviewForm } from './useReviewForm';
 
 function ReviewForm({ elective, own, taken }) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ function ReviewForm({ elective, own, taken }) {
     leave();
   }
 
-  const submit = form.handleSubmit(post, (errors) => anchors.scrollTo(FIELD_ORDER.find((name) => errors[name])));
+  const submit = form.handleSubmit(post);
   const askToDiscard = async () => (await confirm(t('reviews.write.discard', { returnObjects: true }))) && startOver();
   const action = user ? (isEdit ? 'save' : 'post') : 'signInToPost';
 

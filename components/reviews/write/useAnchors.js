@@ -1,14 +1,11 @@
 import { createRef, useState } from 'react';
-import { space } from '@/constants/tokens';
+import { scrollToView } from '@/components/common/scrollToView';
 
 function createAnchors() {
   const scroller = createRef();
   const views = {};
   let held;
-  function scrollTo(name) {
-    const { current } = scroller;
-    views[name]?.measureLayout(current.getInnerViewRef(), (_x, y) => current.scrollTo({ y: y - space.lg }));
-  }
+  const scrollTo = (name) => scrollToView(scroller.current, views[name]);
   return {
     body: { ref: scroller, onLayout: () => held && scrollTo(held) },
     anchor: (name) => (view) => void (views[name] = view),

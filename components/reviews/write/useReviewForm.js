@@ -3,11 +3,10 @@ import { reviewSchema } from '@/domain/schemas/review';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { discardReviewDraft, readReviewDraft, saveReviewDraft } from '@/services/reviews/ownReview';
 
-// In the order of the form.
 const BLANK = { term: null, teacher: '', overall: null, grading: null, workload: null, assessment: null, advice: '' };
-export const FIELD_ORDER = Object.keys(BLANK);
+const FIELDS = Object.keys(BLANK);
 
-const valuesOf = (review) => Object.fromEntries(FIELD_ORDER.map((name) => [name, review?.[name] ?? BLANK[name]]));
+const valuesOf = (review) => Object.fromEntries(FIELDS.map((name) => [name, review?.[name] ?? BLANK[name]]));
 
 /**
  * A form that opens on the newest version of the user's review, else on the `taken` term and teacher, and saves each
@@ -21,7 +20,7 @@ export function useReviewForm(elective, { draft, waiting, published }, taken) {
     const untouched = valuesOf(base);
     const { unsubscribe } = form.watch((values, { type }) => {
       if (type !== 'change') return;
-      if (FIELD_ORDER.every((name) => values[name] === untouched[name])) discardReviewDraft(elective.id);
+      if (FIELDS.every((name) => values[name] === untouched[name])) discardReviewDraft(elective.id);
       else saveReviewDraft(elective, valuesOf(values));
     });
     return unsubscribe;
