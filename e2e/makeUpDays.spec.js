@@ -52,3 +52,20 @@ test('a shift holds offline, and goes from a device that had it once its withdra
   await expect(blocks(page, 7)).toHaveCount(0);
   await expect(shown(page, 'National Day')).toHaveCount(0);
 });
+
+test('a holiday week has one notice, which gives its days as a range and its note once', async ({ page, campus }) => {
+  await seedSemester(page, { startMonday: '2026-09-07' });
+  await setCampusTime(page, `${FRIDAY}T07:00`);
+  const token = await campus.tokenOf(campus.admin);
+  const moves = { '2026-10-05': null, '2026-10-06': null, '2026-10-07': null, '2026-10-08': SUNDAY, [FRIDAY]: null };
+  for (const [fromDate, toDate] of Object.entries(moves)) {
+    await campus.call('POST', '/admin/shifts', { token, body: { fromDate, toDate, note: 'National Day' } });
+  }
+  await page.goto('timetable');
+  await expect(shown(page, 'No classes Mon')).toHaveText(
+    'No classes Mon 5 Oct – Wed 7 Oct\nClasses of Thu 8 Oct move to Sun 11 Oct\nNo classes on Fri 9 Oct',
+  );
+  await expect(page.getByRole('status').filter({ hasText: 'No classes Mon' }).getByText('National Day')).toHaveText(
+    'National Day',
+  );
+});

@@ -5,12 +5,12 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconLine } from '@/components/common/IconLine';
 import { Row } from '@/components/common/Stack';
+import { describeShift } from '@/components/timetable/describeShift';
 import { formatMonth, joinFacts } from '@/helpers/format';
 import { withdrawShift } from '@/services/admin/changes';
 import { useAdminList } from '@/services/admin/reads';
 import { ActionButton } from '../ActionButton';
 import { AdminList } from '../AdminList';
-import { describeShift } from './describeShift';
 import { ShiftSheet } from './ShiftSheet';
 
 function ShiftCard({ shift, onEdit }) {

@@ -6,13 +6,13 @@ import { Banner } from '@/components/common/Banner';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { DateField } from '@/components/common/DateField';
 import { FormField } from '@/components/common/FormField';
+import { describeShift } from '@/components/timetable/describeShift';
 import { calendarDate } from '@/domain/schemas/fields';
 import { shiftSchema } from '@/domain/schemas/shift';
 import { formatDay, optionsOf } from '@/helpers/format';
 import { useSchemaForm } from '@/helpers/useSchemaForm';
 import { saveShift } from '@/services/admin/changes';
 import { FormSheet } from '../FormSheet';
-import { describeShift } from './describeShift';
 
 // A forgotten second date must not publish a day off.
 const SCHEMAS = { move: v.intersect([v.object({ toDate: calendarDate }), shiftSchema]), dayOff: shiftSchema };
