@@ -151,3 +151,37 @@ for (const [what, content, cause] of [
     expect(await stored()).toBe(before);
   });
 }
+
+test('another term’s timetable is not put on this term’s dates unremarked', async ({ page }) => {
+  await page.goto('semester');
+  await page.getByRole('button', { name: 'First Monday' }).click();
+  await button(page, '14 Sep 2026').click();
+  await button(page, 'Save').click();
+  await importFile(page, pageOf([ALGEBRA], '2025-2026学年第2学期'));
+  const warning = shown(page, 'This timetable is for 2025-2026 term 2');
+  await expect(warning).toContainText('its first Monday would be 14 Sep 2026');
+
+  await page.getByRole('button', { name: 'First Monday' }).click();
+  for (let month = 9; month > 3; month--) await button(page, 'Previous month').click();
+  await button(page, '2 Mar 2026').click();
+  await expect(warning).toHaveCount(0);
+});
+
+test('an empty semester that a portal dates in another term takes that term’s name', async ({ page }) => {
+  await page.goto('semester');
+  await button(page, 'Save').click();
+  const meeting = {
+    lessonId: 1,
+    weekIndex: 1,
+    weekday: 1,
+    date: '2025-09-08',
+    periods: 2,
+    startTime: 800,
+    endTime: 940,
+  };
+  const result = { lessonList: [{ id: 1, courseName: '线性代数' }], scheduleList: [meeting] };
+  await importFile(page, JSON.stringify({ result }));
+  await expect(shown(page, 'This semester has already ended')).toBeVisible();
+  await button(page, 'Confirm import').click();
+  await expect(shown(page, '2025-2026 term 1')).toBeVisible();
+});

@@ -12,7 +12,9 @@ import { typeOptions } from '@/components/timetable/TypeBadge';
 import { changeOf } from '@/domain/import/carryOver';
 import { countCourses, importedEntries, manualEntries } from '@/domain/import/courses';
 import { conflictsWith } from '@/domain/timetable/conflicts';
-import { formatDate } from '@/helpers/format';
+import { lastDayOf, termKeyOf } from '@/domain/timetable/semester';
+import { formatDate, formatTerm } from '@/helpers/format';
+import { useToday } from '@/services/campus/now';
 import { UnreadEntries } from './UnreadEntries';
 
 function describeChanges(t, rows) {
@@ -37,6 +39,20 @@ function noticesOf({ before, after }, result) {
   ].filter(Boolean);
 }
 
+// A first Monday cannot tell a summer term from the two around it.
+const startsInItsTerm = ({ termKey, startMonday }) =>
+  termKey.endsWith('-3') ? startMonday.startsWith(termKey.slice(5, 9)) : termKeyOf(startMonday) === termKey;
+
+/** Portals often open on the last term or the next, whose classes would otherwise pass for this one's. */
+function TermWarning({ plan: { after, asksForMonday, lacksMonday } }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (!asksForMonday) return lastDayOf(after) < today && <Banner text={t('timetable.semester.standing.over')} />;
+  if (lacksMonday || startsInItsTerm(after)) return null;
+  const words = { term: formatTerm(t, after.termKey), date: formatDate(t, after.startMonday) };
+  return <Banner icon="warning" text={t('import.notice.otherDates', words)} />;
+}
+
 function Findings({ plan: { before, after, rows, asksForMonday }, result, onOtherTerm }) {
   const { t } = useTranslation();
   const taken = importedEntries(after);
@@ -55,6 +71,9 @@ function Findings({ plan: { before, after, rows, asksForMonday }, result, onOthe
         </Row>
       </Column>
       <Row gap="xs" wrap>
+        <AppText variant="caption" color="muted">
+          {t('timetable.sessionCount', { count: taken.length })}
+        </AppText>
         {typeOptions(t).map(({ value, label, ...look }) => {
           const count = taken.filter(({ type }) => type === value).length;
           return count > 0 && <Badge key={value} {...look} label={`${label} ${count}`} />;
@@ -97,6 +116,7 @@ export function PreviewSummary({ plan, result, onOtherTerm }) {
           onChange={plan.setChosenMonday}
         />
       )}
+      <TermWarning plan={plan} />
       {noticesOf(plan, result).map(({ name, count, tone }) => (
         <Banner key={name} tone={tone} text={t(`import.notice.${name}`, { count })} />
       ))}

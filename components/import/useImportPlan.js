@@ -21,6 +21,13 @@ function useDestinations(result, opened) {
   return [...new Set([semesters.find(({ id }) => id === likeliestId) ?? blank, opened])];
 }
 
+/** A semester that becomes another term's is named for it, also where the portal gives only a code or a first Monday. */
+function namedTerm(t, result, semester) {
+  const key = termKeyRead(result);
+  const isUnnamed = (result.term?.name ?? key) === key;
+  return key && key !== semester.termKey && isUnnamed ? { ...result.term, name: formatTerm(t, key) } : result.term;
+}
+
 /** What confirming would do, as the student's choices in the preview change it. */
 export function useImportPlan(result, opened) {
   const { t } = useTranslation();
@@ -47,7 +54,8 @@ export function useImportPlan(result, opened) {
       const { type = row.entry.type, leftOut = row.leftOut } = choices[key] ?? {};
       return { ...row, key, leftOut, entry: { ...row.entry, type } };
     });
-    const after = applyImport({ semester: before, result: { ...result, startMonday }, rows, campusBells });
+    const term = namedTerm(t, result, before);
+    const after = applyImport({ semester: before, result: { ...result, term, startMonday }, rows, campusBells });
     const lacksMonday = Boolean(isNew) && !startMonday;
     return { before, after, rows, asksForMonday, lacksMonday };
   }, [t, result, destination, chosenMonday, carried, choices, campusBells]);
