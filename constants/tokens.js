@@ -16,6 +16,7 @@ export const size = {
   timeColumn: 52,
   gridRow: 58,
   gridGutter: 32,
+  gridDay: 26,
   iconTiny: 11,
   textArea: 120,
   sheet: 560,

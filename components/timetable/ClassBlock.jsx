@@ -82,8 +82,8 @@ export const ClassBlock = memo(function ClassBlock({
         )}
         {showsMarks && (
           <View style={styles.marks}>
-            <Icon name={COURSE_TYPE_ICONS[session.type]} size={roomy ? 'iconSmall' : 'iconTiny'} color={tone} />
             {overlaps && <Icon name="warning" size="iconSmall" color="danger" />}
+            <Icon name={COURSE_TYPE_ICONS[session.type]} size={roomy ? 'iconSmall' : 'iconTiny'} color={tone} />
           </View>
         )}
       </View>
@@ -91,7 +91,7 @@ export const ClassBlock = memo(function ClassBlock({
   );
 });
 
-const useStyles = themedStyles(({ radius, space }) => ({
+const useStyles = themedStyles(({ radius, size, space }) => ({
   place: { position: 'absolute', padding: space.hair },
   block: {
     flex: 1,
@@ -103,8 +103,13 @@ const useStyles = themedStyles(({ radius, space }) => ({
   },
   roomy: { paddingHorizontal: space.sm, paddingBottom: space.xs },
   overlay: { borderWidth: space.hair, borderStyle: 'dashed' },
+  // In a narrow lane the type's icon wraps out of sight, and the warning stays whole.
   marks: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
+    maxHeight: size.iconSmall + space.xxs,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginTop: 'auto',

@@ -7,7 +7,7 @@ import { dayOfMonth, formatDay, joinFacts, monthName, shortWeekday } from '@/hel
 import { useToday } from '@/services/campus/now';
 
 /** The grid's top row: the month, then each day with its date. Today is filled and a make-up day is tinted. */
-export function GridDays({ columns, shares, shifts }) {
+export function GridDays({ columns, widths, shifts }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
@@ -21,7 +21,7 @@ export function GridDays({ columns, shares, shifts }) {
         const isShifted = shiftsOn(shifts, date).length > 0;
         const color = isToday ? 'onPrimary' : isShifted ? 'warning' : undefined;
         return (
-          <View key={weekday} style={{ flex: shares[index] }}>
+          <View key={weekday} style={widths[index]}>
             <View
               accessible
               role="group"

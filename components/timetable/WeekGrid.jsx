@@ -11,11 +11,12 @@ import { GridDays } from './GridDays';
 import { PeriodRows } from './PeriodRows';
 
 const NO_OVERLAYS = [];
+const SHARE_BY_LANES = [1, 1.45, 1.9];
 
 // An empty weekend gives up width, so that four Chinese characters fit on a line at 360 points.
 function widthShare({ weekday, blocks }) {
   if (blocks.length === 0 && weekday > 5) return 0.58;
-  return blocks.some(({ laneCount }) => laneCount > 1) ? 1.45 : 1;
+  return SHARE_BY_LANES.findLast((_, extra) => blocks.some(({ laneCount }) => laneCount > extra)) ?? 1;
 }
 
 /**
@@ -41,7 +42,7 @@ export function WeekGrid({
     () => weekColumns({ semester, week, shifts, overlays }),
     [semester, week, shifts, overlays],
   );
-  const shares = columns.map(widthShare);
+  const widths = columns.map((column) => ({ flex: widthShare(column), minWidth: size.gridDay }));
   const periodAt = (y) => Math.min(Math.floor(y / rowHeight) + 1, semester.bells.length);
   const rows = useRef(null);
   const Rows = scroll ? ScrollView : View;
@@ -49,7 +50,7 @@ export function WeekGrid({
 
   return (
     <>
-      <GridDays columns={columns} shares={shares} shifts={shifts} />
+      <GridDays columns={columns} widths={widths} shifts={shifts} />
       <Rows
         ref={rows}
         onContentSizeChange={scroll && focusPeriod > 2 ? showFocus : undefined}
@@ -61,7 +62,7 @@ export function WeekGrid({
           <PeriodRows count={periodCount} bells={semester.bells} rowHeight={rowHeight} />
           <View style={styles.columns}>
             {columns.map(({ weekday, blocks }, index) => (
-              <View key={weekday} testID={`day-${weekday}`} style={{ flex: shares[index] }}>
+              <View key={weekday} testID={`day-${weekday}`} style={widths[index]}>
                 {onAddAt && (
                   <Pressable
                     aria-hidden
