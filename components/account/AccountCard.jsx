@@ -61,25 +61,6 @@ export function AccountCard() {
         title={t('reviews.mine.title')}
         onPress={() => router.push('/account/reviews')}
       />
-      {user && (
-        <>
-          <SettingCard
-            icon="key-outline"
-            title={t('account.password.title')}
-            onPress={() => router.push('/account/password')}
-          />
-          <SettingCard
-            icon="help-buoy-outline"
-            title={t('account.renew.title')}
-            onPress={() => router.push('/account/recovery-code')}
-          />
-          <SettingCard
-            icon="trash-outline"
-            title={t('account.delete.title')}
-            onPress={() => router.push('/account/delete')}
-          />
-        </>
-      )}
     </Column>
   );
 }

@@ -28,7 +28,7 @@ export function RecoveryCodeScreen({ code, replacesOld }) {
     >
       {replacesOld && <Banner text={t('account.recoveryCode.replaced')} />}
       <Card style={styles.card}>
-        <AppText variant="heading" color="primary" centered selectable testID="recovery-code" style={styles.code}>
+        <AppText variant="subheading" color="primary" centered selectable testID="recovery-code" style={styles.code}>
           {code}
         </AppText>
         <CopyCodeButton code={code} />

@@ -10,7 +10,11 @@ export function Toasts() {
       offset={size.emblem + space.lg}
       toastOptions={{
         toastContainerStyle: { width: '100%', maxWidth: size.sheet, alignSelf: 'center' },
-        style: { backgroundColor: colors.card, borderWidth: space.hair, borderColor: colors.border },
+        style: {
+          backgroundColor: colors.card,
+          borderWidth: space.hair,
+          borderColor: dark ? colors.outline : colors.border,
+        },
         titleStyle: { ...type.label, color: colors.text },
         descriptionStyle: { ...type.caption, color: colors.muted },
       }}

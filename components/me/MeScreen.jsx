@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '@/components/account/AccountCard';
+import { AccountSettings } from '@/components/account/AccountSettings';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { SettingCard } from '@/components/common/SettingCard';
@@ -26,7 +27,7 @@ function PageLink({ page }) {
 
 export function MeScreen() {
   const { t } = useTranslation();
-  const { isAdmin } = useAccount();
+  const { user, isAdmin } = useAccount();
   return (
     <Screen title={t('common.me')}>
       <AccountCard />
@@ -45,6 +46,7 @@ export function MeScreen() {
         <PageLink page="feedback" />
         <PageLink page="privacy" />
       </Section>
+      {user && <AccountSettings />}
     </Screen>
   );
 }

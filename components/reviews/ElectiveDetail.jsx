@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Offerings } from '@/components/electives/Offerings';
 import { size } from '@/constants/tokens';
+import { hasFewReviews } from '@/domain/electives/ratings';
 import { refreshReads } from '@/services/backend/queryClient';
 import { reviewKeys, useElective } from '@/services/reviews/reviewReads';
 import { AdviceList } from './advice/AdviceList';
@@ -39,8 +40,13 @@ function Detail({ electiveId, action, onScroll }) {
           <AssessmentCard elective={elective} />
           {action}
           <YourReview elective={elective} />
-          <Breakdown by="teacher" groups={elective.teachers} onChoose={showAdvice} />
-          <Breakdown by="term" groups={elective.terms} onChoose={showAdvice} />
+          {/* One or two reviews are quicker to read than their averages. */}
+          {!hasFewReviews(elective) && (
+            <>
+              <Breakdown by="teacher" groups={elective.teachers} onChoose={showAdvice} />
+              <Breakdown by="term" groups={elective.terms} onChoose={showAdvice} />
+            </>
+          )}
           {Boolean(elective.description) && (
             <Section title={t('reviews.detail.about')}>
               <AppText selectable>{elective.description}</AppText>
