@@ -199,3 +199,20 @@ test('a refused save brings a wrong field into view, also one that takes no focu
   await button(page, 'Save').click();
   await expect(shown(page, 'The end must be after the start')).toBeInViewport();
 });
+
+test('a semester that a later one overlaps says which of them Today follows, and leads to the cure', async ({
+  page,
+}) => {
+  await openGrid(page);
+  const notice = page.getByRole('button', { name: 'Today and Planner follow “This term”' });
+  await page.goto('semester');
+  await page.getByRole('button', { name: 'First Monday' }).click();
+  await button(page, '31 Aug 2026').click();
+  await button(page, 'Save').click();
+  await notice.click();
+  await button(page, 'Delete').first().click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Week 2')).toBeVisible();
+  await expect(notice).toHaveCount(0);
+});

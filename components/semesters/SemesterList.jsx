@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { IconLine } from '@/components/common/IconLine';
 import { Screen } from '@/components/common/Screen';
@@ -31,6 +32,13 @@ export function SemesterList() {
       title={t('timetable.semester.list')}
       footer={<Button icon="add" label={t('timetable.semester.add')} onPress={() => router.push('/semester')} />}
     >
+      {semesters.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('timetable.semester.none.title')}
+          text={t('timetable.semester.none.text')}
+        />
+      )}
       {byStart(semesters)
         .reverse()
         .map((semester) => (

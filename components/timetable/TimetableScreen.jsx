@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Banner } from '@/components/common/Banner';
 import { TabScreen } from '@/components/common/TabScreen';
+import { OverlapNotice } from '@/components/semesters/OverlapNotice';
 import { EndedNotice } from '@/components/sharing/EndedNotice';
 import { SubscribedClassSheet } from '@/components/sharing/SubscribedClassSheet';
 import { size, space } from '@/constants/tokens';
@@ -50,6 +51,7 @@ function SemesterWeek({ semester, homeWeek }) {
       actions={<TimetableActions semester={semester} homeWeek={week !== homeWeek && homeWeek} onShowWeek={setWeek} />}
       below={<WeekSwitcher semester={semester} week={week} onChange={setWeek} />}
     >
+      <OverlapNotice semester={semester} style={styles.notice} />
       <ShiftNotes dates={WEEKDAYS.map((weekday) => dateInWeek(semester, week, weekday))} style={styles.notice} />
       <UnscheduledBanner semester={semester} week={week} style={styles.notice} />
       <EndedNotice monday={dateInWeek(semester, week, 1)} style={styles.notice} />
