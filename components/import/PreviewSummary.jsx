@@ -72,7 +72,7 @@ function Findings({ plan: { before, after, rows, asksForMonday }, result, onOthe
       </Column>
       <Row gap="xs" wrap>
         <AppText variant="caption" color="muted">
-          {t('timetable.sessionCount', { count: taken.length })}
+          {t('import.entries', { count: taken.length })}
         </AppText>
         {typeOptions(t).map(({ value, label, ...look }) => {
           const count = taken.filter(({ type }) => type === value).length;
