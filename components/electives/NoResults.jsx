@@ -10,7 +10,7 @@ const SUGGESTIONS = 3;
 /** Says why nothing was found, and offers the smallest change that finds something. */
 export function NoResults({ query, loosen, onClearSearch }) {
   const { t } = useTranslation();
-  const { ways, unfiltered } = loosen;
+  const { ways, unfiltered, isUnrated } = loosen;
   const q = query.q.trim();
   if (unfiltered === 0 && q) {
     return (
@@ -28,11 +28,12 @@ export function NoResults({ query, loosen, onClearSearch }) {
     );
   }
   const labelOf = (name) => formatFilter(t, query, name);
+  const advice = ways[0].names.length === 1 ? 'loosenOne' : 'loosenSeveral';
   return (
     <EmptyState
       icon="options-outline"
-      title={t('electives.none.filtered')}
-      text={t(ways[0].names.length === 1 ? 'electives.none.loosenOne' : 'electives.none.loosenSeveral')}
+      title={t(isUnrated ? 'electives.none.unrated' : 'electives.none.filtered')}
+      text={t(`electives.none.${isUnrated ? 'needsReviews' : advice}`)}
     >
       {ways.slice(0, SUGGESTIONS).map(({ names, total }) => (
         <Button

@@ -36,6 +36,8 @@ const COURSE_FILTERS = {
   category: [({ elective }) => elective.category, isAmong],
 };
 
+export const readsRatings = (name) => ['minGrading', 'minOverall', 'maxWorkload', 'enoughReviews'].includes(name);
+
 const FILTER_NAMES = [...Object.keys(COURSE_FILTERS), 'weekday', 'timeOfDay', 'fits'];
 
 /** The one-tap chips. "Mixed" assessment may hold an exam, so "No exam" leaves it out. */

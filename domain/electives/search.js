@@ -1,7 +1,7 @@
 // The one search, filter and ranking function. The backend answers `GET /electives` with it; the app runs it offline.
 import { keepAllowed } from './columns.js';
 import { textIndexOf } from './electiveIndex.js';
-import { activeFilters, keepPassing } from './filters.js';
+import { activeFilters, keepPassing, readsRatings } from './filters.js';
 import { taughtBy, teacherAmong, teachersNamedBy } from './namedTeachers.js';
 import { firstByScore, positionsInOrder } from './order.js';
 import { BEST_GUESS, BEST_SCORE, scoreText } from './text/textIndex.js';
@@ -60,7 +60,8 @@ export function searchElectives(index, query, { offset = 0, limit = 20, checker 
 
 /**
  * For a query with no results: `ways` lists `{ names, total }` for each filter whose removal alone brings some back,
- * most first, or else for one set that must go together. `unfiltered` counts what the text matches with no filter.
+ * most first, or else for one set that must go together. `unfiltered` counts what the text matches with no filter,
+ * and `isUnrated` says that it fails a rating filter because none of that has a review.
  */
 export function waysToLoosen(index, query, { checker } = {}) {
   const matches = matchesOf(index, query);
@@ -79,5 +80,8 @@ export function waysToLoosen(index, query, { checker } = {}) {
   const single = active.map((name) => dropping([name])).filter(({ total }) => total > 0);
   // From the last filter back, so that fitting the timetable is given up only if it must be.
   const ways = single.length > 0 ? single : [active.reduceRight(fewestDropped, all)];
-  return { ways: ways.sort((a, b) => b.total - a.total), unfiltered: all.total };
+  const isUnrated =
+    active.some(readsRatings) &&
+    matches.positions.every((position) => index.listed[position].summary.reviewCount === 0);
+  return { ways: ways.sort((a, b) => b.total - a.total), unfiltered: all.total, isUnrated };
 }

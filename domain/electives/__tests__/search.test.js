@@ -104,8 +104,16 @@ test('an empty result names the filters that would each bring courses back', () 
       { names: ['minGrading'], total: 1 },
     ],
     unfiltered: 4,
+    isUnrated: false,
   });
   assert.deepEqual(waysToLoosen(index, { q: 'zzz', credit: 2 }), { ways: [], unfiltered: 0 });
+});
+
+test('an empty result says when a rating filter fails for want of any review', () => {
+  const launchDay = indexOf([course('Film'), course('Logic', { summary: rated(3, 2) })]);
+  assert.equal(waysToLoosen(launchDay, { q: 'film', minGrading: 4 }).isUnrated, true);
+  assert.equal(waysToLoosen(launchDay, { q: 'film', credit: 9 }).isUnrated, false);
+  assert.equal(waysToLoosen(launchDay, { minGrading: 4 }).isUnrated, false);
 });
 
 test('where no one filter is enough, an empty result names those that must go together', () => {
