@@ -60,7 +60,9 @@ export const formatPeriods = (t, { startPeriod, endPeriod }) =>
 export const formatSlot = (t, session) => joinFacts(shortWeekday(t, session.weekday), formatPeriods(t, session));
 
 /** "2025-2026 term 1" for `2025-2026-1` */
-export const formatTerm = (t, key) => t('common.format.term', { years: key.slice(0, 9), term: key.slice(10) });
+/** `form` is 'termInColumn' where the name may take two lines. */
+export const formatTerm = (t, key, form = 'term') =>
+  t(`common.format.${form}`, { years: key.slice(0, 9), term: key.slice(10) });
 
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 

@@ -8,7 +8,6 @@ import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Offerings } from '@/components/electives/Offerings';
 import { size } from '@/constants/tokens';
-import { hasFewReviews } from '@/domain/electives/ratings';
 import { refreshReads } from '@/services/backend/queryClient';
 import { reviewKeys, useElective } from '@/services/reviews/reviewReads';
 import { AdviceList } from './advice/AdviceList';
@@ -40,8 +39,8 @@ function Detail({ electiveId, action, onScroll }) {
           <AssessmentCard elective={elective} />
           {action}
           <YourReview elective={elective} />
-          {/* One or two reviews are quicker to read than their averages. */}
-          {!hasFewReviews(elective) && (
+          {/* One review is quicker to read than its averages. */}
+          {elective.reviewCount > 1 && (
             <>
               <Breakdown by="teacher" groups={elective.teachers} onChoose={showAdvice} />
               <Breakdown by="term" groups={elective.terms} onChoose={showAdvice} />

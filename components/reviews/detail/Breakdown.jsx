@@ -32,7 +32,7 @@ function GroupRow({ by, group, onPress }) {
       onPress={onPress}
     >
       <Column gap="xxs" style={styles.name}>
-        <AppText variant="label">{name}</AppText>
+        <AppText variant="label">{by === 'term' ? formatTerm(t, group.term, 'termInColumn') : name}</AppText>
         <AppText variant="small" color="muted">
           {joinFacts(sample, hasFewReviews(group) && t('reviews.breakdown.few'))}
         </AppText>
