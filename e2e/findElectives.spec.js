@@ -235,3 +235,12 @@ test('a tablet shows the chosen course beside the list', async ({ page }) => {
   await expect(shown(page, 'Clashes with Optics')).toBeVisible();
   await expect(row(page, '中国书法')).toBeInViewport();
 });
+
+test('a search for a teacher leads to that teacher’s class', async ({ page }) => {
+  await openElectives(page);
+  await search(page, '周以宁');
+  await expect(row(page, '音乐鉴赏')).toContainText('周以宁, 林晚晴');
+  await expect(row(page, '音乐鉴赏')).toContainText('Fits · Thu 9-10');
+  await row(page, '音乐鉴赏').click();
+  await expect(page.getByRole('group', { name: /^(周以宁|林晚晴)$/ })).toHaveText([/周以宁/, /林晚晴/]);
+});

@@ -14,6 +14,7 @@ import { edgeFor, FitBadge } from './FitBadge';
 import { formatAssessment, formatCredit, formatSome, formatWhen } from './labels';
 import { AVERAGES, Score } from './Score';
 import { ShortlistButton } from './ShortlistButton';
+import { rememberTeacher } from './soughtTeacher';
 
 /** `offering` is the one that earned the course its `fit`, if any did. `teacher` is one whom the search names. */
 export const ElectiveRow = memo(function ElectiveRow({
@@ -31,13 +32,17 @@ export const ElectiveRow = memo(function ElectiveRow({
   const teachers = peopleOf([{ teacher }, offering ?? [], currentOfferings(elective, termKey)].flat());
   const isRated = summary.reviewCount > 0;
   const isPooled = summary.reviewCount > 1 && teachersOf(elective.offerings).length > 1;
+  function open() {
+    rememberTeacher(elective.id, teacher);
+    onOpen(elective.id);
+  }
   return (
     <View testID="elective-row">
       <Card
         edge={cautionsOf(summary).length > 0 ? 'danger' : edgeFor(fit)}
         selected={selected}
         style={styles.card}
-        onPress={() => onOpen(elective.id)}
+        onPress={open}
       >
         <Column gap="xxs">
           <Row gap="xxs" align="baseline" wrap style={styles.besideBookmark}>

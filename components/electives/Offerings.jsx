@@ -8,14 +8,15 @@ import { IconLine } from '@/components/common/IconLine';
 import { Section } from '@/components/common/Section';
 import { Column, Row } from '@/components/common/Stack';
 import { hasPeriods, isInTerm } from '@/domain/electives/meetings';
-import { currentOfferings, inTermOrder } from '@/domain/electives/offerings';
+import { currentOfferings, inTermOrder, peopleOf } from '@/domain/electives/offerings';
 import { formatRun } from '@/domain/timetable/numbers';
 import { formatSlot, formatTerm, formatWeeks, joinFacts, shortWeekday } from '@/helpers/format';
 import { addedSessions } from '@/services/catalogue/timetableOfferings';
 import { useFitFor } from '@/services/catalogue/useFit';
 import { edgeFor, FitBadge } from './FitBadge';
-import { formatClashes } from './labels';
+import { formatClashes, formatList } from './labels';
 import { openPreview } from './routes';
+import { useSoughtTeacher } from './soughtTeacher';
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
@@ -30,7 +31,7 @@ const formatMeetingInFull = (t, meeting) =>
 
 function OfferingCard({ elective, offering, fit, checker }) {
   const { t } = useTranslation();
-  const teacher = offering.teacher || t('electives.offerings.noTeacher');
+  const teacher = formatList(t, peopleOf([offering])) || t('electives.offerings.noTeacher');
   const isOtherTerm = checker && !isInTerm(offering, checker.termKey);
   const canPreview = checker && fit !== 'unknown';
   const action = t(fit === 'taking' ? 'electives.offerings.manage' : 'electives.offerings.preview');
@@ -75,17 +76,19 @@ function OfferingCard({ elective, offering, fit, checker }) {
 
 const FIT_ORDER = ['taking', 'fits', 'clashes', 'unknown'];
 
-/** An elective's classes, those that the student could attend first. Other terms wait behind a button. */
+/** An elective's classes, those that the student sought or could attend first. Other terms wait behind a button. */
 export function Offerings({ elective }) {
   const { t } = useTranslation();
   const { semester, checker } = useFitFor(elective);
   const [extra, setExtra] = useState(0);
   const addedId = semester && addedSessions(semester, elective)[0]?.offeringId;
+  const teacher = useSoughtTeacher(elective.id);
+  const current = currentOfferings(elective, semester?.termKey);
+  const isSought = ({ offering }) => peopleOf([offering]).includes(teacher) && current.includes(offering);
   const cards = inTermOrder(elective.offerings, semester?.termKey)
     .map((offering) => ({ offering, fit: offering.id === addedId ? 'taking' : checker?.fitOfOffering(offering) }))
-    .sort((a, b) => FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit));
-  const currentCount = currentOfferings(elective, semester?.termKey).length;
-  const shown = Math.min(currentCount, FIRST_SHOWN) + extra;
+    .sort((a, b) => isSought(b) - isSought(a) || FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit));
+  const shown = Math.min(current.length, FIRST_SHOWN) + extra;
 
   return (
     <Section title={t('electives.offerings.title')}>
@@ -98,7 +101,7 @@ export function Offerings({ elective }) {
           kind="text"
           compact
           icon="chevron-down"
-          label={t(`electives.offerings.${shown === currentCount ? 'otherTerms' : 'more'}`, {
+          label={t(`electives.offerings.${shown === current.length ? 'otherTerms' : 'more'}`, {
             count: Math.min(cards.length - shown, MORE_SHOWN),
           })}
           onPress={() => setExtra(extra + MORE_SHOWN)}
