@@ -1,8 +1,11 @@
 import { distinct, groupsOf } from '../groupBy.js';
 import { MAX_LENGTHS, MAX_MEETINGS } from '../schemas/elective.js';
+import { ascending } from '../timetable/numbers.js';
+import { isOneOff } from './datedMeetings.js';
+import { spansIn } from './dateSpans.js';
 import { meetingKey, offeringKey } from './offeringKey.js';
 import { isUnreadTime } from './times.js';
-import { codeKey } from './values.js';
+import { codeKey, shortened } from './values.js';
 
 const COURSE_FIELDS = ['code', 'name', 'altName', 'department', 'category', 'description', 'assessment'];
 
@@ -12,26 +15,44 @@ function commonest(values) {
   return groups.sort((a, b) => b.length - a.length || (a[0] < b[0] ? -1 : 1))[0]?.[0];
 }
 
-/** The rows of one section, each with one of its meetings, make one offering as long as that fits. */
+/** The rows of each section. */
+export const sectionsOf = (rows) =>
+  groupsOf(rows, ({ course, offering, section, firstRow }) =>
+    section ? `${codeKey(course.code)} ${offering.term} ${section}` : firstRow,
+  );
+
+/** Bare hours name no day, and a section can be placed without its exam, so neither hides a meeting. */
+function hidesMeeting({ timeText, meetings }) {
+  if (!isUnreadTime({ timeText, meetings }) || !/\p{L}/u.test(timeText)) return false;
+  const spans = spansIn(timeText);
+  return spans.length === 0 || !spans.every(isOneOff);
+}
+
+/** Meetings at one time of the week are one, in all their weeks. */
+const uniteWeeks = (meetings) =>
+  groupsOf(meetings, (meeting) => meetingKey({ ...meeting, weeks: meeting.weeks.length > 0 })).map((group) => ({
+    ...group[0],
+    weeks: ascending(group.flatMap(({ weeks }) => weeks)),
+  }));
+
+/** The rows of one section, each with one of its meetings, make one offering. */
 function joinMeetings(offerings) {
-  if (offerings.length === 1) return offerings;
-  const listOf = (field, separator) => [...new Set(offerings.map((one) => one[field]))].filter(Boolean).join(separator);
-  const texts = {
+  if (offerings.length === 1) return offerings[0];
+  const listOf = (field, separator) =>
+    shortened([...new Set(offerings.map((one) => one[field]))].filter(Boolean).join(separator), MAX_LENGTHS[field]);
+  // Part of a schedule would pass for all of it.
+  const meetings = offerings.some(hidesMeeting) ? [] : uniteWeeks(offerings.flatMap((offering) => offering.meetings));
+  return {
+    term: offerings[0].term,
     teacher: listOf('teacher', ', '),
     location: listOf('location', ', '),
     timeText: listOf('timeText', '; '),
+    meetings: meetings.length <= MAX_MEETINGS ? meetings : [],
   };
-  // Part of a schedule would pass for all of it. Bare hours name no day, so they hide no meeting.
-  const hidesMeeting = (offering) => isUnreadTime(offering) && /\p{L}/u.test(offering.timeText);
-  const known = offerings.some(hidesMeeting) ? [] : offerings.flatMap((offering) => offering.meetings);
-  const meetings = distinct(known, meetingKey);
-  const fits = Object.entries(texts).every(([field, text]) => text.length <= MAX_LENGTHS[field]);
-  return fits && meetings.length <= MAX_MEETINGS ? [{ term: offerings[0].term, ...texts, meetings }] : offerings;
 }
 
 function offeringsOf(rows) {
-  const sections = groupsOf(rows, (row) => (row.section ? `${row.offering.term} ${row.section}` : row.firstRow));
-  const offerings = sections.flatMap((section) => joinMeetings(section.map((row) => row.offering)));
+  const offerings = sectionsOf(rows).map((section) => joinMeetings(section.map((row) => row.offering)));
   const saysSomething = ({ term, teacher, location, timeText }) => term || teacher || location || timeText;
   return distinct(offerings.filter(saysSomething), offeringKey);
 }

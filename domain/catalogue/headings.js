@@ -22,7 +22,7 @@ const HEADINGS = {
   assessment: `考核方式 考核形式 考试方式 考核类型 考试类型 考试形式 考核方法 考核 評量方式 khfsmc khfs ksfsmc assessment assessmentmethod
     assessmenttype examtype`,
   term: `学年学期 开课学年学期 学年度学期 學年學期 xnxq xnxqmc xnxqdm 学期 开课学期 學期 term semester termname termdescription yearterm
-    academicperiod academicterm`,
+    academicperiod academicterm termcode`,
   section: `选课课号 教学班号 教学班编号 教学班代码 课序号 课程序号 班号 教学班 教学班名称 课堂号 jxbid jxbmc kxh crn classnbr classnumber
     section sectionnumber sectionnum sectionno sectionnr classno sect sec classsection`,
   teacher: `任课教师 任课老师 授课教师 上课教师 主讲教师 授课老师 教师姓名 教师名称 开课教师 教师 老师 授課教師 任課教師 教師 skjs jsxm rkjs
@@ -39,6 +39,8 @@ const HEADINGS = {
     '起止周 上课周次 周次 起止周次 起始结束周 开课周 开课周次 教学周 上课周 上课周期 週次 qsjsz skzc zcd weeks teachingweeks scheduleweek week',
   start: '开始时间 上课开始时间 starttime begintime meetingtimestart mtgstart timestart start begin from',
   end: '结束时间 下课时间 上课结束时间 endtime meetingtimeend mtgend timeend end to',
+  dates:
+    '上课日期 起止日期 授课日期 skrq meetingdates meetingdate classdates classdate lessondate daterange dates date 日期',
 };
 
 // Halves of a value that some files spread over two columns.
@@ -53,6 +55,9 @@ const PART_HEADINGS = {
   lastPeriod: '结束节次 结束节 jsjc endperiod',
   firstWeek: '起始周 开始周 startweek',
   lastWeek: '结束周 终止周 endweek',
+  firstDate:
+    'meetingstartdate startdate begindate 开始日期 起始日期 开课日期 ksrq firstdate datefrom fromdate datestart',
+  lastDate: 'meetingenddate enddate 结束日期 结课日期 jsrq lastdate dateto todate dateend',
   parity: '单双周 dsz',
   // These say which course a row is when the file has nothing better.
   looseCode: 'subjectcode course 课程 课程序号 编号 id',
@@ -69,6 +74,8 @@ const KEYWORDS = {
   weekday: /^(meet|mtg|class|sched)\w*days?$/,
   start: /(start|begin)(time|tm)$|time(start|begin)$/,
   end: /end(time|tm)$|timeend$/,
+  firstDate: /^(course|class|meet|mtg|session|term|ptrm)\w*(start|begin)(date|dt)$|^startdt$/,
+  lastDate: /^(course|class|meet|mtg|session|term|ptrm)\w*end(date|dt)$|^enddt$/,
 };
 const ABOUT_SOMETHING_ELSE =
   /prereq|exam|final|job|section|mail|rating|gpa|type|english|id$|先修|考|教师所|英文|类|性质|助教|学时|课时/;

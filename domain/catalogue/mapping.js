@@ -2,22 +2,26 @@
 import { say } from '../schemas/validate.js';
 import { findCode } from './codeColumns.js';
 import { columnIndex } from './columns.js';
+import { datesOfCell } from './dateSpans.js';
 import { headingFinder, IMPORT_FIELDS } from './headings.js';
 import { ImportRefused } from './ImportRefused.js';
 import { like, mostly } from './mostly.js';
-import { readTimeText } from './times.js';
+import { readDatedMeetings } from './times.js';
 import { splitCodeAndName } from './values.js';
 import { readWeekdays } from './weekdays.js';
 
 const SAMPLE_ROWS = 200;
 const WORKING_DAYS = 5;
 
+const sampleOf = (rows) => rows.filter((_, index) => index % Math.ceil(rows.length / SAMPLE_ROWS) === 0);
+
+const isBareDate = (cell) => datesOfCell(cell) === cell.replace(/[ T]0?0:00(:00)?$/, '');
 const isClock = like(/^\d\d?:\d\d(:\d\d)? ?([ap]m)?$/i);
 
 // Where no heading names these, their cells still give them away.
 const TELLTALES = {
   name: splitCodeAndName,
-  time: (cell) => readTimeText(cell).length > 0,
+  time: (cell) => readDatedMeetings(cell).length > 0,
   weekday: (cell, heading) =>
     (/day/i.test(heading) || /^(星期|周).$|^[a-z]{3,6}day$/i.test(cell)) && readWeekdays(cell).length > 0,
   weeks: like(/^第?\d{1,2}-[\d,-]{1,40}周/),
@@ -56,11 +60,25 @@ function settleDoubts(single, find, { columns, rows }) {
   if (find('year') !== undefined && mostly(rows, termNumber, like(/^[1-3]$/))) single.term ??= termNumber;
 }
 
+/** A first date with no last one says only when a course starts. `Start` and `End` may hold dates and not times. */
+function takeDates(single, find, rows) {
+  const holdsDates = (index) =>
+    index !== undefined && mostly(sampleOf(rows.filter(({ cells }) => cells[index])), index, datesOfCell);
+  const ends = ['start', 'end'].map((field) => {
+    const index = single[field];
+    if (!mostly(sampleOf(rows), index, isBareDate)) return undefined;
+    single[field] = undefined;
+    return index;
+  });
+  return [['firstDate', 'lastDate'].map(find), ends, [single.dates]].find((indexes) => indexes.every(holdsDates)) ?? [];
+}
+
 export function recognise({ columns, rows }) {
   const find = headingFinder(columns);
-  const sample = rows.filter((_, index) => index % Math.ceil(rows.length / SAMPLE_ROWS) === 0);
+  const sample = sampleOf(rows);
   const single = Object.fromEntries(IMPORT_FIELDS.filter((field) => field !== 'days').map((f) => [f, find(f)]));
   settleDoubts(single, find, { columns, rows: sample });
+  const dates = takeDates(single, find, rows);
   for (const [field, isTelltale] of Object.entries(TELLTALES)) {
     const isFree = (index) => !Object.values(single).includes(index) && !NOT_A_CLASS.test(columns[index]);
     single[field] ??= [...columns.keys()].find(
@@ -70,7 +88,6 @@ export function recognise({ columns, rows }) {
   const wholeOrParts = (field, ...parts) => (single[field] === undefined ? parts.map(find) : [single[field]]);
   const withRepeats = (first) =>
     [...columns.keys()].filter((at) => unnumbered(columns[at]) === unnumbered(columns[first]));
-  const isDate = (index) => mostly(sample, index, like(/^\d{1,4}([-/.])\d\d?\1\d{1,4}$/));
   const days = [...columns.keys()].filter((index) => readWeekdays(columns[index]).length === 1);
   return {
     ...Object.fromEntries(Object.entries(single).map(([field, index]) => [field, [index]])),
@@ -79,12 +96,11 @@ export function recognise({ columns, rows }) {
     // An export from a web page can hold the caption of a link in place of the section's number.
     section: mostly(sample, single.section, like(/\w/)) ? [single.section] : [],
     location: [find('building'), single.location],
-    start: isDate(single.start) ? [] : [single.start],
-    end: isDate(single.end) ? [] : [single.end],
     teacher: withRepeats(single.teacher),
     time: withRepeats(single.time),
     periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
     weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],
+    dates,
     days: days.length >= WORKING_DAYS ? days : [],
   };
 }

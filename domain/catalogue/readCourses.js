@@ -5,6 +5,7 @@ import { foldSections } from './foldSections.js';
 import { checkTextSize } from './ImportRefused.js';
 import { mapColumns } from './mapping.js';
 import { continueCourses } from './mergedCells.js';
+import { placeRows } from './placeRows.js';
 import { rowReader } from './rowReader.js';
 import { tableOf } from './table.js';
 
@@ -37,6 +38,7 @@ function readRows(table, mapping, { only, term, fileName }) {
       warnings.push(...read.warnings.map((warning) => noteAt(place, warning)));
     }
   }
+  for (const note of placeRows(sections)) warnings.push(noteAt(note.place, note));
   const courses = foldSections(sections).map(({ course, place, otherName }) => {
     if (otherName) {
       const value = `${course.code} ${otherName.course.name}`;

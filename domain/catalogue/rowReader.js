@@ -2,6 +2,7 @@ import { parseTermKey } from '../notation/term.js';
 import { MAX_CREDIT, MAX_LENGTHS } from '../schemas/elective.js';
 import { say } from '../schemas/validate.js';
 import { codeLikeColumns } from './codeColumns.js';
+import { provesDayFirst } from './dateSpans.js';
 import { digitsAsRanges, provesDigitPeriods } from './digitPeriods.js';
 import { roomsIn } from './periodMeetings.js';
 import { readTimes, WORDING } from './timeColumns.js';
@@ -13,6 +14,7 @@ import {
   readAssessment,
   readCredit,
   readTerm,
+  shortened,
   splitCodeAndName,
   withoutRepeats,
 } from './values.js';
@@ -52,8 +54,8 @@ function refusalOf({ code, name }) {
 }
 
 /**
- * Gives a function from a row's cells and its sheet's titles to `{ course, offering, aliases, section, statesTerm,
- * warnings }`, to `{ refusal, code }`, or to null for a row of totals.
+ * Gives a function from a row's cells and its sheet's titles to `{ course, offering, aliases, section, termText,
+ * statesTerm, warnings }`, to `{ refusal, code }`, or to null for a row of totals.
  */
 export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileName }) {
   const wording = /\p{Script=Han}/u.test(columns.join()) ? WORDING.zh : WORDING.en;
@@ -61,9 +63,10 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
   const anyCell = (fields, holds) =>
     fields.flatMap((field) => mapping[field] ?? []).some((index) => rows.some(({ cells }) => holds(cells[index])));
   const is24Hour = anyCell(['time', 'start', 'end'], (cell) => PAST_NOON.test(cell));
+  const isDayFirst = anyCell(['time', 'dates'], provesDayFirst);
   const periodsOf = anyCell(PERIOD_FIELDS, provesDigitPeriods) ? digitsAsRanges : (cell) => cell;
   const codeColumns = codeLikeColumns(columns, mapping);
-  const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour }));
+  const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour, isDayFirst }));
   const [termOf, creditOf, roomsOf] = [readTerm, readCredit, roomsIn].map(remembering);
   const termOfTitles = remembering((titles) => [...titles, fileName].map(parseTermKey).find(Boolean) ?? null);
 
@@ -78,9 +81,8 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
     const textOf = (field) => partsOf(field).join(JOINERS[field] ?? ' ');
     const lineOf = (field) => oneLine(textOf(field));
     const fitted = (field, text = lineOf(field)) => {
-      if (text.length <= MAX_LENGTHS[field]) return text;
-      warn(say('This text is too long and was shortened'), text);
-      return `${text.slice(0, MAX_LENGTHS[field] - 1).toWellFormed()}…`;
+      if (text.length > MAX_LENGTHS[field]) warn(say('This text is too long and was shortened'), text);
+      return shortened(text, MAX_LENGTHS[field]);
     };
     const creditIn = (field) => {
       const text = lineOf(field);
@@ -120,6 +122,7 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
     if (termText && !statedTerm) warn(say('The term could not be read. Name it for the whole file'), termText);
     const { timeText, meetings } = timesOf({
       ...Object.fromEntries(TIME_FIELDS.map((field) => [field, textOf(field).slice(0, 2 * MAX_LENGTHS.timeText)])),
+      dates: (mapping.dates ?? []).map((index) => paragraphs(cells[index] ?? '').slice(0, MAX_LENGTHS.timeText)),
       days: dayColumns.flatMap(({ index, weekday }) =>
         weekday ? { weekday, cell: periodsOf(cells[index] ?? '') } : [],
       ),
@@ -140,6 +143,6 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
       .filter((alias) => alias.code && alias.code !== code && alias.code.length <= MAX_LENGTHS.code);
     // Sections are numbered anew in each term, also in one that cannot be read.
     const section = lineOf('section') && `${termText} ${lineOf('section')}`;
-    return { course, offering, aliases, section, statesTerm: Boolean(termOf(termText)), warnings };
+    return { course, offering, aliases, section, termText, statesTerm: Boolean(termOf(termText)), warnings };
   };
 }

@@ -2,7 +2,8 @@
 import { parseWeekday } from '../notation/weekday.js';
 import { parseWeeks, weeksOfBits } from '../notation/weeks.js';
 import { ascending, formatRun, runsOf } from '../timetable/numbers.js';
-import { readTimeText } from './times.js';
+import { datesOfCell, MONTHS } from './dateSpans.js';
+import { readDatedMeetings } from './times.js';
 import { readWeekdays } from './weekdays.js';
 
 export const WORDING = {
@@ -23,7 +24,6 @@ const SEVERAL_RANGES = /-\d+节?[,，、] ?第?\d/;
 const TICK = /^(y|yes|x|true|√|✓|是)$/i;
 const NO_TICK = /^(n|no|false|0|否)?$/i;
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const DATE =
   /^(?:20\d\d[-/年])?(\d\d?)月(\d\d?)日$|^20\d\d[-/](\d\d?)[-/](\d\d?)$|^(\d\d?)-([a-z]{3})$|^([a-z]{3})-(\d\d)$/i;
 
@@ -85,7 +85,13 @@ function inStep(cells) {
   return Array.from({ length }, (_, at) => lists.map((list) => list[at] ?? list[0]));
 }
 
-function lineOf([day, period, count, from, to, rest, week], wording) {
+/** Null where a date cannot be read. A range with one end says nothing. */
+function dateText(cells) {
+  const dates = cells.every((cell) => /\d/.test(cell)) ? cells.map(datesOfCell) : [];
+  return dates.includes('') ? null : [...new Set(dates)].join(' ~ ');
+}
+
+function lineOf([day, period, count, from, to, rest, week, ...dateCells], wording) {
   // Some exports mark a class with no time by the same start and end.
   const clock = period || from === to ? '' : [from, to].filter(Boolean).join('-');
   // Beside a weekday, bare numbers are periods in Chinese and more likely hours in English.
@@ -95,18 +101,23 @@ function lineOf([day, period, count, from, to, rest, week], wording) {
   const weeks = weekText(week, wording);
   // `1,3` beside `1-2,5-6` may be two meetings or four.
   const mayPair = days.includes(',') && SEVERAL_RANGES.test(period || (namesPeriods ? rest : ''));
-  return { text: when && spaced(when, weeks ?? week), isDoubtful: Boolean(when) && (weeks === null || mayPair) };
+  const dates = dateText(dateCells);
+  return {
+    text: when && spaced(when, weeks ?? week, dates ?? spaced(...dateCells)),
+    isDoubtful: Boolean(when) && (weeks === null || dates === null || mayPair),
+  };
 }
 
 /** Gives `{ timeText, meetings }`. Weeks alone are no time, and a weeks column yields to weeks within the time. */
-export function readTimes({ days, ...columns }, { wording, is24Hour }) {
-  const { weekday, periods, periodCount, start, end, time, weeks } =
+export function readTimes({ days, ...columns }, { wording, ...habits }) {
+  const { weekday, periods, periodCount, start, end, time, weeks, dates } =
     days.length > 0 ? withDays(columns, days, wording) : columns;
-  const stated = readTimeText(time, is24Hour);
+  const stated = readDatedMeetings(time, habits);
   if (stated.some((meeting) => meeting.weeks.length > 0)) return { timeText: time, meetings: stated };
-  const lines = inStep([weekday, periods, periodCount, start, end, time, weeks]).map((cells) => lineOf(cells, wording));
+  const cells = [weekday, periods, periodCount, start, end, time, weeks, ...dates];
+  const lines = inStep(cells).map((line) => lineOf(line, wording));
   const timeText = [...new Set(lines.map(({ text }) => text))].filter(Boolean).join('; ');
-  return { timeText, meetings: lines.some((line) => line.isDoubtful) ? [] : readTimeText(timeText, is24Hour) };
+  return { timeText, meetings: lines.some((line) => line.isDoubtful) ? [] : readDatedMeetings(timeText, habits) };
 }
 
 function withDays(columns, days, wording) {

@@ -30,6 +30,8 @@ export function paragraphs(cell) {
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ');
 
+export const shortened = (text, most) => (text.length > most ? `${text.slice(0, most - 1).toWellFormed()}…` : text);
+
 /** A column with an entry for each meeting often gives them all one room or teacher. */
 export function withoutRepeats(text) {
   const different = [...new Set(text.split(/ ?[;；] ?/))].filter(Boolean);

@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readingOptions } from '../importOptions.js';
 import { readCourses } from '../readCourses.js';
-
-const read = (lines, options = {}) =>
-  readCourses([{ name: '', rows: lines.map((line) => line.split('|')) }], readingOptions(options));
+import { read } from './support/read.js';
 
 const codesOf = (...input) => read(...input).courses.map(({ code }) => code);
 
@@ -229,7 +226,7 @@ test('a subject in any spelling completes a number that is no code alone', () =>
 
 test('dates are not start and end times', () => {
   const { mapping } = read(['code|name|Start|End', 'A1|Art|2026-09-01|12/18/2026']);
-  assert.deepEqual(Object.keys(mapping), ['code', 'name']);
+  assert.deepEqual(Object.keys(mapping), ['code', 'name', 'dates']);
 });
 
 test('an unlisted heading is known by its words, unless they speak of something else', () => {
