@@ -2,7 +2,11 @@ import { codeKey } from '../../domain/catalogue/values.js';
 import { groupBy } from '../../domain/groupBy.js';
 
 /** A code that has lost its leading zeros or its space must not part a course from its reviews. */
-const looseKey = ({ code, name }) => `${codeKey(code).replace(/^0+| /g, '')} ${name}`;
+const looseCode = ({ code }) => codeKey(code).replace(/^0+| /g, '');
+const looseKey = (course) => `${looseCode(course)} ${course.name}`;
+
+/** The file cannot know the name that an administrator gave an imported course, so its code must do. */
+const isRenamed = ({ entered }) => entered.includes('name') && !entered.includes('code');
 
 /**
  * Gives each course's `{ elective, code }`, the stored one and the code that it is to have, and leaves in `unmatched`
@@ -21,11 +25,21 @@ export function matchCourses(stored, courses) {
 
   // The code was once taken from another column, or from a cell that is now split.
   const fresh = courses.filter((course) => !matches.has(course));
-  const claims = fresh.flatMap((course) => [...new Set(course.aliases.map(looseKey))].map((key) => ({ key, course })));
-  const claimsByKey = groupBy(claims, ({ key }) => key);
-  for (const elective of unmatched) {
-    const [claim, rival] = claimsByKey.get(looseKey(elective)) ?? [];
-    if (claim && !rival) match(claim.course, elective, claim.course.code);
+  const claimsBy = (keyOf) => {
+    const claims = fresh.flatMap((course) =>
+      [...new Set([course, ...course.aliases].map(keyOf))].map((key) => ({ key, course })),
+    );
+    return groupBy(claims, ({ key }) => key);
+  };
+  for (const [keyOf, electives] of [
+    [looseKey, [...unmatched]],
+    [looseCode, [...unmatched].filter(isRenamed)],
+  ]) {
+    const claims = electives.length > 0 && claimsBy(keyOf);
+    for (const elective of electives) {
+      const [claim, rival] = claims.get(keyOf(elective)) ?? [];
+      if (claim && !rival) match(claim.course, elective, claim.course.code);
+    }
   }
   return { matches, unmatched };
 }

@@ -191,6 +191,21 @@ test('a course whose code is now taken from other cells of its row keeps its id'
   }
 });
 
+test('a course that an administrator renamed follows its code, unless two courses could claim it', async (t) => {
+  const linesOf = (...lines) => lines.map((line) => line.split('|'));
+  const before = linesOf('Code|Title', '110|Clay', '0120|Glass', '499|Thesis');
+  const { api, admin, importing, all, elective } = await campusWith(t, before);
+  for (const { id, name } of await all()) await admin.patch(`/admin/electives/${id}`, { name: `${name} Studio` });
+  await admin.post('/admin/electives', { code: '130', name: 'Choir' });
+  const { id } = await elective('110');
+  await (await api.signedIn('student')).put(`/electives/${id}/review`, REVIEW);
+  assert.deepEqual(await importing(linesOf('Code|Title', '120|Glass')), { changed: 1, kept: 1, missing: 3 });
+  const after = linesOf('Subject|Number|Title', 'ART|110|Clay', 'ART|130|Wood', 'ART|499|Thesis', 'LAW|499|Thesis');
+  assert.deepEqual(await importing(after), { added: 3, changed: 1, kept: 1, missing: 3 });
+  const { code, name, reviewCount } = (await api.get(`/electives/${id}`)).body;
+  assert.deepEqual([code, name, reviewCount], ['ART 110', 'Clay Studio', 1]);
+});
+
 test('neither a shared name nor a code that two courses could claim moves a course', async (t) => {
   const { importing } = await campusWith(t, [
     ['Code', 'Title'],
