@@ -21,7 +21,9 @@ function codeAboveSections(code, find, { columns, rows }) {
   const lettered = headingsFor(columns, ['code']).find((index) =>
     mostly(rows, index, like(/^[A-Z]{2,8} ?\d{3,4}[A-Z]?$/)),
   );
-  return isSerial && lettered !== undefined ? [lettered] : null;
+  if (!isSerial) return null;
+  if (lettered !== undefined) return [lettered];
+  return mostly(rows, parts[0], like(SUBJECT_CODE)) && mostly(rows, parts[1], like(COURSE_NUMBER)) ? parts : null;
 }
 
 /** A course number such as 101 names a course only together with its subject. */

@@ -9,11 +9,11 @@ const HEADINGS = {
   altName: `课程英文名称 课程英文名 英文名称 英文课程名称 英文名 英文课名 課程英文名稱 英文課名 englishname englishtitle coursenameen
     nameen enname titleen kcywmc ywkcm altname`,
   credit: `学分 课程学分 学分数 总学分 學分 學分數 credit credits credithours credithrs coursecredits coursecredit creditpoints units
-    unit ects xf mincredit mincredits minimumcredits creditmin minunits minimumunits unitsminimum modulecredit cr cred points
+    unit ects xf xqxf mincredit mincredits minimumcredits creditmin minunits minimumunits unitsminimum modulecredit cr cred points
     totalcredit`,
   creditMax: '最高学分 学分上限 creditmax maxcredit maxcredits maximumcredits maxunits maximumunits unitsmaximum',
   department: `开课学院 开课院系 开课单位 开课部门 开课系所 开课院部 开课系 开设单位 承担单位 開課單位 開課系所 kkxymc kkdwmc kkbmmc kkyxmc
-    kkxy kkdw kkyx kkxsmc 院系 学院 院系名称 学院名称 所属院系 所属学院 系所 departmentname department dept deptname offeringdepartment
+    kkxy kkdw kkyx kkxsmc yxmc 院系 学院 院系名称 学院名称 所属院系 所属学院 系所 departmentname department dept deptname offeringdepartment
     academicunit school faculty college offeredby subjectdescription subjectarea subject coursesubject subj`,
   category: `通识类别 通选课类别 通识选修课类别 公选课类别 课程归属 课程性质 课程类别 课程类型 课程属性 课程分类 課程類別 必選修 xgxklb kcxzmc
     kclbmc kcxz kclb 课类 类别 性质 category coursecategory coursetype gened genedcategory distribution`,
@@ -23,14 +23,14 @@ const HEADINGS = {
     assessmenttype examtype`,
   term: `学年学期 开课学年学期 学年度学期 學年學期 xnxq xnxqmc xnxqdm 学期 开课学期 學期 term semester termname termdescription yearterm
     academicperiod academicterm termcode`,
-  section: `选课课号 教学班号 教学班编号 教学班代码 课序号 课程序号 班号 教学班 教学班名称 课堂号 jxbid jxbmc kxh crn classnbr classnumber
+  section: `选课课号 教学班号 教学班编号 教学班代码 课序号 课程序号 班号 教学班 教学班名称 课堂号 课堂编号 班级号 班级编号 ktbh jxbid jxbmc kxh crn classnbr classnumber
     section sectionnumber sectionnum sectionno sectionnr classno sect sec classsection`,
   teacher: `任课教师 任课老师 授课教师 上课教师 主讲教师 授课老师 教师姓名 教师名称 开课教师 教师 老师 授課教師 任課教師 教師 skjs jsxm rkjs
     teaxms jszc instructors instructor instructorname primaryinstructor teacher teachers teachername lecturer lecturers professor`,
   location: `上课地点 教学地点 授课地点 上课教室 教室名称 教室 地点 场地名称 上課地點 上課教室 skdd jxdd cdmc jsmc location venue classroom
     room roomnumber classroomname roomname place position facility`,
   time: `上课时间 上课时间地点 上课时间及地点 上课时间与地点 时间地点 授课时间 教学时间 课程安排 教学安排 排课信息 上课信息 上课安排 星期节次
-    上課時間 教室與上課時間 sksj sksjdd pksjdd timetext meetingtimes meetingtime meetingpattern meetingpatterns daystimes
+    上課時間 教室與上課時間 sksj sksjdd sjms pksjdd timetext meetingtimes meetingtime meetingpattern meetingpatterns daystimes
     daysandtimes daytime classtime scheduletime schedule 时间 time times`,
   weekday: '星期 上课星期 星期几 周几 上课工作日 xqj skxq daysofweek dayofweek meetingdays days day weekday weekdays',
   periods: '节次 上课节次 節次 skjc jc periods period 节数',
@@ -51,13 +51,14 @@ const PART_HEADINGS = {
   year: '学年 学年度 开课学年 學年 學年度 xnmc xn academicyear year',
   termNumber: 'xq',
   building: '教学楼 教学楼名称 jxlmc building bldg',
-  firstPeriod: '开始节次 起始节次 开始节 起始节 ksjc startperiod',
+  firstPeriod: '开始节次 起始节次 开始节 起始节 ksjc qsjc startperiod',
   lastPeriod: '结束节次 结束节 jsjc endperiod',
-  firstWeek: '起始周 开始周 startweek',
-  lastWeek: '结束周 终止周 endweek',
+  firstWeek: '起始周 开始周 qszc kszc startweek',
+  lastWeek: '结束周 终止周 jszc endweek',
   firstDate:
     'meetingstartdate startdate begindate 开始日期 起始日期 开课日期 ksrq firstdate datefrom fromdate datestart',
   lastDate: 'meetingenddate enddate 结束日期 结课日期 jsrq lastdate dateto todate dateend',
+  person: 'xm',
   parity: '单双周 dsz',
   // These say which course a row is when the file has nothing better.
   looseCode: 'subjectcode course 课程 课程序号 编号 id',
@@ -104,7 +105,7 @@ export const squeeze = (heading) =>
  */
 function spellingsOf(heading) {
   if (heading.length > LONGEST_HEADING) return [];
-  const bare = heading.normalize('NFKC').replace(/^\d+|[([].*?[)\]]/g, '');
+  const bare = heading.normalize('NFKC').replace(/^\d+|(?<=\D)1$|(?<=title|name)[ _]?(long|full)$|[([].*?[)\]]/gi, '');
   const path = bare.replace(/\.(name|zh|cn|nameZh|text)$/, '');
   const languages = /\p{Script=Han}/u.test(bare) ? [bare.replace(/[a-z]/gi, ''), bare.replace(/[^a-z]/gi, '')] : [];
   const alternative = bare.replace(/(?<=name|title)\/.*/i, '');

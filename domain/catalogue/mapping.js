@@ -6,6 +6,8 @@ import { datesOfCell } from './dateSpans.js';
 import { headingFinder, IMPORT_FIELDS } from './headings.js';
 import { ImportRefused } from './ImportRefused.js';
 import { like, mostly } from './mostly.js';
+import { unnumbered, withRepeats } from './repeats.js';
+import { courseInSection } from './sectionCodes.js';
 import { readDatedMeetings } from './times.js';
 import { splitCodeAndName } from './values.js';
 import { readWeekdays } from './weekdays.js';
@@ -30,8 +32,7 @@ const TELLTALES = {
 };
 const NOT_A_CLASS = /考|exam|final|office/i;
 
-/** A file can repeat a column for each meeting or teacher: 上课时间1, 上课时间2. */
-const unnumbered = (heading) => heading?.replace(/(?<=\S)[ #.]{0,2}\d{1,3}$/, '');
+const REPEATABLE = ['teacher', 'location', 'time', 'weekday', 'periods', 'periodCount', 'weeks', 'start', 'end'];
 
 const FACULTY = /faculty|school|arts|science|engineering|studies|business|law|medicine/i;
 const MOST_FACULTIES = 30;
@@ -39,7 +40,7 @@ const MOST_FACULTIES = 30;
 /** Some headings mean one thing here and another there. Their cells, and the other columns, decide. */
 function settleDoubts(single, find, { columns, rows }) {
   const move = (from, to) => Object.assign(single, { [to]: single[from], [from]: undefined });
-  if (single.teacher === undefined && /^faculty$/i.test(columns[single.department])) {
+  if (single.teacher === undefined && /^faculty$/i.test(unnumbered(columns[single.department]))) {
     const names = rows.map(({ cells }) => cells[single.department]).filter(Boolean);
     const isOfPeople = new Set(names).size > Math.min(MOST_FACULTIES, names.length / 2);
     if (isOfPeople && !mostly(rows, single.department, like(FACULTY))) move('department', 'teacher');
@@ -47,6 +48,9 @@ function settleDoubts(single, find, { columns, rows }) {
   // Some universities call a course a subject, and its number is no department.
   const isNumber = single.department === find('subject') && mostly(rows, single.department, like(/^\d/));
   if (isNumber) single.department = undefined;
+  // jszc is a teacher with their title in one portal, and the last week in another.
+  if (mostly(rows, single.teacher, like(/^\d\d?$/))) single.teacher = undefined;
+  single.teacher ??= find('person');
   // 节 is often put into English as "section".
   const hasPeriodRanges = mostly(rows, single.section, like(/^(\d{1,2}-\d{1,2};?)+$/));
   if (single.periods === undefined && single.weekday !== undefined && hasPeriodRanges) move('section', 'periods');
@@ -85,24 +89,24 @@ export function recognise({ columns, rows }) {
       (index) => isFree(index) && mostly(sample, index, (cell) => isTelltale(cell, columns[index])),
     );
   }
-  const wholeOrParts = (field, ...parts) => (single[field] === undefined ? parts.map(find) : [single[field]]);
-  const withRepeats = (first) =>
-    [...columns.keys()].filter((at) => unnumbered(columns[at]) === unnumbered(columns[first]));
+  const wholeOrParts = (field, first, last) =>
+    single[field] === undefined && find(first) !== undefined ? [first, last].map(find) : [single[field]];
+  const code = findCode(find, single.name, { columns, rows: sample });
   const days = [...columns.keys()].filter((index) => readWeekdays(columns[index]).length === 1);
-  return {
+  const mapping = {
     ...Object.fromEntries(Object.entries(single).map(([field, index]) => [field, [index]])),
-    code: findCode(find, single.name, { columns, rows: sample }),
+    code: code[0] === undefined && courseInSection(rows, single.section, single.name) ? [single.section] : code,
     term: single.term === undefined ? [] : [find('year'), single.term],
     // An export from a web page can hold the caption of a link in place of the section's number.
     section: mostly(sample, single.section, like(/\w/)) ? [single.section] : [],
     location: [find('building'), single.location],
-    teacher: withRepeats(single.teacher),
-    time: withRepeats(single.time),
     periods: wholeOrParts('periods', 'firstPeriod', 'lastPeriod'),
     weeks: [...wholeOrParts('weeks', 'firstWeek', 'lastWeek'), find('parity')],
     dates,
     days: days.length >= WORKING_DAYS ? days : [],
   };
+  for (const field of REPEATABLE) mapping[field] = withRepeats(columns, mapping[field]);
+  return mapping;
 }
 
 /** `Subject+Number` names two columns, unless one column has that very name. Nothing names none. */

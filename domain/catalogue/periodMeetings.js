@@ -2,6 +2,7 @@
 import { scanTimes } from '../notation/meetings.js';
 import { periodRuns } from '../notation/periods.js';
 import { halfWidth } from '../notation/spelling.js';
+import { parseWeeks } from '../notation/weeks.js';
 import { PARITY, pickWeeks } from './parity.js';
 
 const DAY = '[一二三四五六日]';
@@ -14,10 +15,41 @@ const SHORTHAND = new RegExp(
   'g',
 );
 
-const timesIn = (text) => scanTimes(halfWidth(text).replace(BARE_WEEKDAY, '周$&').replace(SHORTHAND, '周$1第$2节'));
+// `3(6,7)` is Wednesday's periods 6 and 7.
+const NUMBERED_DAY = new RegExp(`(?<=: ?|\\) )([1-7])\\((${NUMBERS})\\)`, 'g');
+const NUMBERED_DAY_BY_CLOCK = / [1-7]\(\d\d?:\d\d/;
+// `[1-5单 8 10-12]`
+const SPACED_WEEKS = /(?<=节 ?\[)[\d单双-]{1,6}(?: [\d单双-]{1,6}){1,20}(?=\])/g;
+
+const spelledWeeks = (list) =>
+  list
+    .split(' ')
+    .map((part) => parseWeeks(part).join() || '0-0')
+    .join();
+
+const writtenOut = (text) =>
+  halfWidth(text)
+    .replaceAll('节--', '节-')
+    .replace(NUMBERED_DAY, (_, day, periods) => `周${DAY[day]}第${periods}节`)
+    .replace(SPACED_WEEKS, spelledWeeks)
+    .replace(BARE_WEEKDAY, '周$&')
+    .replace(SHORTHAND, '周$1第$2节');
+
+/** Lines that are whole are read apart, or the weeks that lead one would go to the last time of the line before. */
+function timesIn(text) {
+  const plain = writtenOut(text);
+  const lines = plain
+    .split(/[;\n]/)
+    .filter((line) => line.trim())
+    .map(scanTimes);
+  const isWhole = (times) =>
+    times.length > 0 && times.every(({ weekday, periods, weeks }) => weekday && periods && weeks);
+  return lines.length === 1 || lines.every(isWhole) ? lines.flat() : scanTimes(plain);
+}
 
 /** Empty unless every time in the text is whole, since part of a schedule would pass for all of it. */
 export function readPeriodMeetings(text) {
+  if (NUMBERED_DAY_BY_CLOCK.test(text)) return [];
   const times = timesIn(text).map((time) => ({ ...time, weeks: pickWeeks(time.weeks, time.parity ?? time.after) }));
   if (!times.every(({ weekday, periods, weeks }) => weekday && periods?.length > 0 && weeks)) return [];
   // A time without weeks, among times that have them, may be an exam or may share its neighbour's.
@@ -25,8 +57,11 @@ export function readPeriodMeetings(text) {
   return times.flatMap(({ weekday, periods, weeks }) => periodRuns(periods).map((run) => ({ weekday, ...run, weeks })));
 }
 
+// A teacher with their staff number leads the next time.
+const NOT_A_ROOM = /每周 ?|:$|(?:^| )\S+\(\d{5,}\)$/g;
+
 /** A column of "time and place" has each room after its time. */
 export function roomsIn(text) {
-  const rooms = timesIn(text).map(({ after }) => after.replace(PARITY, '').replace(/每周 ?/, ''));
+  const rooms = timesIn(text).map(({ after }) => after.replace(PARITY, '').replace(NOT_A_ROOM, ''));
   return [...new Set(rooms)].filter(Boolean).join(', ');
 }

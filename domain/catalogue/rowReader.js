@@ -5,6 +5,8 @@ import { codeLikeColumns } from './codeColumns.js';
 import { provesDayFirst } from './dateSpans.js';
 import { digitsAsRanges, provesDigitPeriods } from './digitPeriods.js';
 import { roomsIn } from './periodMeetings.js';
+import { byMeeting } from './repeats.js';
+import { codeReader } from './sectionCodes.js';
 import { readTimes, WORDING } from './timeColumns.js';
 import { isUnreadTime } from './times.js';
 import {
@@ -17,6 +19,7 @@ import {
   shortened,
   splitCodeAndName,
   withoutRepeats,
+  withoutStaffIds,
 } from './values.js';
 import { readWeekdays } from './weekdays.js';
 
@@ -44,6 +47,8 @@ const namesBuilding = (building, room) => /^\D\D/.test(building) && room?.starts
 const placeOf = (parts) =>
   withoutRepeats(oneLine(parts.filter((part, at) => !namesBuilding(part, parts[at + 1])).join(' ')));
 
+const placesOf = (meetings) => [...new Set(meetings.map(placeOf))].filter(Boolean).join(', ');
+
 function refusalOf({ code, name }) {
   if (!code) return { sentence: say('The course code is missing'), value: name };
   if (isRoundedCode(code)) return { sentence: say('A spreadsheet has rounded this course code'), value: code };
@@ -66,6 +71,10 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
   const isDayFirst = anyCell(['time', 'dates'], provesDayFirst);
   const periodsOf = anyCell(PERIOD_FIELDS, provesDigitPeriods) ? digitsAsRanges : (cell) => cell;
   const codeColumns = codeLikeColumns(columns, mapping);
+  const codeOf = codeReader(rows, mapping);
+  const meetingColumns = Object.fromEntries(
+    ['location', ...TIME_FIELDS].map((field) => [field, byMeeting(columns, mapping[field] ?? [])]),
+  );
   const timesOf = remembering((texts) => readTimes(texts, { wording, is24Hour, isDayFirst }));
   const [termOf, creditOf, roomsOf] = [readTerm, readCredit, roomsIn].map(remembering);
   const termOfTitles = remembering((titles) => [...titles, fileName].map(parseTermKey).find(Boolean) ?? null);
@@ -73,13 +82,14 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
   return (cells, titles) => {
     const warnings = [];
     const warn = (sentence, value) => warnings.push({ sentence, value });
-    const partsOf = (field) =>
-      (mapping[field] ?? [])
+    const partsOf = (field, indexes = mapping[field] ?? []) =>
+      indexes
         .map((index) => paragraphs(cells[index] ?? ''))
         .map((part) => (PERIOD_FIELDS.includes(field) ? periodsOf(part) : part))
         .filter((part) => part && !(part === '0' && NEVER_ZERO.has(field)));
-    const textOf = (field) => partsOf(field).join(JOINERS[field] ?? ' ');
+    const textOf = (field, indexes) => partsOf(field, indexes).join(JOINERS[field] ?? ' ');
     const lineOf = (field) => oneLine(textOf(field));
+    const eachMeeting = (field, read) => meetingColumns[field].map((indexes) => read(field, indexes));
     const fitted = (field, text = lineOf(field)) => {
       if (text.length > MAX_LENGTHS[field]) warn(say('This text is too long and was shortened'), text);
       return shortened(text, MAX_LENGTHS[field]);
@@ -94,7 +104,7 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
 
     // A subject without its number would fold unrelated courses into one.
     const hasWholeCode = mapping.code.every((index) => paragraphs(cells[index] ?? ''));
-    const named = { code: hasWholeCode ? lineOf('code').normalize('NFKC') : '', name: lineOf('name') };
+    const named = { code: hasWholeCode ? codeOf(lineOf('code').normalize('NFKC')) : '', name: lineOf('name') };
     const { code, name } = (mapping.code[0] === mapping.name[0] && splitCodeAndName(named.name)) || named;
     if (!(code && name && /\w/.test(code)) && SUMMARY_ROW.test(cells.find(Boolean))) return null;
     const refusal = cells.slice(columns.length).some(Boolean)
@@ -121,7 +131,14 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
     const statedTerm = termOf(termText) ?? chosenTerm;
     if (termText && !statedTerm) warn(say('The term could not be read. Name it for the whole file'), termText);
     const { timeText, meetings } = timesOf({
-      ...Object.fromEntries(TIME_FIELDS.map((field) => [field, textOf(field).slice(0, 2 * MAX_LENGTHS.timeText)])),
+      ...Object.fromEntries(
+        TIME_FIELDS.map((field) => [
+          field,
+          eachMeeting(field, textOf)
+            .join('; ')
+            .slice(0, 2 * MAX_LENGTHS.timeText),
+        ]),
+      ),
       dates: (mapping.dates ?? []).map((index) => paragraphs(cells[index] ?? '').slice(0, MAX_LENGTHS.timeText)),
       days: dayColumns.flatMap(({ index, weekday }) =>
         weekday ? { weekday, cell: periodsOf(cells[index] ?? '') } : [],
@@ -133,8 +150,8 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
     const hasRoomsInTime = !mapping.location && meetings[0]?.startPeriod;
     const offering = {
       term: statedTerm ?? termOfTitles(titles),
-      teacher: fitted('teacher', withoutRepeats(lineOf('teacher'))),
-      location: fitted('location', hasRoomsInTime ? roomsOf(timeText) : placeOf(partsOf('location'))),
+      teacher: fitted('teacher', withoutRepeats(withoutStaffIds(lineOf('teacher')))),
+      location: fitted('location', hasRoomsInTime ? roomsOf(timeText) : placesOf(eachMeeting('location', partsOf))),
       timeText: fitted('timeText', oneLine(timeText.replace(/;?\n+/g, '; '))),
       meetings,
     };

@@ -21,6 +21,7 @@ export const WORDING = {
 
 const BARE_NUMBERS = /^\d[\d ,，、~-]*$/;
 const SEVERAL_RANGES = /-\d+节?[,，、] ?第?\d/;
+const EMPTY_ENTRIES = /^(; )+|; (?=; |$)/g;
 const TICK = /^(y|yes|x|true|√|✓|是)$/i;
 const NO_TICK = /^(n|no|false|0|否)?$/i;
 
@@ -113,7 +114,8 @@ export function readTimes({ days, ...columns }, { wording, ...habits }) {
   const { weekday, periods, periodCount, start, end, time, weeks, dates } =
     days.length > 0 ? withDays(columns, days, wording) : columns;
   const stated = readDatedMeetings(time, habits);
-  if (stated.some((meeting) => meeting.weeks.length > 0)) return { timeText: time, meetings: stated };
+  if (stated.some((meeting) => meeting.weeks.length > 0))
+    return { timeText: time.replace(EMPTY_ENTRIES, ''), meetings: stated };
   const cells = [weekday, periods, periodCount, start, end, time, weeks, ...dates];
   const lines = inStep(cells).map((line) => lineOf(line, wording));
   const timeText = [...new Set(lines.map(({ text }) => text))].filter(Boolean).join('; ');

@@ -3,7 +3,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 import { parseTermKey } from '../notation/term.js';
 
 const PLACEHOLDER =
-  /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad](-tb[ad])?|arr(anged)?|n\/a|#n\/a|null|nan|none|staff)$/i;
+  /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad](-tb[ad])?|arr(anged)?|n\/a|#n\/a|null|nan|none|staff|to be (announced|determined|arranged))$/i;
 const LINE_BREAK_TAG = /<br ?\/?>|<\/(p|div|li)>/gi;
 const OTHER_TAG = /<\/?(p|div|span|font|a|b|i|u|em|strong|ul|ol|li)(\s[^<>]{0,500})?>/gi;
 // A whole number that passed through a column of decimals.
@@ -37,6 +37,10 @@ export function withoutRepeats(text) {
   const different = [...new Set(text.split(/ ?[;；] ?/))].filter(Boolean);
   return different.length > 1 ? text : (different[0] ?? '');
 }
+
+/** Students need no staff numbers: `20180042/林望舒` and `林望舒(07015)` are 林望舒. */
+export const withoutStaffIds = (text) =>
+  text.replace(/\b[a-z]{0,6}\d{4,20}\/(?=\D)|(?<=\S) ?[(（[][a-z]{0,6}\d{4,20}[)）\]]/gi, '');
 
 /** Codes that differ only in case or width name one course. */
 export const codeKey = (code) => code.normalize('NFKC').toUpperCase();

@@ -293,6 +293,7 @@ test('12 is two periods only in a file that writes a digit for each period', () 
     );
   assert.deepEqual(periodsIn('上课时间', '一12', '二34 五567'), ['1:1-2:', '2:3-4:', '5:5-7:']);
   assert.deepEqual(periodsIn('星期|节次', '一|12', '二|78'), ['1:1-2:', '2:7-8:']);
+  assert.deepEqual(periodsIn('星期|节次', '一|第12节', '二|第91011节'), ['1:1-2:', '2:9-11:']);
   assert.deepEqual(periodsIn('星期|节次', '一|12', '二|7-8'), ['1:12-12:', '2:7-8:']);
 });
 
@@ -307,4 +308,69 @@ test('a schedule that can be read in two ways, or only in part, stays text with 
     const { courses, warnings } = read([`课程号|课程名|课序号|${heading}`, ...rows.map((row) => `A1|园林|1|${row}`)]);
     assert.deepEqual([courses[0].offerings.map(timesOf), warnings.length], [[[]], 1], rows.join());
   }
+});
+
+test('a file that numbers only its sections gives the courses that those numbers hold', () => {
+  for (const [heading, ...numbers] of [
+    ['课堂号', 'AR101.01', 'AR101.2B', 'AR102.01'],
+    ['课程序号', 'AR10101', 'AR10102', 'AR10201'],
+    ['选课课号', '(2026-2027-1)-AR101-0042-1', '(2026-2027-1)-AR101-0077-1', '(2026-2027-1)-AR102-0042-1'],
+    ['课程编码', '1-(2026-2027-1)AR101(甲)', '2-(2026-2027-1)AR101(乙)', '1-(2026-2027-1)AR102(甲)'],
+  ]) {
+    const rows = numbers.map((number, at) => `${number}|${at < 2 ? '园林' : '陶艺'}|教师${at}`);
+    const { courses } = read([`${heading}|课程名称|教师`, ...rows]);
+    assert.deepEqual(
+      courses.map(({ code, offerings }) => `${code} ${offerings.length}`),
+      ['AR101 2', 'AR102 1'],
+      heading,
+    );
+  }
+  assert.deepEqual(codesOf(['课程序号|课程名称', 'AR10101|园林', 'AR10102|陶艺']), ['AR10101', 'AR10102']);
+  assert.deepEqual(read(['CRN|Title', '70401|Clay', '70402|Glass']).unmapped, ['code']);
+});
+
+test("a subject and number come before a database's id, and the course's title before another", () => {
+  const [{ code, name }] = read([
+    'courseId|subject|catalogNumber|academicTitle|courseTitleLong',
+    '70412|ART|110|Arts|Clay',
+  ]).courses;
+  assert.deepEqual([code, name], ['ART 110', 'Clay']);
+});
+
+test('columns that are repeated for each meeting are read in step', () => {
+  const offerings = offeringsIn([
+    '课程号|课程名|教室1|星期1|节次1|周次1|教室2|星期2|节次2|周次2|教室3|星期3|节次3|周次3',
+    'A1|园林|文楼101|2|7-8|1-2|理楼8|4|3-4|3-4||||',
+    'B1|陶艺|文楼102|1|1-2|1-2|文楼102|3|3-4|后八周||||',
+  ]);
+  assert.deepEqual(offerings.map(timesOf), [['2:7-8:1,2', '4:3-4:3,4'], []]);
+  assert.deepEqual(
+    offerings.map(({ location }) => location),
+    ['文楼101, 理楼8', '文楼102'],
+  );
+  const [sparse] = offeringsIn(['课程号|课程名|上课时间1|上课时间2|上课时间3', 'A1|园林||周一1-2节{1-2周}|']);
+  assert.equal(sparse.timeText, '周一1-2节{1-2周}');
+});
+
+test('"Faculty 1" is a teacher in a file with no department', () => {
+  assert.deepEqual(read(['code|name|Faculty 1', 'A1|Art|Ida Marsh']).mapping.teacher, ['Faculty 1']);
+});
+
+test('jszc is the last week beside a first one, and a last period alone is no time', () => {
+  const [offering] = offeringsIn(['kcbh|kcmc|xm|xqj|qsjc|jsjc|qszc|jszc', 'A1|园林|白露|2|3|4|1|3']);
+  assert.deepEqual([offering.teacher, timesOf(offering)], ['白露', ['2:3-4:1,2,3']]);
+  assert.deepEqual(offeringsIn(['kcbh|kcmc|xqj|jsjc', 'A1|园林|2|4']).map(timesOf), [[]]);
+});
+
+test('staff numbers are left out of teachers and rooms', () => {
+  const [{ teacher, location }] = offeringsIn([
+    '课程号|课程名|教师|排课信息',
+    'A1|园林|20180042/林望舒,白露(07015)|林望舒(20180042) 星期一1-2节 [1-2] 文楼101 白露(07015) 星期一1-2节 [3-4] 文楼101',
+  ]);
+  assert.deepEqual([teacher, location], ['林望舒,白露', '文楼101']);
+});
+
+test('a section stays one offering however many rows it has', () => {
+  const rows = Array.from({ length: 200 }, (_, at) => `A1|园林|1|周一1-2节 第${(at % 2) + 1}周 文科楼${at}`);
+  assert.deepEqual(offeringsIn(['课程号|课程名|班级号|上课时间', ...rows]).map(timesOf), [['1:1-2:1,2']]);
 });
