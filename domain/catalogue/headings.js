@@ -69,6 +69,7 @@ const KEYWORDS = {
   code: /(course|module|unit|act)\w*(code|cd)$|课程.{0,2}(代码|编号|编码)$/,
   name: /title1?$|课程.{0,3}名称$/,
   credit: /^(course)?cre?di?t|^chs?$|学分$/,
+  creditMax: /credits?max$/,
   department: /department|dept$|(院系|学院|单位)(名称)?$/,
   description: /^course\w*descr?$/,
   teacher: /instructor|teacher|lecturer|coordinator|faculty(name|\d$)|nameof\w*faculty|(教师|老师)(姓名)?$/,

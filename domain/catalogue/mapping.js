@@ -43,7 +43,12 @@ function settleDoubts(single, find, { columns, rows }) {
   if (single.teacher === undefined && /^faculty$/i.test(unnumbered(columns[single.department]))) {
     const names = rows.map(({ cells }) => cells[single.department]).filter(Boolean);
     const isOfPeople = new Set(names).size > Math.min(MOST_FACULTIES, names.length / 2);
-    if (isOfPeople && !mostly(rows, single.department, like(FACULTY))) move('department', 'teacher');
+    if (
+      isOfPeople &&
+      !mostly(rows, single.department, like(FACULTY)) &&
+      !mostly(rows, single.department, like(/^[A-Z]{2,5}$/))
+    )
+      move('department', 'teacher');
   }
   // Some universities call a course a subject, and its number is no department.
   const isNumber = single.department === find('subject') && mostly(rows, single.department, like(/^\d/));
@@ -83,6 +88,7 @@ export function recognise({ columns, rows }) {
   const single = Object.fromEntries(IMPORT_FIELDS.filter((field) => field !== 'days').map((f) => [f, find(f)]));
   settleDoubts(single, find, { columns, rows: sample });
   const dates = takeDates(single, find, rows);
+  single.dates = dates[0];
   for (const [field, isTelltale] of Object.entries(TELLTALES)) {
     const isFree = (index) => !Object.values(single).includes(index) && !NOT_A_CLASS.test(columns[index]);
     single[field] ??= [...columns.keys()].find(

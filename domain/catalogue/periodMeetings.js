@@ -18,6 +18,7 @@ const SHORTHAND = new RegExp(
 // `3(6,7)` is Wednesday's periods 6 and 7.
 const NUMBERED_DAY = new RegExp(`(?<=: ?|\\) )([1-7])\\((${NUMBERS})\\)`, 'g');
 const NUMBERED_DAY_BY_CLOCK = / [1-7]\(\d\d?:\d\d/;
+const SPACED_PERIODS = /第\d\d?(?: \d\d?){1,15}节/g;
 // `[1-5单 8 10-12]`
 const SPACED_WEEKS = /(?<=节 ?\[)[\d单双-]{1,6}(?: [\d单双-]{1,6}){1,20}(?=\])/g;
 
@@ -31,6 +32,7 @@ const writtenOut = (text) =>
   halfWidth(text)
     .replaceAll('节--', '节-')
     .replace(NUMBERED_DAY, (_, day, periods) => `周${DAY[day]}第${periods}节`)
+    .replace(SPACED_PERIODS, (list) => list.replaceAll(' ', ','))
     .replace(SPACED_WEEKS, spelledWeeks)
     .replace(BARE_WEEKDAY, '周$&')
     .replace(SHORTHAND, '周$1第$2节');
@@ -38,13 +40,16 @@ const writtenOut = (text) =>
 /** Lines that are whole are read apart, or the weeks that lead one would go to the last time of the line before. */
 function timesIn(text) {
   const plain = writtenOut(text);
-  const lines = plain
-    .split(/[;\n]/)
-    .filter((line) => line.trim())
-    .map(scanTimes);
   const isWhole = (times) =>
     times.length > 0 && times.every(({ weekday, periods, weeks }) => weekday && periods && weeks);
-  return lines.length === 1 || lines.every(isWhole) ? lines.flat() : scanTimes(plain);
+  for (const separator of [/[;\n]/, '\n']) {
+    const lines = plain
+      .split(separator)
+      .filter((line) => line.trim())
+      .map(scanTimes);
+    if (lines.length === 1 || lines.every(isWhole)) return lines.flat();
+  }
+  return scanTimes(plain);
 }
 
 /** Empty unless every time in the text is whole, since part of a schedule would pass for all of it. */

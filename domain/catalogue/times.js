@@ -8,7 +8,7 @@ import { readPeriodMeetings } from './periodMeetings.js';
 // `Mon 9-11` is more likely hours than periods, and stays text. `周一 9-11` is periods.
 const MAY_NAME_PERIODS = /[\u4e00-\u9fa5]|\bperiod|\bp ?\d/i;
 // Beside these, a date is not one on which the class meets.
-const OPEN_ENDED = /[起除停]|开始|开课|截止|\b(from|start|begin|end|until|thro?u|except|no )/i;
+const REMARK = /[起始除停]|开课|截止|\b(from|start|begin|end|until|thro?u|except|no )/i;
 
 function readMeetings(text, is24Hour) {
   const byPeriods = MAY_NAME_PERIODS.test(text) ? readPeriodMeetings(text) : [];
@@ -20,12 +20,12 @@ function datedLine({ line, spans }, is24Hour) {
   const meetings = readMeetings(withoutDates(line), is24Hour);
   if (spans.length === 0) return meetings.length > 0 || !/\d/.test(line) ? meetings : null;
   if (meetings.length === 0) return spans.every(lastsATerm) ? [] : null;
-  const hasSingleDay = spans.some((span) => span?.days === 1);
-  if (spans.includes(null) || (hasSingleDay && OPEN_ENDED.test(line))) return null;
-  if (meetings.length > 1 && spans.length > 1) return null;
+  const isRemark = REMARK.test(line) && spans.some((span) => span?.days === 1);
   if (meetings.every(({ weeks }) => weeks.length > 0)) {
-    return spans.length === 1 && isOneOff(spans[0]) && meetings.some(({ weeks }) => weeks.length > 1) ? null : meetings;
+    const isOneDayOfMany = !isRemark && spans.length === 1 && isOneOff(spans[0]) && meetings[0].weeks.length > 1;
+    return isOneDayOfMany ? null : meetings;
   }
+  if (isRemark || spans.includes(null) || (meetings.length > 1 && spans.length > 1)) return null;
   return meetings.flatMap((meeting) => spans.map((dates) => ({ ...meeting, dates })));
 }
 

@@ -5,11 +5,11 @@ import { parseTermKey } from '../notation/term.js';
 const PLACEHOLDER =
   /^(-+|—+|\/|无|暂无|待定|未定|未安排|不排课|tb[ad](-tb[ad])?|arr(anged)?|n\/a|#n\/a|null|nan|none|staff|to be (announced|determined|arranged))$/i;
 const LINE_BREAK_TAG = /<br ?\/?>|<\/(p|div|li)>/gi;
-const OTHER_TAG = /<\/?(p|div|span|font|a|b|i|u|em|strong|ul|ol|li)(\s[^<>]{0,500})?>/gi;
+const OTHER_TAG = /<\/?(p|td|div|span|font|a|b|i|u|em|strong|ul|ol|li)(\s[^<>]{0,500})?>/gi;
 // A whole number that passed through a column of decimals.
 const NEEDLESS_POINT = /^(\d+)\.0$/;
 
-const CODE_BEFORE_NAME = /^[[【]([\w.-]+)[\]】]\s*(.+)$/s;
+const CODE_BEFORE_NAME = /^[[【]([\w.-]+)[\]】]\s*(?=.*\p{L})(.+)$/su;
 // With or without a section's number, and the empty brackets of a topic that was not set.
 const CODE_DASH_NAME = /^([A-Z_]{2,10} ?\d{1,4}[A-Z]{0,3})(?:-\w{1,5})? - (.+?)(?: \(-\))?$/s;
 const CODE_AFTER_NAME = /[([（【]([A-Z]{2,8} ?\d{3}[\w.-]{0,20}|\d{6,20})[)\]）】]$/;

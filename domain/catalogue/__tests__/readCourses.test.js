@@ -51,6 +51,7 @@ const TIME_LAYOUTS = {
   'ranges that became Chinese dates': ['星期|节次|周次', '二|3月4日|1月3日'],
   'ranges that became English dates': ['Day|Periods|Weeks', 'Tue|4-Mar|Jan-03'],
   'ranges that became date cells': ['星期|节次|周次', '二|2026-04-03|2026-01-03'],
+  'a weekday called a date': ['上课日期|节次|周次', '星期2|3-4|1-3'],
   'unknown headings': ['甲|节次|乙', '星期二|3-4|1-3周'],
 };
 
@@ -107,6 +108,7 @@ test('"Faculty" is a teacher where it lists people, and else a department', () =
   const mappingOf = (...names) => read(['code|name|Faculty', ...names.map((name, n) => `A${n}|Art|${name}`)]).mapping;
   assert.deepEqual(mappingOf('Ida Marsh', 'Tom Reed').teacher, ['Faculty']);
   assert.deepEqual(mappingOf('Arts', 'Science').department, ['Faculty']);
+  assert.deepEqual(mappingOf('BIOL', 'ART').department, ['Faculty']);
 });
 
 test('a lab of no credit neither names its course nor makes a range, and a ditto mark repeats the cell above', () => {
