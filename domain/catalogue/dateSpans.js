@@ -1,5 +1,6 @@
 // Calendar dates within a text, as registrars write them.
-import { daysBetween, isCalendarDate, twoDigits } from '../time/dates.js';
+import { halfWidth } from '../notation/spelling.js';
+import { daysBetween, isCalendarDate, plusDays, twoDigits } from '../time/dates.js';
 
 export const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
@@ -18,6 +19,7 @@ const DATE = `(?<![\\w:/.])(?:${FORMS.join('|')})(?![\\d:])`;
 const SPAN = new RegExp(`(${DATE})(?: ?(?:[-–—~～至到]{1,2}|to) ?(${DATE}|\\d\\d?(?![\\w:.节周-])[日号]?))?`, 'gi');
 // Any leap year lets a span without one be measured.
 const NO_YEAR = 2000;
+const SPREADSHEET_EPOCH = '1899-12-30';
 
 /** True of `25/12/2026`, which shows that its file puts the day before the month. */
 export const provesDayFirst = (cell) => /(?<![\d:/.])(1[3-9]|[23]\d)[-/.](0?[1-9]|1[0-2])([-/.]20|\/)\d\d/.test(cell);
@@ -48,9 +50,10 @@ export const spansIn = (text, isDayFirst) => [...text.matchAll(SPAN)].map((match
 
 export const withoutDates = (text) => text.replace(SPAN, ' ');
 
-/** Only the dates of a cell, which may go on to a time of day or be written `20261214`. */
+/** Only the dates of a cell, which may go on to a time of day or be written `20261214` or as a spreadsheet's `46370`. */
 export const datesOfCell = (cell) =>
-  cell
+  halfWidth(cell)
+    .replace(/^[45]\d{4}(?=$|\.\d+$)/, (serial) => plusDays(SPREADSHEET_EPOCH, +serial))
     .replace(/^(20\d\d)(\d\d)(\d\d)\b/, '$1-$2-$3')
     .match(SPAN)
     ?.join(', ') ?? '';

@@ -71,15 +71,16 @@ function settleDoubts(single, find, { columns, rows }) {
 
 /** A first date with no last one says only when a course starts. `Start` and `End` may hold dates and not times. */
 function takeDates(single, find, rows) {
-  const holdsDates = (index) =>
-    index !== undefined && mostly(sampleOf(rows.filter(({ cells }) => cells[index])), index, datesOfCell);
   const ends = ['start', 'end'].map((field) => {
     const index = single[field];
     if (!mostly(sampleOf(rows), index, isBareDate)) return undefined;
     single[field] = undefined;
     return index;
   });
-  return [['firstDate', 'lastDate'].map(find), ends, [single.dates]].find((indexes) => indexes.every(holdsDates)) ?? [];
+  const pair = [['firstDate', 'lastDate'].map(find), ends].find((indexes) => !indexes.includes(undefined));
+  // Only the rows of exams may have a date, and a sample of all the rows could miss them.
+  const filled = sampleOf(rows.filter(({ cells }) => cells[single.dates]));
+  return pair ?? (mostly(filled, single.dates, datesOfCell) ? [single.dates] : []);
 }
 
 export function recognise({ columns, rows }) {

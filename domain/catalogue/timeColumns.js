@@ -88,7 +88,7 @@ function inStep(cells) {
 
 /** Null where a date cannot be read. A range with one end says nothing. */
 function dateText(cells) {
-  const dates = cells.every((cell) => /\d/.test(cell)) ? cells.map(datesOfCell) : [];
+  const dates = cells.every((cell) => /\p{N}/u.test(cell)) ? cells.map(datesOfCell) : [];
   return dates.includes('') ? null : [...new Set(dates)].join(' ~ ');
 }
 

@@ -71,6 +71,8 @@ for (const [headings, term, day] of [
   ['meetings.startDate|meetings.endDate', '2026-09-07T00:00:00Z|2026-12-18T00:00:00Z', '2026-10-03|2026-10-03'],
   ['Session Start Date|Session End Date', '20260907|20261218', '20261003|20261003'],
   ['开始日期|结束日期', '2026年9月7日|2026年12月18日', '2026年10月3日|2026年10月3日'],
+  ['Begin Date|End Date', '46272|46374', '46298|46298'],
+  ['起始日期|结束日期', '２０２６-０９-０７|２０２６-１２-１８', '２０２６-１０-０３|２０２６-１０-０３'],
   ['Meeting Dates', '9/7/26 - 12/18/26', '10/3/26 - 10/3/26'],
   ['Dates', 'Sep 7 - Dec 18, 2026', 'October 3, 2026'],
   ['上课日期', '2026/9/7至2026/12/18', '2026/10/3'],
@@ -80,6 +82,10 @@ for (const [headings, term, day] of [
     assert.deepEqual(scheduleOf(read(lines)), [['1:all'], ['6:4']]);
   });
 }
+
+test('dates that cannot be read leave the time as text', () => {
+  assert.deepEqual(scheduleOf(read([HEADER, rowOf('A1', 'S', '3 Okt. 2026', '3 Okt. 2026')])), [[]]);
+});
 
 test('stated weeks count before dates, unless one day is said to hold several', () => {
   const lines = ['1-8|2026-09-07|2026-10-26', '6|2026-10-12|2026-10-12', '1-16|2026-12-21|2026-12-21'];
