@@ -35,7 +35,7 @@ const SUMMARY_ROW = /^(合计|总计|小计|共 ?\d|制表|(grand |sub)?total\b)
 function remembering(read) {
   const known = new Map();
   return (input) => {
-    const key = JSON.stringify(input);
+    const key = typeof input === 'string' ? input : JSON.stringify(input);
     if (!known.has(key)) known.set(key, read(input));
     return known.get(key);
   };
@@ -88,7 +88,7 @@ export function rowReader({ columns, rows }, mapping, { term: chosenTerm, fileNa
         .map((part) => (PERIOD_FIELDS.includes(field) ? periodsOf(part) : part))
         .filter((part) => part && !(part === '0' && NEVER_ZERO.has(field)));
     const textOf = (field, indexes) => partsOf(field, indexes).join(JOINERS[field] ?? ' ');
-    const lineOf = (field) => oneLine(textOf(field));
+    const lineOf = (field) => (mapping[field] ? oneLine(textOf(field)) : '');
     const eachMeeting = (field, read) => meetingColumns[field].map((indexes) => read(field, indexes));
     const fitted = (field, text = lineOf(field)) => {
       if (text.length > MAX_LENGTHS[field]) warn(say('This text is too long and was shortened'), text);

@@ -24,8 +24,8 @@ export function splitCodeAndName(text) {
 /** A cell's text with its line breaks, or '' for the ways of writing "nothing". */
 export function paragraphs(cell) {
   if (PLACEHOLDER.test(cell)) return '';
-  const text = cell.replace(NEEDLESS_POINT, '$1').replace(LINE_BREAK_TAG, '\n').replace(OTHER_TAG, '');
-  return decodeHTMLStrict(text).trim();
+  if (!/[<&]/.test(cell)) return cell.replace(NEEDLESS_POINT, '$1').trim();
+  return decodeHTMLStrict(cell.replace(LINE_BREAK_TAG, '\n').replace(OTHER_TAG, '')).trim();
 }
 
 export const oneLine = (text) => text.replace(/\s+/g, ' ');
