@@ -18,7 +18,6 @@ const SHORTHAND = new RegExp(
 // `3(6,7)` is Wednesday's periods 6 and 7.
 const NUMBERED_DAY = new RegExp(`(?<=: ?|\\) )([1-7])\\((${NUMBERS})\\)`, 'g');
 const NUMBERED_DAY_BY_CLOCK = / [1-7]\(\d\d?:\d\d/;
-const SPACED_PERIODS = /第\d\d?(?: \d\d?){1,15}节/g;
 // `[1-5单 8 10-12]`
 const SPACED_WEEKS = /(?<=节 ?\[)[\d单双-]{1,6}(?: [\d单双-]{1,6}){1,20}(?=\])/g;
 
@@ -30,9 +29,7 @@ const spelledWeeks = (list) =>
 
 const writtenOut = (text) =>
   halfWidth(text)
-    .replaceAll('节--', '节-')
     .replace(NUMBERED_DAY, (_, day, periods) => `周${DAY[day]}第${periods}节`)
-    .replace(SPACED_PERIODS, (list) => list.replaceAll(' ', ','))
     .replace(SPACED_WEEKS, spelledWeeks)
     .replace(BARE_WEEKDAY, '周$&')
     .replace(SHORTHAND, '周$1第$2节');

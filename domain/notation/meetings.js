@@ -9,12 +9,13 @@ import { parseWeeks, weeksPicked } from './weeks.js';
 const NUMBER = '(?:\\d{1,2}(?![\\d:])|[一二三四五六七八九十]{1,6})';
 // A number that goes on from a clock time or a room's name starts no list: `茶室1,4周`.
 const LIST_START = '(?<![\\w#.-]|\\d:)(?!(?<=[室楼馆场房厅教区])\\d{1,2},)';
-const LIST = `${LIST_START}${NUMBER}(?: ?(?:[,~至到]|--?) ?${NUMBER}){0,30}`;
-const DIGITS = '\\d{1,2}(?![\\d:])(?:[,~-]\\d{1,2}(?![\\d:])){0,30}';
+const TO = '(?:--?|[~至到])';
+const LIST = `${LIST_START}${NUMBER}(?: ?(?:,|${TO}) ?${NUMBER}){0,30}`;
+const DIGITS = '\\d{1,2}(?![\\d:])(?:(?:[,~]|--?)\\d{1,2}(?![\\d:])){0,30}';
 const PARITY = '(?:单双|[单双全]|odd|even)周?';
 const PARITY_AFTER = `(?:[ |]?(?:\\d节/)?(?:\\(${PARITY}\\)|${PARITY}(?![\\u4e00-\\u9fa5]))|[单双](?=星期|周))`;
 const WEEK_UNIT = `(?:(?: ?[单双]?[\\])])? ?周(?![一二三四五六日天])(?:\\)(?=[单双]))?上?${PARITY_AFTER}?|\\(\\[?[单双全]?周\\]?\\)| ?[单双]周| ?周(?=周))`;
-const WEEK_RANGE = `(?:[单双]周?|[前后])?(?:第 ?)?(?:${NUMBER}周[-~至]第?)?${LIST}(?:\\([单双]\\)(?:,?${LIST}|,${LIST}\\([单双]\\))?){0,12}`;
+const WEEK_RANGE = `(?:[单双]周?|[前后])?(?:第 ?)?(?:${NUMBER}周 ?${TO} ?第?)?${LIST}(?:\\([单双]\\)(?:,?${LIST}|,${LIST}\\([单双]\\))?){0,12}`;
 // `生产实习(2周)` and `一周学摄影` say how long something lasts, and not when.
 const NOT_A_DURATION =
   '(?!(?<=[\\u4e00-\\u9fa5]\\(共?)(?<![节一二三四五六日]\\()\\d{1,2}周\\)|(?<![第前后])[一二三四五六七八九十]{1,3}周)';
@@ -22,11 +23,12 @@ const NOT_A_DURATION =
 const QUALIFIER = `(?:起(?![止讫])|开始|[以之]后| ?停课| ?除外|[ ,]?\\(?(?:除|不含)第?${DIGITS}周)?`;
 const WEEKS = `${NOT_A_DURATION}${WEEK_RANGE}${WEEK_UNIT}(?:[, ](?=[^;]{1,60}?周)${WEEK_RANGE}${WEEK_UNIT}){0,30}${QUALIFIER}`;
 const ENGLISH_WEEKS = `\\b(?:weeks?|wks?)[ :.]{0,2}${DIGITS}${PARITY_AFTER}?`;
-const PERIODS = `(?:(?:[上中下]午|晚上) ?)?(?:第 ?)?(?:${NUMBER}节[-~至]第?)?(?:${LIST}|(?:[01]\\d){2,6}) ?[大小]?节(?!/[单双]?周)(?:连续\\d节|课)?`;
+const SPACED_LIST = '(?<=第)\\d\\d?(?: \\d\\d?){1,15}';
+const PERIODS = `(?:(?:[上中下]午|晚上) ?)?(?:第 ?)?(?:${NUMBER}节 ?${TO} ?第?)?(?:${SPACED_LIST}|${LIST}|(?:[01]\\d){2,6}) ?[大小]?节(?!/[单双]?周)(?:连续\\d节|课)?`;
 const ENGLISH_PERIODS = `\\b(?:periods?|p)[ :.]{0,2}${DIGITS}`;
 const BARE_WEEKDAY = '(?<![\\u4e00-\\u9fa5])[一二三四五六日](?=[[(]\\d)';
 // After a first weekday: `周一、三、五`, `周一至周五`.
-const MORE_DAYS = '(?:(?:[,/][一二三四五六日]){1,6}|[-~至到](?:星期|周)?[一二三四五六日])(?![\\u4e00-\\u9fa5](?<!第))';
+const MORE_DAYS = `(?:(?:[,/][一二三四五六日]){1,6}|${TO}(?:星期|周)?[一二三四五六日])(?![\\u4e00-\\u9fa5](?<!第))`;
 // Straight after a weekday, bare numbers are periods and a second bracket holds weeks: `星期一 3-4 [1-16]`.
 const BARE_PERIODS = `[ [(]{0,2}(${DIGITS})(?![\\d,~-]{0,60}[ (]?(?:周(?![一二三四五六日天])|[节小大单双]))[\\])]?`;
 const BARE_WEEKS = ` ?[[{]([单双]?${DIGITS}${PARITY_AFTER}?)[\\]}]周?`;
