@@ -8,6 +8,7 @@ import { IconLine } from '@/components/common/IconLine';
 import { Section } from '@/components/common/Section';
 import { Column, Row } from '@/components/common/Stack';
 import { hasPeriods, isInTerm } from '@/domain/electives/meetings';
+import { taughtBy } from '@/domain/electives/namedTeachers';
 import { currentOfferings, inTermOrder, peopleOf } from '@/domain/electives/offerings';
 import { formatRun } from '@/domain/timetable/numbers';
 import { formatSlot, formatTerm, formatWeeks, joinFacts, shortWeekday } from '@/helpers/format';
@@ -84,10 +85,12 @@ export function Offerings({ elective }) {
   const addedId = semester && addedSessions(semester, elective)[0]?.offeringId;
   const teacher = useSoughtTeacher(elective.id);
   const current = currentOfferings(elective, semester?.termKey);
-  const isSought = ({ offering }) => peopleOf([offering]).includes(teacher) && current.includes(offering);
+  const sought = new Set(teacher ? current.filter(taughtBy([teacher])) : []);
   const cards = inTermOrder(elective.offerings, semester?.termKey)
     .map((offering) => ({ offering, fit: offering.id === addedId ? 'taking' : checker?.fitOfOffering(offering) }))
-    .sort((a, b) => isSought(b) - isSought(a) || FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit));
+    .sort(
+      (a, b) => sought.has(b.offering) - sought.has(a.offering) || FIT_ORDER.indexOf(a.fit) - FIT_ORDER.indexOf(b.fit),
+    );
   const shown = Math.min(current.length, FIRST_SHOWN) + extra;
 
   return (

@@ -3,6 +3,7 @@ import { groupsOf } from '../groupBy.js';
 import { daysBetween, mondayOf, plusDays, weekdayOf } from '../time/dates.js';
 import { MAX_WEEKS } from '../timetable/limits.js';
 import { range } from '../timetable/numbers.js';
+import { weekIndex } from '../timetable/semester.js';
 import { MOST } from './mostly.js';
 
 // From the first to the last class of a ten-week quarter. Half of a long semester is shorter.
@@ -18,27 +19,25 @@ function extentOf(meetings) {
   return spans.length > 0 ? { first: ends[0], last: ends.at(-1), days: daysBetween(ends[0], ends.at(-1)) + 1 } : null;
 }
 
-/** The term's `{ monday, lastWeek }`, if most of the sections that last it start in one week and few others before. */
+/** The term's `{ startMonday, lastWeek }`, if most of the sections that last it start in one week and few others before. */
 export function calendarOf(sections) {
   const extents = sections.map(extentOf).filter(Boolean);
   const long = extents.filter(lastsATerm);
   const usual = groupsOf(long, ({ first }) => mondayOf(first)).find((group) => group.length > long.length * MOST);
   if (!usual) return null;
-  const monday = mondayOf(usual[0].first);
-  if (extents.filter(({ first }) => first >= monday).length <= extents.length * MOST) return null;
+  const startMonday = mondayOf(usual[0].first);
+  if (extents.filter(({ first }) => first >= startMonday).length <= extents.length * MOST) return null;
   const lastDays = usual.map(({ last }) => last).sort();
-  return { monday, lastWeek: weekOf(lastDays[Math.floor(lastDays.length / 2)], monday) };
+  return { startMonday, lastWeek: weekIndex({ startMonday }, lastDays[Math.floor(lastDays.length / 2)]) };
 }
-
-const weekOf = (date, monday) => Math.floor(daysBetween(monday, date) / 7) + 1;
 
 /** Empty for the whole term, and null where they cannot be told. */
 function weeksOf({ weekday, dates }, calendar) {
   if (!calendar || !dates.hasYear) return lastsATerm(dates) ? [] : null;
-  const { monday, lastWeek } = calendar;
-  const first = weekOf(plusDays(dates.first, (weekday - weekdayOf(dates.first) + 7) % 7), monday);
-  const last = weekOf(plusDays(dates.last, 1 - weekday), monday);
-  if (lastsATerm(dates) && weekOf(dates.first, monday) <= 1 && last >= lastWeek - 1) return [];
+  const { lastWeek } = calendar;
+  const first = weekIndex(calendar, plusDays(dates.first, (weekday - weekdayOf(dates.first) + 7) % 7));
+  const last = weekIndex(calendar, plusDays(dates.last, 1 - weekday));
+  if (lastsATerm(dates) && weekIndex(calendar, dates.first) <= 1 && last >= lastWeek - 1) return [];
   // An exam after the last class may lie beyond the student's semester, which could then not take the course.
   const isInTerm = first >= 1 && last <= Math.min(isOneOff(dates) ? lastWeek : Infinity, MAX_WEEKS);
   return isInTerm && first <= last ? range(first, last) : null;

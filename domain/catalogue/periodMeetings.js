@@ -29,7 +29,7 @@ const spelledWeeks = (list) =>
 
 const writtenOut = (text) =>
   halfWidth(text)
-    .replace(NUMBERED_DAY, (_, day, periods) => `周${DAY[day]}第${periods}节`)
+    .replace(NUMBERED_DAY, '星期$1第$2节')
     .replace(SPACED_WEEKS, spelledWeeks)
     .replace(BARE_WEEKDAY, '周$&')
     .replace(SHORTHAND, '周$1第$2节');

@@ -19,7 +19,11 @@ export function placeRows(rows) {
         const sentence = say('These dates could not be placed in the term, so their time is kept as text');
         warnings.push({ place, sentence, value: offering.timeText });
       } else if (calendar && offering.meetings.some(({ weeks }) => weeks.length > 0)) {
-        warnings.push({ place, sentence: say('Dates were read as weeks, with week 1 from'), value: calendar.monday });
+        warnings.push({
+          place,
+          sentence: say('Dates were read as weeks, with week 1 from'),
+          value: calendar.startMonday,
+        });
       }
     }
   }

@@ -24,19 +24,23 @@ function offersCredit(credits, chosen) {
   return listOf(chosen).some((credit) => least <= credit && credit <= most);
 }
 
-/** For each filter that needs no offering: the value that it reads of a row, and whether a choice allows that value. */
-const COURSE_FILTERS = {
+const RATING_FILTERS = {
   minGrading: [shown('sumGrading'), atLeast],
   minOverall: [shown('sumOverall'), atLeast],
   maxWorkload: [shown('sumWorkload'), atMost],
   enoughReviews: [({ summary }) => hasFewReviews(summary), (hasFew) => !hasFew],
+};
+
+/** For each filter that needs no offering: the value that it reads of a row, and whether a choice allows that value. */
+const COURSE_FILTERS = {
+  ...RATING_FILTERS,
   assessment: [({ elective, summary }) => assessmentOf(elective, summary), isAmong],
   credit: [creditsOf, offersCredit],
   department: [({ elective }) => elective.department, isAmong],
   category: [({ elective }) => elective.category, isAmong],
 };
 
-export const readsRatings = (name) => ['minGrading', 'minOverall', 'maxWorkload', 'enoughReviews'].includes(name);
+export const readsRatings = (name) => name in RATING_FILTERS;
 
 const FILTER_NAMES = [...Object.keys(COURSE_FILTERS), 'weekday', 'timeOfDay', 'fits'];
 
